@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './css';
+export * from './dimensions';
+export * from './logo';
