@@ -1,0 +1,27 @@
+import type { KeyValueStore } from '@tinwire/device-runtime';
+
+/** The limit of ESP-IDF's non-volatile storage. */
+const MAX_KEY_LENGTH = 15;
+
+export class MemoryKeyValueStore implements KeyValueStore {
+  /** Counts the operations that would wear flash. */
+  writeCount = 0;
+
+  constructor(private readonly values = new Map<string, string>()) {}
+
+  get(key: string): string | null {
+    return this.values.get(key) ?? null;
+  }
+
+  set(key: string, value: string): void {
+    if (key.length > MAX_KEY_LENGTH) {
+      throw new RangeError(`key must have at most ${MAX_KEY_LENGTH} characters, got "${key}"`);
+    }
+    this.values.set(key, value);
+    this.writeCount += 1;
+  }
+
+  remove(key: string): void {
+    if (this.values.delete(key)) this.writeCount += 1;
+  }
+}
