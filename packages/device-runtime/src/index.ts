@@ -1,1 +1,3 @@
 export * from './hardware/system';
+export type { Hardware } from './hardware/hardware';
+export type * from './hardware/io';
