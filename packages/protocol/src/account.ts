@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { idSchema, localeSchema, textSchema, timestampSchema } from './common';
+import type { Endpoint } from './endpoint';
+
+export const MOBILE_CLIENT_ID = 'tinwire-mobile';
+export const MOBILE_REDIRECT_URI = 'tinwire://auth';
+export const WEB_CLIENT_ID = 'tinwire-web';
+
+export const displayNameSchema = textSchema.trim().min(1).max(60);
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+  locale: localeSchema,
+  /** An IANA name. Null, which boards treat as UTC, until the first sign-in sends one. */
+  timeZone: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const tokenResponseSchema = z.object({
+  access_token: z.string(),
+  refresh_token: z.string(),
+});
+
+export const accountEndpoints = {
+  getUser: { method: 'GET', path: '/me', response: userSchema },
+  updateUser: {
+    method: 'PATCH',
+    path: '/me',
+    body: z
+      .object({
+        displayName: displayNameSchema,
+        locale: localeSchema,
+        timeZone: textSchema.max(64),
+      })
+      .partial(),
+    response: userSchema,
+  },
+  deleteUser: { method: 'DELETE', path: '/me' },
+} satisfies Record<string, Endpoint>;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const LOCALES = ['en', 'de', 'es', 'fr', 'pt'] as const;
+export const localeSchema = z.enum(LOCALES);
+export type Locale = z.infer<typeof localeSchema>;
+
+/** Epoch milliseconds. Every time in the protocol has this form. */
+export const timestampSchema = z.int().nonnegative();
+
+export const idSchema = z.guid();
+export const sha256Schema = z.hash('sha256');
+
+/** A string that PostgreSQL can store: no NUL and no unpaired surrogate. */
+export const textSchema = z
+  .string()
+  .refine((text) => !/[\0\uD800-\uDFFF]/u.test(text), 'must not contain NUL or a lone surrogate');
+
+export const deviceParamsSchema = z.object({ deviceId: idSchema });
+
+export const messageParametersSchema = z.record(
+  textSchema.max(40),
+  z.union([textSchema.max(1_000), z.number()]),
+);
+export type MessageParameters = z.infer<typeof messageParametersSchema>;
+
+/** A message that the reader's app translates. `line` is the script line that caused it. */
+export const codedMessageSchema = z.object({
+  code: textSchema.max(60),
+  parameters: messageParametersSchema,
+  line: z.int().positive().optional(),
+});
+export type CodedMessage = z.infer<typeof codedMessageSchema>;
