@@ -1,14 +1,13 @@
 import { FileError, type FileSystem } from '@tinwire/device-runtime';
 
-const DEFAULT_CAPACITY_BYTES = 640 * 1024;
+const DEFAULT_CAPACITY_BYTES = 1024 * 1024;
 
 export class MemoryFileSystem implements FileSystem {
-  /** Counts the operations that would wear flash. */
-  writeCount = 0;
-
   constructor(
     private readonly contents = new Map<string, Uint8Array>(),
     private readonly capacityBytes = DEFAULT_CAPACITY_BYTES,
+    /** Called after each atomic change. */
+    private readonly onWrite?: () => void,
   ) {}
 
   listPaths(): string[] {
@@ -29,7 +28,7 @@ export class MemoryFileSystem implements FileSystem {
     const growthBytes = bytes.length - (this.getSize(path) ?? 0);
     if (growthBytes > this.getFreeBytes()) throw new FileError('disk-full', path);
     this.contents.set(path, new Uint8Array(bytes));
-    this.writeCount += 1;
+    this.onWrite?.();
   }
 
   append(path: string, bytes: Uint8Array): void {
@@ -42,12 +41,13 @@ export class MemoryFileSystem implements FileSystem {
 
   rename(path: string, newPath: string): void {
     const bytes = this.read(path);
-    this.remove(path);
+    this.contents.delete(path);
     this.contents.set(newPath, bytes);
+    this.onWrite?.();
   }
 
   remove(path: string): void {
-    if (this.contents.delete(path)) this.writeCount += 1;
+    if (this.contents.delete(path)) this.onWrite?.();
   }
 
   getFreeBytes(): number {

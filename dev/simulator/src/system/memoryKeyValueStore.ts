@@ -4,10 +4,11 @@ import type { KeyValueStore } from '@tinwire/device-runtime';
 const MAX_KEY_LENGTH = 15;
 
 export class MemoryKeyValueStore implements KeyValueStore {
-  /** Counts the operations that would wear flash. */
-  writeCount = 0;
-
-  constructor(private readonly values = new Map<string, string>()) {}
+  constructor(
+    private readonly values = new Map<string, string>(),
+    /** Called after each atomic change. */
+    private readonly onWrite?: () => void,
+  ) {}
 
   get(key: string): string | null {
     return this.values.get(key) ?? null;
@@ -18,10 +19,10 @@ export class MemoryKeyValueStore implements KeyValueStore {
       throw new RangeError(`key must have at most ${MAX_KEY_LENGTH} characters, got "${key}"`);
     }
     this.values.set(key, value);
-    this.writeCount += 1;
+    this.onWrite?.();
   }
 
   remove(key: string): void {
-    if (this.values.delete(key)) this.writeCount += 1;
+    if (this.values.delete(key)) this.onWrite?.();
   }
 }

@@ -1,4 +1,4 @@
-import type { Chip } from '@tinwire/protocol';
+import type { BuildName, Chip, FileErrorCode } from '@tinwire/protocol';
 
 export interface Timer {
   cancel(): void;
@@ -10,8 +10,6 @@ export interface Clock {
   /** Calls `callback` once from the event loop, after pending I/O even when `delayMs` is 0. */
   setTimeout(callback: () => void, delayMs: number): Timer;
 }
-
-export type FileErrorCode = 'disk-full' | 'file-not-found' | 'invalid-path' | 'file-is-active';
 
 export class FileError extends Error {
   constructor(
@@ -118,6 +116,7 @@ export interface Wifi {
   scanNetworks(): Promise<WifiNetwork[]>;
   /** Leaves the current network and makes one attempt. 'connected' means it has an IP address. */
   joinNetwork(credentials: WifiCredentials): Promise<WifiJoinResult>;
+  leaveNetwork(): void;
   /** The signal strength in dBm, or null while not connected. */
   getRssi(): number | null;
 }
@@ -131,12 +130,14 @@ export interface SetupSerial {
 /** Two application slots. The bootloader returns to the old one unless the new one is confirmed. */
 export interface UpdateSlots {
   getSlotSizeBytes(): number;
-  /** Starts writing the inactive slot from offset 0, abandoning any unfinished write. */
+  /** Starts writing the inactive slot from offset 0. */
   beginWrite(): void;
   write(bytes: Uint8Array): void;
+  abortWrite(): void;
   /** Selects the written slot for the next boot. Returns false when the image is not bootable. */
   activate(): boolean;
-  /** Keeps the running firmware. Does nothing when it is already confirmed. */
+  /** True on the first boot of an activated slot, until `confirm` is called. */
+  isAwaitingConfirmation(): boolean;
   confirm(): void;
 }
 
@@ -146,7 +147,7 @@ export type ResetReason = 'power-on' | 'software' | 'crash';
 export interface BoardIdentity {
   chip: Chip;
   firmwareVersion: string;
-  firmwareBuild: string;
+  firmwareBuild: BuildName;
 }
 
 /** Everything that the runtime needs from a board apart from its pins and buses. */

@@ -1,0 +1,101 @@
+import type { VariableDeclaration, VariableValue } from '@tinwire/protocol';
+import type { System } from '../../hardware/system';
+import type { Session } from '../connection/session';
+import { createMessage } from '../messages';
+import { DeferredCall } from '../timers';
+import type { WallClock } from '../wallClock';
+import { type Batch, readPoints, TelemetryBuffer } from './telemetryBuffer';
+import type { Terminal } from './terminal';
+
+const MAX_UNACKNOWLEDGED_BATCHES = 4;
+/** The buffer takes this share of the memory that is free at boot, up to `MAX_BUFFER_BYTES`. */
+const BUFFER_MEMORY_SHARE = 1 / 6;
+const MAX_BUFFER_BYTES = 512 * 1024;
+const DROP_REPORT_DELAY_MS = 1_000;
+
+/** Sends the script's variables and points, and resends points until the server has stored them. */
+export class Telemetry {
+  private session: Session | null = null;
+  private readonly buffer: TelemetryBuffer;
+  private readonly sentBatches = new Set<Batch>();
+  /** Null until a script starts, so that a stopped board leaves the server's declarations alone. */
+  private declarations: Map<string, VariableDeclaration> | null = null;
+  private hasUnsentDeclarations = false;
+  private readonly sending: DeferredCall;
+  private readonly dropReport: DeferredCall;
+
+  constructor(
+    system: System,
+    private readonly wallClock: WallClock,
+    private readonly terminal: Terminal,
+  ) {
+    const memoryShareBytes = system.getFreeMemoryBytes() * BUFFER_MEMORY_SHARE;
+    this.buffer = new TelemetryBuffer(Math.min(memoryShareBytes, MAX_BUFFER_BYTES));
+    this.sending = new DeferredCall(system.clock, () => this.sendPending());
+    this.dropReport = new DeferredCall(system.clock, () => this.reportDroppedPoints());
+  }
+
+  setSession(session: Session | null): void {
+    this.session = session;
+    this.sentBatches.clear();
+    this.hasUnsentDeclarations = true;
+    this.sendPending();
+  }
+
+  resetDeclarations(): void {
+    this.declarations = new Map();
+    this.hasUnsentDeclarations = true;
+    this.sending.schedule(0);
+  }
+
+  declareVariable(declaration: VariableDeclaration): void {
+    this.declarations ??= new Map();
+    this.declarations.set(declaration.key, declaration);
+    this.hasUnsentDeclarations = true;
+    this.sending.schedule(0);
+  }
+
+  publishValue(key: string, value: VariableValue): void {
+    this.buffer.addPoint(key, value, this.wallClock.getElapsedMs());
+    if (this.session) this.sending.schedule(0);
+  }
+
+  private sendPending(): void {
+    const { session } = this;
+    if (!session) return;
+    if (this.declarations && this.hasUnsentDeclarations) {
+      session.sendFrame({ type: 'declare_variables', variables: [...this.declarations.values()] });
+      this.hasUnsentDeclarations = false;
+    }
+    for (const batch of this.buffer.getOldestBatches(MAX_UNACKNOWLEDGED_BATCHES)) {
+      const hasWindow = this.sentBatches.size < MAX_UNACKNOWLEDGED_BATCHES;
+      if (hasWindow && !this.sentBatches.has(batch)) this.sendBatch(session, batch);
+    }
+    this.dropReport.schedule(DROP_REPORT_DELAY_MS);
+  }
+
+  private sendBatch(session: Session, batch: Batch): void {
+    this.sentBatches.add(batch);
+    session.sendSequencedFrame(
+      (sequenceNumber) => ({
+        type: 'telemetry',
+        sequenceNumber,
+        points: readPoints(batch).map(([key, value, elapsedMs]) => ({
+          key,
+          value,
+          ts: this.wallClock.convertToTimestamp(elapsedMs),
+        })),
+      }),
+      () => {
+        this.sentBatches.delete(batch);
+        this.buffer.removeBatch(batch);
+        this.sendPending();
+      },
+    );
+  }
+
+  private reportDroppedPoints(): void {
+    const count = this.buffer.takeDroppedCount();
+    if (count > 0) this.terminal.writeNotice(createMessage('points-dropped', { count }));
+  }
+}
