@@ -66,6 +66,8 @@ const pushTokenSchema = z.object({
 export type PushToken = z.infer<typeof pushTokenSchema>;
 
 export const ALERT_PAGE_SIZE = 50;
+/** The Android notification channel that the app creates and each push names. */
+export const ALERT_CHANNEL_ID = 'alerts';
 
 export const alertEndpoints = {
   /** One page, newest first. For the next page, pass the last alert's id as `beforeId`. */

@@ -1,0 +1,32 @@
+import type { PushToken } from '@tinwire/protocol';
+
+export const PUSH_REQUEST_TIMEOUT_MS = 10_000;
+
+export interface PushMessage {
+  /** Also the collapse key, so that a phone shows a push that was sent twice only once. */
+  alertId: string;
+  deviceId: string;
+  title: string;
+  body: string;
+  ts: number;
+}
+
+export type PushResult =
+  | { outcome: 'delivered' }
+  | { outcome: 'invalid-token' }
+  | { outcome: 'failed'; reason: string; retryAfterMs?: number };
+
+export interface PushSender {
+  /** Rejects when the push service cannot be reached. */
+  sendPush(token: string, message: PushMessage): Promise<PushResult>;
+}
+
+/** A platform is absent when the operator gave no credentials for it. */
+export type PushSenders = Partial<Record<PushToken['platform'], PushSender>>;
+
+/** Converts a Retry-After header, in seconds or as an HTTP date, to milliseconds from now. */
+export function parseRetryAfter(header: string | null | undefined): number | undefined {
+  if (!header) return undefined;
+  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  return Number.isNaN(delayMs) ? undefined : delayMs;
+}
