@@ -39,4 +39,10 @@ export const accountEndpoints = {
     response: userSchema,
   },
   deleteUser: { method: 'DELETE', path: '/me' },
+  /** A link to the hosted change-password page. The change ends every session but this one. */
+  createPasswordLink: {
+    method: 'POST',
+    path: '/me/password-link',
+    response: z.object({ url: z.string() }),
+  },
 } satisfies Record<string, Endpoint>;

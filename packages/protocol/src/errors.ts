@@ -30,3 +30,14 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export const errorResponseSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
 });
+
+/** Why the server refused data from a board. Each reaches the board's terminal as a message. */
+export type RefusalCode =
+  | 'protocol-unsupported'
+  | 'frame-invalid'
+  | 'frame-rate-exceeded'
+  | 'point-rate-exceeded'
+  | 'point-too-old'
+  | 'point-type-mismatch'
+  | 'point-out-of-range'
+  | 'tile-limit-reached';

@@ -16,4 +16,5 @@ export * from './scripts';
 export * from './telemetry';
 export * from './terminal';
 export * from './tileKinds';
+export * from './track';
 export * from './variables';

@@ -25,7 +25,10 @@ export const MAX_TRACK_WINDOW_MS = 86_400_000;
 export const MAX_SCRIPT_BYTES = 256 * 1024;
 export const MAX_SCRIPT_COUNT = 50;
 export const SCRIPT_VERSION_COUNT = 20;
+export const MAX_FILE_COUNT = 100;
 export const MAX_FILE_NAME_LENGTH = 48;
+// eslint-disable-next-line no-control-regex -- control characters are what this rejects
+export const FORBIDDEN_FILE_NAME_PATTERN = /^\.|\.\.|[/\\\x00-\x1f]/;
 export const MAX_FILE_BYTES = 2 * 1024 * 1024;
 /** Payload of one transfer chunk before base64, sized for the memory of an ESP32-C3. */
 export const CHUNK_BYTES = 3 * 1024;
