@@ -1,0 +1,62 @@
+import type { Locale, User } from '@tinwire/protocol';
+import { hashPassword } from '../auth/passwords';
+import type { Queryable } from '../database/database';
+
+const USER_COLUMNS = 'id, email, display_name, locale, time_zone, created_at';
+
+interface NewUser {
+  email: string;
+  password: string;
+  displayName: string;
+  locale: Locale;
+  timeZone?: string;
+}
+
+/** Returns undefined if `email`, which must be in lower case, already has an account. */
+export async function createUser(database: Queryable, user: NewUser, now: number) {
+  const passwordHash = await hashPassword(user.password);
+  return database.queryOptionalRow<User>(
+    `INSERT INTO users (email, password_hash, display_name, locale, time_zone, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (email) DO NOTHING
+     RETURNING ${USER_COLUMNS}`,
+    [user.email, passwordHash, user.displayName, user.locale, user.timeZone, now],
+  );
+}
+
+export function getUser(database: Queryable, userId: string): Promise<User> {
+  return database.queryRow<User>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+}
+
+export function findUserByEmail(database: Queryable, email: string) {
+  return database.queryOptionalRow<User & { passwordHash: string }>(
+    `SELECT ${USER_COLUMNS}, password_hash FROM users WHERE email = $1`,
+    [email],
+  );
+}
+
+export function updateUser(
+  database: Queryable,
+  userId: string,
+  changes: Partial<Pick<User, 'displayName' | 'locale' | 'timeZone'>>,
+): Promise<User> {
+  return database.queryRow<User>(
+    `UPDATE users
+     SET display_name = coalesce($2, display_name),
+         locale = coalesce($3, locale),
+         time_zone = coalesce($4, time_zone)
+     WHERE id = $1
+     RETURNING ${USER_COLUMNS}`,
+    [userId, changes.displayName, changes.locale, changes.timeZone],
+  );
+}
+
+/** Returns the ids of the sessions and devices that the deletion cascaded to. */
+export function deleteUser(database: Queryable, userId: string) {
+  return database.queryRow<{ sessionIds: string[]; deviceIds: string[] }>(
+    `WITH deleted AS (DELETE FROM users WHERE id = $1)
+     SELECT array(SELECT id FROM sessions WHERE user_id = $1) AS session_ids,
+            array(SELECT id FROM devices WHERE owner_id = $1) AS device_ids`,
+    [userId],
+  );
+}

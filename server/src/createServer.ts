@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+import type { Mailer } from './account/mailer';
+import { registerAccountRoutes } from './account/routes';
+import { createContext, type ServerSettings } from './context';
+import { registerDeviceRoutes } from './devices/routes';
+import { createLifecycle, type Server } from './lifecycle';
+import { systemClock, type Clock } from './runtime/clock';
+import { registerTelemetry } from './telemetry/registerTelemetry';
+import { registerControls } from './variables/controls';
+import { registerVariableRoutes } from './variables/routes';
+
+export interface ServerDependencies {
+  settings: ServerSettings;
+  logger: Logger;
+  clock?: Clock;
+  /** Without one, passwords cannot be reset by email. */
+  mailer?: Mailer;
+}
+
+/** Assembles the server on a migrated database. Nothing connects before `listen`. */
+export function createServer(dependencies: ServerDependencies): Server {
+  const { settings, clock = systemClock, logger } = dependencies;
+  const context = createContext(settings, clock, logger);
+  registerAccountRoutes(context);
+  registerDeviceRoutes(context);
+  registerVariableRoutes(context);
+  registerControls(context);
+  registerTelemetry(context);
+  return createLifecycle(context);
+}

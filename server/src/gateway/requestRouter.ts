@@ -1,0 +1,56 @@
+import type { DeviceResponse } from '@tinwire/protocol';
+import type { BusMessages } from '../bus/messages';
+import type { Infrastructure } from '../infrastructure';
+import type { DeviceConnection } from './deviceConnection';
+import { createErrorResponse, PendingRequests } from './pendingRequests';
+
+type RoutedRequest = Omit<BusMessages['device-request'], 'instanceId'>;
+
+/** Carries a request to the instance that holds the board's socket, and its response back. */
+export class RequestRouter {
+  private readonly forwardedRequests = new PendingRequests();
+
+  constructor(
+    private readonly infrastructure: Infrastructure,
+    private readonly connectionsByDevice: ReadonlyMap<string, DeviceConnection>,
+  ) {}
+
+  start(): void {
+    const { bus, tasks } = this.infrastructure;
+    bus.subscribe('device-response', (response) => this.forwardedRequests.resolve(response));
+    bus.subscribe('device-request', (routedRequest) => {
+      if (routedRequest.instanceId !== bus.instanceId) return;
+      tasks.run('answer-forwarded-request', async () => {
+        bus.publish('device-response', await this.sendLocally(routedRequest));
+      });
+    });
+  }
+
+  failForwardedRequests(): void {
+    this.forwardedRequests.failAll('device-offline');
+  }
+
+  send(routedRequest: RoutedRequest): Promise<DeviceResponse> {
+    return this.connectionsByDevice.has(routedRequest.deviceId)
+      ? this.sendLocally(routedRequest)
+      : this.forward(routedRequest);
+  }
+
+  private async sendLocally({ deviceId, request, timeoutMs }: RoutedRequest) {
+    const response = await this.connectionsByDevice.get(deviceId)?.sendRequest(request, timeoutMs);
+    return response ?? createErrorResponse(request.requestId, 'device-offline');
+  }
+
+  private async forward({ deviceId, request, timeoutMs }: RoutedRequest) {
+    const { bus, database } = this.infrastructure;
+    const device = await database.queryOptionalRow<{ instanceId: string }>(
+      `SELECT instance_id FROM devices WHERE id = $1 AND status = 'online'`,
+      [deviceId],
+    );
+    if (!device || !bus.hasPeer(device.instanceId)) {
+      return createErrorResponse(request.requestId, 'device-offline');
+    }
+    bus.publish('device-request', { instanceId: device.instanceId, deviceId, request, timeoutMs });
+    return this.forwardedRequests.waitForResponse(request.requestId, timeoutMs);
+  }
+}

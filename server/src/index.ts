@@ -1,0 +1,11 @@
+export type { Mailer } from './account/mailer';
+export { createUser, findUserByEmail } from './account/queries';
+export { createSession } from './auth/sessions';
+export type { ServerContext } from './context';
+export { createServer, type ServerDependencies } from './createServer';
+export type { Database } from './database/database';
+export { registerDevice } from './devices/queries';
+export { migrateDatabase } from './migrate';
+export { createLogger } from './runtime/logger';
+export { importHistory } from './telemetry/importHistory';
+export { saveVariables } from './variables/declarations';

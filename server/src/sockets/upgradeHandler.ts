@@ -1,0 +1,74 @@
+import { STATUS_CODES, type IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { ERROR_STATUSES, MAX_FRAME_BYTES } from '@tinwire/protocol';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { parseBearerToken } from '../auth/tokens';
+import type { ServerContext } from '../context';
+import { authenticateDevice } from '../devices/deviceTokens';
+import { ApiError } from '../http/apiError';
+import { convertToApiError } from '../http/errorHandler';
+import { SECOND_MS } from '../runtime/clock';
+
+const WEB_SOCKET_OPTIONS = {
+  noServer: true,
+  clientTracking: false,
+  maxPayload: MAX_FRAME_BYTES,
+  // A half-open peer never answers the close frame.
+  closeTimeout: 2 * SECOND_MS,
+};
+
+function rejectUpgrade(socket: Duplex, { code, message }: ApiError): void {
+  const status = ERROR_STATUSES[code];
+  const body = JSON.stringify({ error: { code, message } });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  socket.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => socket.destroy());
+}
+
+/** Returns the function that takes over the socket at `path`. */
+async function authorizeUpgrade(
+  { database, appSockets, gateway }: ServerContext,
+  path: string,
+  request: IncomingMessage,
+): Promise<(webSocket: WebSocket) => void> {
+  if (path === '/ws/app') return (webSocket) => appSockets.accept(webSocket);
+  if (path !== '/ws/device') throw new ApiError('not-found', `No WebSocket at ${path}`);
+
+  const token = parseBearerToken(request.headers.authorization);
+  const identity = token && (await authenticateDevice(database, token));
+  if (!identity) throw new ApiError('unauthorized', 'The device token is missing or revoked');
+  return (webSocket) => gateway.accept(webSocket, identity);
+}
+
+function observeSocket({ logger, metrics }: ServerContext, path: string, webSocket: WebSocket) {
+  metrics.openSockets.inc({ path });
+  webSocket.on('close', () => metrics.openSockets.dec({ path }));
+  webSocket.on('error', (error) => logger.debug({ error, path }, 'WebSocket failed'));
+}
+
+/** Routes HTTP upgrades to /ws/app and /ws/device. After `close`, they are refused with 503. */
+export function createUpgradeHandler(context: ServerContext) {
+  const webSocketServer = new WebSocketServer(WEB_SOCKET_OPTIONS);
+
+  async function handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer) {
+    const [path = ''] = (request.url ?? '').split('?');
+    const destroySocket = () => socket.destroy();
+    socket.on('error', destroySocket);
+    try {
+      const acceptSocket = await authorizeUpgrade(context, path, request);
+      socket.off('error', destroySocket);
+      webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
+        observeSocket(context, path, webSocket);
+        acceptSocket(webSocket);
+      });
+    } catch (error) {
+      rejectUpgrade(socket, convertToApiError(error, context.logger));
+    }
+  }
+
+  return { handleUpgrade, close: () => webSocketServer.close() };
+}

@@ -1,0 +1,51 @@
+import type { VariableValue } from '@tinwire/protocol';
+import type { Database } from '../database/database';
+import { DAY_MS } from '../runtime/clock';
+
+export interface StoredPoint {
+  variableId: number;
+  ts: number;
+  value: VariableValue;
+}
+
+/** Only the points that are new reach the rollup queue, so a resent point is counted once. */
+const INSERT_POINTS = {
+  name: 'insert-points',
+  text: `
+    WITH inserted AS (
+      INSERT INTO telemetry_points (variable_id, ts, number, json_value)
+      SELECT * FROM unnest($1::integer[], $2::bigint[], $3::float8[], $4::jsonb[])
+      ON CONFLICT DO NOTHING
+      RETURNING variable_id, ts, number)
+    INSERT INTO rollup_queue (point_count, variable_ids, timestamps, numbers)
+    SELECT count(*), array_agg(variable_id), array_agg(ts), array_agg(number)
+    FROM inserted HAVING count(*) > 0
+    RETURNING point_count`,
+};
+
+function convertToNumber(value: VariableValue): number | null {
+  return typeof value === 'number' || typeof value === 'boolean' ? Number(value) : null;
+}
+
+/** Inserts raw points, and creates the partition of a day when its first point arrives. */
+export class PointStore {
+  private readonly partitionedDays = new Set<number>();
+
+  constructor(private readonly database: Database) {}
+
+  /** Commits `points` in one statement and returns how many of them were new. */
+  async insertPoints(points: StoredPoint[]): Promise<number> {
+    for (const day of new Set(points.map(({ ts }) => Math.floor(ts / DAY_MS)))) {
+      if (this.partitionedDays.has(day)) continue;
+      await this.database.execute('SELECT create_day_partitions($1)', [day * DAY_MS]);
+      this.partitionedDays.add(day);
+    }
+    const result = await this.database.queryOptionalRow<{ pointCount: number }>(INSERT_POINTS, [
+      points.map(({ variableId }) => variableId),
+      points.map(({ ts }) => ts),
+      points.map(({ value }) => convertToNumber(value)),
+      points.map(({ value }) => (typeof value === 'number' ? null : JSON.stringify(value))),
+    ]);
+    return result?.pointCount ?? 0;
+  }
+}

@@ -1,0 +1,61 @@
+import { endpoints, listTileKinds } from '@tinwire/protocol';
+import type { ServerContext } from '../context';
+import { ApiError } from '../http/apiError';
+import { requestHistoryPurge } from '../telemetry/retention';
+import {
+  deleteUndeclaredVariable,
+  getTile,
+  getVariableDefinition,
+  listTiles,
+  listVariables,
+  reorderTiles,
+  updateTileKind,
+} from './queries';
+
+export function registerVariableRoutes(context: ServerContext): void {
+  const { api, appSockets, bus, database } = context;
+
+  function publishChange(userId: string, deviceId: string): void {
+    appSockets.publish(userId, { type: 'changed', deviceId, resource: 'variables' });
+  }
+
+  api.register(endpoints.listVariables, ({ params }) => listVariables(database, params.deviceId));
+
+  api.register(endpoints.listTiles, ({ params }) => listTiles(database, params.deviceId));
+
+  api.register(endpoints.reorderTiles, async ({ userId, params: { deviceId }, body }) => {
+    await reorderTiles(database, deviceId, body.tileIds);
+    publishChange(userId, deviceId);
+    return listTiles(database, deviceId);
+  });
+
+  api.register(
+    endpoints.updateTile,
+    async ({ userId, params: { deviceId, tileId }, body: { kind } }) => {
+      const tile = await getTile(database, deviceId, tileId);
+      const kinds = listTileKinds(
+        await getVariableDefinition(database, deviceId, tile.variableKey),
+      );
+      if (!kinds.includes(kind)) {
+        throw new ApiError(
+          'invalid-request',
+          `kind must be one of ${kinds.join(', ')}, got ${kind}`,
+        );
+      }
+      await updateTileKind(database, tileId, kind);
+      publishChange(userId, deviceId);
+      return { ...tile, kind };
+    },
+  );
+
+  api.register(endpoints.deleteTile, async ({ userId, params: { deviceId, tileId } }) => {
+    const { variableKey } = await getTile(database, deviceId, tileId);
+    if (!(await deleteUndeclaredVariable(database, deviceId, variableKey))) {
+      const message = `The script still publishes ${JSON.stringify(variableKey)}`;
+      throw new ApiError('script-active', message);
+    }
+    bus.publish('variable-deleted', { deviceId });
+    publishChange(userId, deviceId);
+    await requestHistoryPurge(context);
+  });
+}
