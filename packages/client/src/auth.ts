@@ -1,0 +1,139 @@
+import { tokenResponseSchema } from '@tinwire/protocol';
+import { ApiError } from './apiError';
+import { fetchBytes, parseJsonBytes } from './http';
+
+/** RFC 6749, section 5.2: the status of `invalid_grant`. */
+const REJECTED_GRANT_STATUS = 400;
+const REVOKE_TIMEOUT_MS = 3_000;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenStore {
+  loadTokens(): Promise<Tokens | null>;
+  saveTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+export interface ClientOptions {
+  /** Without a trailing slash. */
+  serverUrl: string;
+  clientId: string;
+  tokenStore: TokenStore;
+  /** Called when the server rejects the refresh token, and never for a network error or a 5xx. */
+  onSessionExpired: () => void;
+}
+
+interface AuthorizationGrant {
+  code: string;
+  codeVerifier: string;
+  redirectUri: string;
+}
+
+/** Owns the tokens of one sign-in, and the refresh that REST calls and the socket share. */
+export class Auth {
+  private readonly options: ClientOptions;
+  private tokens: Tokens | null = null;
+  private pendingRefresh: Promise<string> | null = null;
+
+  constructor(options: ClientOptions) {
+    this.options = options;
+  }
+
+  async exchangeCode({ code, codeVerifier, redirectUri }: AuthorizationGrant): Promise<void> {
+    const tokens = await this.requestTokens({
+      grant_type: 'authorization_code',
+      code,
+      code_verifier: codeVerifier,
+      redirect_uri: redirectUri,
+    });
+    await this.saveTokens(tokens);
+  }
+
+  async getAccessToken(): Promise<string> {
+    this.tokens ??= await this.options.tokenStore.loadTokens();
+    if (!this.tokens) {
+      throw createUnauthorizedError();
+    }
+    return this.tokens.accessToken;
+  }
+
+  /** Returns a successor to `rejectedAccessToken`. Concurrent callers share one request. */
+  refreshAccessToken(rejectedAccessToken: string): Promise<string> {
+    this.pendingRefresh ??= this.rotateTokens(rejectedAccessToken).finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  /** Forgets the tokens even when the server cannot be told to revoke them. */
+  async signOut(): Promise<void> {
+    // A refresh that finished later would store its tokens again.
+    await this.pendingRefresh?.catch(() => null);
+    const tokens = await this.options.tokenStore.loadTokens();
+    await this.clearTokens();
+    if (tokens) {
+      const fields = { token: tokens.refreshToken };
+      await this.postForm('/oauth/revoke', fields, REVOKE_TIMEOUT_MS).catch(() => null);
+    }
+  }
+
+  private async rotateTokens(rejectedAccessToken: string): Promise<string> {
+    // An earlier caller, or another browser tab, may have rotated them already.
+    this.tokens = await this.options.tokenStore.loadTokens();
+    if (!this.tokens) {
+      return this.expireSession();
+    }
+    if (this.tokens.accessToken !== rejectedAccessToken) {
+      return this.tokens.accessToken;
+    }
+    try {
+      const fields = { grant_type: 'refresh_token', refresh_token: this.tokens.refreshToken };
+      const tokens = await this.requestTokens(fields);
+      await this.saveTokens(tokens);
+      return tokens.accessToken;
+    } catch (error) {
+      if (error instanceof ApiError && error.status === REJECTED_GRANT_STATUS) {
+        return this.expireSession();
+      }
+      throw error;
+    }
+  }
+
+  private async expireSession(): Promise<never> {
+    await this.clearTokens();
+    this.options.onSessionExpired();
+    throw createUnauthorizedError();
+  }
+
+  private saveTokens(tokens: Tokens): Promise<void> {
+    this.tokens = tokens;
+    return this.options.tokenStore.saveTokens(tokens);
+  }
+
+  private async clearTokens(): Promise<void> {
+    await this.options.tokenStore.clearTokens();
+    this.tokens = null;
+  }
+
+  private async requestTokens(fields: Record<string, string>): Promise<Tokens> {
+    const body = await this.postForm('/oauth/token', fields);
+    const response = tokenResponseSchema.parse(parseJsonBytes(body));
+    return { accessToken: response.access_token, refreshToken: response.refresh_token };
+  }
+
+  private postForm(path: string, fields: Record<string, string>, timeoutMs?: number) {
+    return fetchBytes(this.options.serverUrl + path, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+      body: new URLSearchParams({ ...fields, client_id: this.options.clientId }).toString(),
+      timeoutMs,
+    });
+  }
+}
+
+function createUnauthorizedError(): ApiError {
+  return new ApiError('unauthorized', 'No valid tokens are stored', 401);
+}
