@@ -58,6 +58,8 @@ export interface PinParameter extends ParameterBase {
 export interface BusParameter extends ParameterBase {
   readonly type: 'bus';
   readonly bus: BusKind;
+  /** An optional pin of the bus that this part cannot work without. */
+  readonly requiredPin?: string;
 }
 
 /** Positional arguments bind in this order, and every parameter can also be given by name. */
@@ -106,4 +108,4 @@ export interface PeripheralDefinition extends ReferenceFields {
   readonly resources?: Readonly<Partial<Record<ChipResource, number>>>;
 }
 
-export type ChipResource = BusKind | 'i2s' | 'pwm' | 'camera';
+export type ChipResource = BusKind | 'i2s' | 'pwm' | 'rmt' | 'camera';
