@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Mailer } from './account/mailer';
 import { registerAccountRoutes } from './account/routes';
+import { registerAuth } from './auth/registerAuth';
 import { createContext, type ServerSettings } from './context';
 import { registerDeviceRoutes } from './devices/routes';
 import { createLifecycle, type Server } from './lifecycle';
@@ -21,6 +22,7 @@ export interface ServerDependencies {
 export function createServer(dependencies: ServerDependencies): Server {
   const { settings, clock = systemClock, logger } = dependencies;
   const context = createContext(settings, clock, logger);
+  registerAuth(context, dependencies.mailer);
   registerAccountRoutes(context);
   registerDeviceRoutes(context);
   registerVariableRoutes(context);

@@ -6,7 +6,8 @@ export const MOBILE_CLIENT_ID = 'tinwire-mobile';
 export const MOBILE_REDIRECT_URI = 'tinwire://auth';
 export const WEB_CLIENT_ID = 'tinwire-web';
 
-export const displayNameSchema = textSchema.trim().min(1).max(60);
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+export const displayNameSchema = textSchema.trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 
 export const userSchema = z.object({
   id: idSchema,

@@ -1,6 +1,7 @@
 import type { Locale, User } from '@tinwire/protocol';
 import { hashPassword } from '../auth/passwords';
 import type { Queryable } from '../database/database';
+import { ApiError } from '../http/apiError';
 
 const USER_COLUMNS = 'id, email, display_name, locale, time_zone, created_at';
 
@@ -24,8 +25,16 @@ export async function createUser(database: Queryable, user: NewUser, now: number
   );
 }
 
-export function getUser(database: Queryable, userId: string): Promise<User> {
-  return database.queryRow<User>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+export function findUser(database: Queryable, userId: string): Promise<User | undefined> {
+  return database.queryOptionalRow<User>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [
+    userId,
+  ]);
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<User> {
+  const user = await findUser(database, userId);
+  if (!user) throw new ApiError('not-found', `No user with id ${userId}`);
+  return user;
 }
 
 export function findUserByEmail(database: Queryable, email: string) {

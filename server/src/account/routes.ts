@@ -4,6 +4,7 @@ import { cleanUpDeletedDevices } from '../devices/cleanUp';
 import { listDevices } from '../devices/queries';
 import { listUtcOffsets } from '../gateway/utcOffsets';
 import { ApiError } from '../http/apiError';
+import { cancelJobsOf } from '../jobs/jobQueue';
 import { deleteUser, getUser, updateUser } from './queries';
 
 function assertTimeZone(timeZone: string | undefined): void {
@@ -37,6 +38,7 @@ export function registerAccountRoutes(context: ServerContext): void {
   api.register(endpoints.deleteUser, async ({ userId }) => {
     const { sessionIds, deviceIds } = await deleteUser(database, userId);
     bus.publish('sessions-ended', { sessionIds });
+    await cancelJobsOf(database, [userId]);
     await cleanUpDeletedDevices(context, deviceIds);
   });
 }

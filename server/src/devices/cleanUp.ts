@@ -1,10 +1,10 @@
 import type { Infrastructure } from '../infrastructure';
-import { cancelDeviceJobs } from '../jobs/jobQueue';
+import { cancelJobsOf } from '../jobs/jobQueue';
 import { requestHistoryPurge } from '../telemetry/retention';
 
 /** Removes what no foreign key cascades to: the sockets, the waiting jobs and the history. */
 export async function cleanUpDeletedDevices(infrastructure: Infrastructure, deviceIds: string[]) {
   infrastructure.bus.publish('devices-deleted', { deviceIds });
-  await cancelDeviceJobs(infrastructure.database, deviceIds);
+  await cancelJobsOf(infrastructure.database, deviceIds);
   await requestHistoryPurge(infrastructure);
 }

@@ -17,7 +17,7 @@ const CONCURRENCY = 8;
 
 interface EnqueueOptions {
   delayMs?: number;
-  /** `name:deviceId`, then any further parts. It replaces the waiting job with the same key. */
+  /** `name:deviceId` or `name:userId`, then any more parts. Replaces a waiting job of that key. */
   key?: string;
   /** Defaults to 25. The delay after attempt n is e^n seconds. */
   maxAttempts?: number;
@@ -32,11 +32,12 @@ export async function cancelJob(database: Queryable, key: string): Promise<void>
   await database.execute('SELECT graphile_worker.remove_job($1)', [key]);
 }
 
-export async function cancelDeviceJobs(database: Queryable, deviceIds: string[]): Promise<void> {
+/** Cancels the jobs whose key names one of these devices or users. */
+export async function cancelJobsOf(database: Queryable, ids: string[]): Promise<void> {
   await database.execute(
     `SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs
      WHERE split_part(key, ':', 2) = ANY($1)`,
-    [deviceIds],
+    [ids],
   );
 }
 
@@ -110,9 +111,11 @@ export class JobQueue {
   private createWorkerEvents(): WorkerEvents {
     const events: WorkerEvents = new EventEmitter();
     return events.on('pool:listen:success', ({ client, workerPool }) => {
-      client
-        .query('SELECT pg_advisory_lock_shared(hashtext($1))', [workerPool.id])
-        .catch((error: unknown) => this.logger.warn({ error }, 'Job runner lock failed'));
+      client.once('drain', () => {
+        client
+          .query('SELECT pg_advisory_lock_shared(hashtext($1))', [workerPool.id])
+          .catch((error: unknown) => this.logger.warn({ error }, 'Job runner lock failed'));
+      });
     });
   }
 

@@ -45,7 +45,8 @@ export const de: PageTexts = {
     },
     resetLinkExpired: {
       title: 'Dieser Link ist abgelaufen',
-      text: 'Ein Link gilt einmal und eine Stunde lang. Gib deine E-Mail-Adresse ein, um einen neuen zu erhalten.',
+      text: 'Ein Link gilt einmal und eine Stunde lang.',
+      action: 'Neuen Link anfordern',
     },
     resetUnavailable: {
       title: 'Dieser Server sendet keine E-Mails',

@@ -43,7 +43,8 @@ export const en = {
     },
     resetLinkExpired: {
       title: 'This link has expired',
-      text: 'A link works once, and for one hour. Enter your email to get a new one.',
+      text: 'A link works once, and for one hour.',
+      action: 'Get a new link',
     },
     resetUnavailable: {
       title: 'This server sends no email',

@@ -45,7 +45,8 @@ export const es: PageTexts = {
     },
     resetLinkExpired: {
       title: 'Este enlace ha caducado',
-      text: 'Cada enlace sirve una vez y durante una hora. Escribe tu correo para recibir otro.',
+      text: 'Cada enlace sirve una vez y durante una hora.',
+      action: 'Pedir otro enlace',
     },
     resetUnavailable: {
       title: 'Este servidor no envía correos',

@@ -45,7 +45,8 @@ export const fr: PageTexts = {
     },
     resetLinkExpired: {
       title: 'Ce lien a expiré',
-      text: 'Un lien sert une seule fois, pendant une heure. Saisissez votre e-mail pour en recevoir un autre.',
+      text: 'Un lien sert une seule fois, pendant une heure.',
+      action: 'Demander un nouveau lien',
     },
     resetUnavailable: {
       title: 'Ce serveur n’envoie pas d’e-mails',

@@ -45,7 +45,8 @@ export const pt: PageTexts = {
     },
     resetLinkExpired: {
       title: 'Este link expirou',
-      text: 'Cada link funciona uma vez e por uma hora. Digite seu e-mail para receber outro.',
+      text: 'Cada link funciona uma vez e por uma hora.',
+      action: 'Pedir outro link',
     },
     resetUnavailable: {
       title: 'Este servidor não envia e-mails',
