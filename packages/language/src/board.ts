@@ -1,3 +1,22 @@
 // What a board imports. It excludes the checker and the editor support, which would not fit in flash.
+export { COMMANDS, type CommandName } from './catalog/commands';
+export { findCommand, findMethod, findPeripheral } from './catalog/lookup';
+export { PERIPHERALS, type PeripheralType } from './catalog/peripherals';
+export { compileLine } from './compiler/compileLine';
+export { compileProgram } from './compiler/compileProgram';
+export type * from './compiler/program';
+export { ParseError } from './parser/parseError';
+export * from './vm/arguments';
+export type { Routine } from './vm/bytecode';
+export { appendItem, removeItem } from './vm/containers';
+export * from './vm/environment';
+export * from './vm/expectations';
+export * from './vm/formatValue';
+export * from './vm/json';
+export * from './vm/limits';
+export { checkStringLength, MemoryMeter } from './vm/memory';
+export { COMPARISONS } from './vm/operators';
 export * from './vm/runtimeError';
+export * from './vm/task';
+export * from './vm/undefinedError';
 export * from './vm/values';

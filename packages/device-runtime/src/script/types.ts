@@ -41,14 +41,16 @@ export type ScriptHardware = Pick<
 export interface ScriptHost {
   hardware: ScriptHardware;
   wallClock: ScriptWallClock;
-  /** Holds the keys `controls`, `alerts` and `saved`. */
+  /** Holds the keys `controls`, `alerts`, `alertTimes` and `saved`. */
   values: StoredValues;
   /** Precedes the first `publishValue` of a key, and follows each change of its declaration. */
   declareVariable(declaration: VariableDeclaration): void;
   publishValue(key: string, value: VariableValue): void;
   printText(text: string): void;
-  /** A failed run of a handler, a failed request or a failed read. The script keeps running. */
+  /** A run of a handler failed. The script keeps running. */
   reportError(error: CodedMessage): void;
+  /** Says why a read or a request gave `null`. The run continues. */
+  reportWarning(warning: CodedMessage): void;
   raiseAlert(alert: ScriptAlert): void;
   /** Called with the cause after three failed reads or runs in a row, and with null on recovery. */
   setFailing(cause: CodedMessage | null): void;

@@ -1,0 +1,28 @@
+import {
+  appendItem,
+  MAX_ITEM_COUNT,
+  Position,
+  removeItem,
+  roundToDecimals,
+} from '@tinwire/language/board';
+import type { Commands } from './types';
+
+export const CONVERSION_COMMANDS = {
+  create_position: ([lat, lon]) => new Position(lat, lon),
+  get_length: ([value]) => (value instanceof Map ? value.size : value.length),
+  format_number: ([value, decimals]) => roundToDecimals(value, decimals).toFixed(decimals),
+  // A text input holds what the owner typed, which may have a decimal comma or a typographic minus.
+  parse_number: ([text]) =>
+    text.trim() === '' ? null : Number(text.replace(',', '.').replace('−', '-')),
+  // One item past the limit is enough to raise the error without building the whole list.
+  split_string: ([text, separator]) => text.split(separator, MAX_ITEM_COUNT + 1),
+  slice_string: ([text, start, end]) => text.slice(start, end ?? undefined),
+} satisfies Partial<Commands>;
+
+export const LIST_COMMANDS = {
+  append_item([list, item], { memory }) {
+    appendItem(list, item, memory);
+    return null;
+  },
+  remove_item: ([list, index]) => removeItem(list, index),
+} satisfies Partial<Commands>;
