@@ -6,8 +6,8 @@ import esEditor from '../locales/es/editor.json';
 import esTerminal from '../locales/es/terminal.json';
 import frEditor from '../locales/fr/editor.json';
 import frTerminal from '../locales/fr/terminal.json';
-import ptEditor from '../locales/pt-BR/editor.json';
-import ptTerminal from '../locales/pt-BR/terminal.json';
+import ptEditor from '../locales/pt/editor.json';
+import ptTerminal from '../locales/pt/terminal.json';
 
 /** The i18next namespaces that both the phone app and the browser editor register. */
 export const editorTranslations = {
@@ -15,5 +15,5 @@ export const editorTranslations = {
   de: { editor: deEditor, terminal: deTerminal },
   es: { editor: esEditor, terminal: esTerminal },
   fr: { editor: frEditor, terminal: frTerminal },
-  'pt-BR': { editor: ptEditor, terminal: ptTerminal },
+  pt: { editor: ptEditor, terminal: ptTerminal },
 };

@@ -1,0 +1,3 @@
+import { renderPage } from '../shared/renderPage';
+
+await renderPage('flash', null);

@@ -1,0 +1,21 @@
+import { editorTranslations } from '@tinwire/editor/translations';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import pt from './locales/pt.json';
+
+export const resources = {
+  en: { common: en, ...editorTranslations.en },
+  de: { common: de, ...editorTranslations.de },
+  es: { common: es, ...editorTranslations.es },
+  fr: { common: fr, ...editorTranslations.fr },
+  pt: { common: pt, ...editorTranslations.pt },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof resources.en;
+  }
+}

@@ -1,0 +1,14 @@
+.icon {
+  display: inline-flex;
+  flex: none;
+  fill: currentColor;
+  stroke: currentColor;
+}
+
+.icon :global(.ionicon-fill-none) {
+  fill: none;
+}
+
+.icon :global(.ionicon-stroke-width) {
+  stroke-width: 36px;
+}
