@@ -26,6 +26,8 @@ export interface ServerSettings {
   /** Further redirects of the `tinwire-mobile` client, which match exactly. */
   extraRedirectUris?: string[];
   corsOrigins?: string[];
+  /** Holds what `npm run firmware:build` writes. Without it, no build is on offer. */
+  firmwareDirectory?: string;
 }
 
 /** What a feature receives when it registers its routes, frame handlers and jobs. */

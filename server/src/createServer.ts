@@ -4,6 +4,7 @@ import { registerAccountRoutes } from './account/routes';
 import { registerAuth } from './auth/registerAuth';
 import { createContext, type ServerSettings } from './context';
 import { registerDeviceRoutes } from './devices/routes';
+import { registerFirmware } from './firmware/registerFirmware';
 import { createLifecycle, type Server } from './lifecycle';
 import { systemClock, type Clock } from './runtime/clock';
 import { registerTelemetry } from './telemetry/registerTelemetry';
@@ -28,5 +29,6 @@ export function createServer(dependencies: ServerDependencies): Server {
   registerVariableRoutes(context);
   registerControls(context);
   registerTelemetry(context);
+  registerFirmware(context);
   return createLifecycle(context);
 }

@@ -21,6 +21,7 @@ function createDependencies(config: Config): ServerDependencies {
       databasePoolSize: config.DATABASE_POOL_SIZE,
       trustedProxies: config.TRUSTED_PROXIES,
       isSignUpClosed: config.SIGN_UP_CLOSED,
+      firmwareDirectory: config.FIRMWARE_DIRECTORY,
     },
     logger,
     mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, mailSender) : undefined,

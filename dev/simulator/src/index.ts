@@ -2,3 +2,9 @@ export { MemoryFileSystem } from './system/memoryFileSystem';
 export { MemoryKeyValueStore } from './system/memoryKeyValueStore';
 export { nodeEncoding } from './system/nodeEncoding';
 export { VirtualClock } from './system/virtualClock';
+export { TEST_SIGNING_KEY } from './system/nodeCryptography';
+export {
+  createSimulatedImage,
+  SIMULATED_FIRMWARE_VERSION,
+  type SimulatedFirmware,
+} from './system/simulatedImage';

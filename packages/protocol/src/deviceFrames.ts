@@ -19,14 +19,16 @@ export type FileErrorCode =
   | 'limit-reached'
   | 'script-active';
 
-/** Codes of the messages that a board reports itself. The reference package has their texts. */
+/** Codes of the messages about a board itself. The reference package has their texts. */
 export type DeviceMessageCode =
   | FileErrorCode
   | 'alerts-dropped'
   | 'board-crashed'
   | 'device-busy'
   | 'device-timeout'
+  | 'firmware-interrupted'
   | 'firmware-invalid'
+  | 'firmware-no-reconnect'
   | 'firmware-signature-invalid'
   | 'firmware-too-large'
   | 'firmware-wrong-build'

@@ -49,6 +49,10 @@ export const firmwareBuildSchema = z.object({
 });
 export type FirmwareBuild = z.infer<typeof firmwareBuildSchema>;
 
+/** The file in FIRMWARE_DIRECTORY that lists its builds. */
+export const FIRMWARE_INDEX_FILENAME = 'index.json';
+export const firmwareIndexSchema = z.array(firmwareBuildSchema);
+
 export const firmwareUpdateSchema = z.object({
   state: z.enum(['current', 'available', 'sending', 'restarting', 'done', 'failed', 'rolled_back']),
   /** The version on offer or being installed. */
@@ -59,7 +63,7 @@ export const firmwareUpdateSchema = z.object({
 export type FirmwareUpdate = z.infer<typeof firmwareUpdateSchema>;
 
 export const firmwareEndpoints = {
-  listFirmwareBuilds: { method: 'GET', path: '/firmware', response: z.array(firmwareBuildSchema) },
+  listFirmwareBuilds: { method: 'GET', path: '/firmware', response: firmwareIndexSchema },
   /** Responds with application/octet-stream. */
   downloadFirmwareImage: {
     method: 'GET',

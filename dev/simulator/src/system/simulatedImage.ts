@@ -1,5 +1,6 @@
 import type { BuildName } from '@tinwire/protocol';
 
+export const SIMULATED_FIRMWARE_VERSION = '1.0.0';
 const MAGIC_LINE = 'Simulated Tinwire firmware';
 
 export interface SimulatedFirmware {

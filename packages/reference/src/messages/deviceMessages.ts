@@ -51,12 +51,26 @@ export const deviceMessages: MessageTable<DeviceMessageCode> = {
     fr: 'La carte n’a aucun fichier nommé « {path} ».',
     pt: 'A placa não tem nenhum arquivo chamado “{path}”.',
   },
+  'firmware-interrupted': {
+    en: 'The connection to the board was lost. It still runs its old firmware.',
+    de: 'Die Verbindung zum Board ist abgebrochen. Es läuft weiter mit der alten Firmware.',
+    es: 'Se perdió la conexión con la placa. Sigue con su firmware anterior.',
+    fr: 'La connexion à la carte a été perdue. Elle garde son ancien firmware.',
+    pt: 'A conexão com a placa caiu. Ela continua com o firmware anterior.',
+  },
   'firmware-invalid': {
     en: 'The board found the firmware image damaged.',
     de: 'Das Board hat das Firmware-Image als beschädigt erkannt.',
     es: 'La placa detectó que la imagen del firmware está dañada.',
     fr: 'La carte a détecté que l’image du firmware est endommagée.',
     pt: 'A placa detectou que a imagem do firmware está danificada.',
+  },
+  'firmware-no-reconnect': {
+    en: 'The board has not come back since it restarted. Check its power and Wi-Fi.',
+    de: 'Das Board hat sich seit dem Neustart nicht gemeldet. Prüfe Stromversorgung und WLAN.',
+    es: 'La placa no ha vuelto a conectarse desde que se reinició. Revisa su alimentación y el Wi-Fi.',
+    fr: 'La carte ne s’est pas reconnectée depuis son redémarrage. Vérifiez son alimentation et le Wi-Fi.',
+    pt: 'A placa não voltou desde que reiniciou. Verifique a alimentação e o Wi-Fi.',
   },
   'firmware-signature-invalid': {
     en: 'This firmware is not signed with the key that the board trusts. Flash the board over USB to install it.',

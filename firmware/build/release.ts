@@ -1,0 +1,66 @@
+import { createHash, type KeyObject, sign } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { formatSignedMessage } from '@tinwire/device-runtime';
+import {
+  type BuildName,
+  FIRMWARE_INDEX_FILENAME,
+  type FirmwareBuild,
+  type FirmwareImage,
+  firmwareIndexSchema,
+} from '@tinwire/protocol';
+
+export interface CompiledBuild {
+  name: BuildName;
+  version: string;
+  images: (Pick<FirmwareImage, 'role' | 'offset'> & { bytes: Uint8Array })[];
+}
+
+/** Signs a build and adds it to the index in `directory`, in place of its previous version. */
+export async function releaseBuild(
+  directory: string,
+  build: CompiledBuild,
+  signingKey: KeyObject,
+): Promise<FirmwareBuild> {
+  const { name, version } = build;
+  await mkdir(directory, { recursive: true });
+  const images = await writeImages(directory, build);
+  const app = images.find(({ role }) => role === 'app');
+  if (!app) throw new Error(`Build ${name} has no image with role "app"`);
+
+  const message = formatSignedMessage({ build: name, version, sha256: app.sha256 });
+  const signature = sign('sha256', Buffer.from(message), signingKey).toString('base64');
+  const entry = { name, version, images, signature };
+  await replaceIndexEntry(join(directory, FIRMWARE_INDEX_FILENAME), entry);
+  return entry;
+}
+
+/** A file name includes the hash, so a release never changes a file that is being downloaded. */
+function writeImages(
+  directory: string,
+  { name, version, images }: CompiledBuild,
+): Promise<FirmwareImage[]> {
+  return Promise.all(
+    images.map(async ({ role, offset, bytes }) => {
+      const sha256 = createHash('sha256').update(bytes).digest('hex');
+      const filename = `${name}-${version}-${role}-${sha256.slice(0, 8)}.bin`;
+      await writeFileAtomically(join(directory, filename), bytes);
+      return { role, filename, offset, sizeBytes: bytes.length, sha256 };
+    }),
+  );
+}
+
+async function replaceIndexEntry(indexPath: string, entry: FirmwareBuild): Promise<void> {
+  const json = existsSync(indexPath) ? await readFile(indexPath, 'utf8') : '[]';
+  const otherEntries = firmwareIndexSchema
+    .parse(JSON.parse(json))
+    .filter(({ name }) => name !== entry.name);
+  await writeFileAtomically(indexPath, JSON.stringify([...otherEntries, entry], null, 2));
+}
+
+async function writeFileAtomically(path: string, content: string | Uint8Array): Promise<void> {
+  const temporaryPath = `${path}.${process.pid}.tmp`;
+  await writeFile(temporaryPath, content);
+  await rename(temporaryPath, path);
+}
