@@ -7,3 +7,4 @@ export { formatSignedMessage } from './device/firmwareUpdater';
 export { NetworkSettings } from './device/storage/networkSettings';
 export { compileScript } from './script/compileScript';
 export { startScript } from './script/startScript';
+export { startDevice } from './device/device';

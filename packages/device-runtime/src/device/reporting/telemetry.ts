@@ -3,6 +3,7 @@ import type { System } from '../../hardware/system';
 import type { Session } from '../connection/session';
 import { createMessage } from '../messages';
 import { DeferredCall } from '../timers';
+import { TokenBucket } from '../tokenBucket';
 import type { WallClock } from '../wallClock';
 import { type Batch, readPoints, TelemetryBuffer } from './telemetryBuffer';
 import type { Terminal } from './terminal';
@@ -10,7 +11,10 @@ import type { Terminal } from './terminal';
 const MAX_UNACKNOWLEDGED_BATCHES = 4;
 /** The buffer takes this share of the memory that is free at boot, up to `MAX_BUFFER_BYTES`. */
 const BUFFER_MEMORY_SHARE = 1 / 6;
-const MAX_BUFFER_BYTES = 512 * 1024;
+/** A full buffer and the frame rate both stay within what the server accepts from one board. */
+const MAX_BUFFER_BYTES = 256 * 1024;
+const FRAME_BUDGET = { capacity: 200, tokensPerSecond: 200 };
+const THROTTLE_DELAY_MS = 20;
 const DROP_REPORT_DELAY_MS = 1_000;
 
 /** Sends the script's variables and points, and resends points until the server has stored them. */
@@ -21,6 +25,7 @@ export class Telemetry {
   /** Null until a script starts, so that a stopped board leaves the server's declarations alone. */
   private declarations: Map<string, VariableDeclaration> | null = null;
   private hasUnsentDeclarations = false;
+  private readonly frameBudget: TokenBucket;
   private readonly sending: DeferredCall;
   private readonly dropReport: DeferredCall;
 
@@ -31,6 +36,7 @@ export class Telemetry {
   ) {
     const memoryShareBytes = system.getFreeMemoryBytes() * BUFFER_MEMORY_SHARE;
     this.buffer = new TelemetryBuffer(Math.min(memoryShareBytes, MAX_BUFFER_BYTES));
+    this.frameBudget = new TokenBucket(system.clock, FRAME_BUDGET);
     this.sending = new DeferredCall(system.clock, () => this.sendPending());
     this.dropReport = new DeferredCall(system.clock, () => this.reportDroppedPoints());
   }
@@ -69,7 +75,9 @@ export class Telemetry {
     }
     for (const batch of this.buffer.getOldestBatches(MAX_UNACKNOWLEDGED_BATCHES)) {
       const hasWindow = this.sentBatches.size < MAX_UNACKNOWLEDGED_BATCHES;
-      if (hasWindow && !this.sentBatches.has(batch)) this.sendBatch(session, batch);
+      if (!hasWindow || this.sentBatches.has(batch)) continue;
+      if (this.frameBudget.takeTokens(1)) this.sendBatch(session, batch);
+      else this.sending.schedule(THROTTLE_DELAY_MS);
     }
     this.dropReport.schedule(DROP_REPORT_DELAY_MS);
   }

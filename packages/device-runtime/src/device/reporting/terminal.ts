@@ -56,6 +56,11 @@ export class Terminal {
     else this.countDroppedLine();
   }
 
+  writeScriptWarning(warning: CodedMessage): void {
+    if (this.errorBudget.takeTokens(1)) this.writeNotice(warning);
+    else this.countDroppedLine();
+  }
+
   writeText(text: string): void {
     this.writeLine({ direction: 'out', text: text.slice(0, MAX_TERMINAL_TEXT_LENGTH) });
   }

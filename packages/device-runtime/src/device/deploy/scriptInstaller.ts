@@ -1,0 +1,103 @@
+import type { CodedMessage } from '@tinwire/protocol';
+import { FileError, type System } from '../../hardware/system';
+import type { CompiledScript } from '../../script/compileScript';
+import type { TransferSink } from '../files/transfers';
+import { checkPath, type UserFiles } from '../files/userFiles';
+import { createMessage } from '../messages';
+import { compileFile } from './compileFile';
+import { INCOMING_PATH, type ScriptStore } from './scriptStore';
+import type { ScriptSupervisor } from './scriptSupervisor';
+
+interface InstallerOptions {
+  system: System;
+  files: UserFiles;
+  store: ScriptStore;
+  supervisor: ScriptSupervisor;
+}
+
+/** Turns a received script into the active one. Until it has compiled, the old one keeps running. */
+export class ScriptInstaller {
+  constructor(private readonly options: InstallerOptions) {}
+
+  /** Fails a deploy whose compilation crashed the board, so that the server does not repeat it. */
+  recover(): void {
+    const { system, store } = this.options;
+    const { compilingDeployId } = store.state;
+    if (compilingDeployId && system.resetReason === 'crash') {
+      this.refuseScript(compilingDeployId, createMessage('script-exceeds-memory'));
+    }
+    store.update({ compilingDeployId: null });
+  }
+
+  openSink(path: string, deployId: string, sizeBytes: number): TransferSink {
+    const disk = this.options.system.files;
+    const { active } = this.options.store.state;
+    checkPath(path);
+    const fallbackBytes = active ? (disk.getSize(active.path) ?? 0) : 0;
+    if (sizeBytes + fallbackBytes > disk.getFreeBytes()) throw new FileError('disk-full', path);
+    disk.write(INCOMING_PATH, new Uint8Array());
+    return {
+      write: (bytes) => disk.append(INCOMING_PATH, bytes),
+      commit: () => this.deployScript(path, deployId),
+      discard: () => disk.remove(INCOMING_PATH),
+    };
+  }
+
+  /** Returns false, and does nothing, when `path` is not the active script. */
+  renameActiveScript(path: string, newPath: string): boolean {
+    const { store, files, supervisor } = this.options;
+    if (store.state.active?.path !== path) return false;
+    store.install(path, { active: { ...store.state.active, path: newPath } });
+    files.moveModifiedTime(path, newPath);
+    supervisor.sendStatus();
+    return true;
+  }
+
+  private deployScript(path: string, deployId: string): void {
+    const { system, store } = this.options;
+    store.update({ compilingDeployId: deployId });
+    const result = compileFile(system, INCOMING_PATH);
+    store.update({ compilingDeployId: null });
+    if ('error' in result) this.refuseScript(deployId, result.error);
+    else this.installScript(result.script, path, deployId);
+  }
+
+  private refuseScript(deployId: string, error: CodedMessage): void {
+    const { system, store, supervisor } = this.options;
+    system.files.remove(INCOMING_PATH);
+    supervisor.reportDeployResult(deployId, { error, recovery: 'unchanged' });
+    store.update({ lastDeployId: deployId });
+  }
+
+  private installScript(script: CompiledScript, path: string, deployId: string): void {
+    const { store, files, supervisor } = this.options;
+    this.updateFallback();
+    store.install(INCOMING_PATH, {
+      active: { path, configHash: this.hashText(script.configFingerprint) },
+      isStopped: false,
+      hasStarted: false,
+      trial: { deployId, crashCount: 0, elapsedMs: 0 },
+      lastDeployId: deployId,
+      deployResult: null,
+    });
+    files.setModifiedTime(path);
+    supervisor.runDeployedScript(script, path);
+  }
+
+  /** A script that failed keeps the earlier fallback. One that the user stopped must stay stopped. */
+  private updateFallback(): void {
+    const { store } = this.options;
+    const { active, hasStarted, isStopped, trial } = store.state;
+    const hasCrashed = trial !== null && trial.crashCount > 0;
+    if (!active || !hasStarted) return;
+    if (isStopped) store.removeFallback();
+    else if (!hasCrashed) store.saveFallback(active);
+  }
+
+  private hashText(text: string): string {
+    const { cryptography, encoding } = this.options.system;
+    const hash = cryptography.createSha256();
+    hash.update(encoding.encodeUtf8(text));
+    return hash.getHexDigest();
+  }
+}
