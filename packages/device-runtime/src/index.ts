@@ -8,3 +8,5 @@ export { NetworkSettings } from './device/storage/networkSettings';
 export { compileScript } from './script/compileScript';
 export { startScript } from './script/startScript';
 export { startDevice } from './device/device';
+export { UserFiles } from './device/files/userFiles';
+export { createScriptValues } from './device/storage/scriptValues';

@@ -9,6 +9,7 @@ interface ScheduledCallback {
 export class VirtualClock implements Clock {
   private uptimeMs = 0;
   private queue: ScheduledCallback[] = [];
+  private readonly pendingOperations = new Set<Promise<unknown>>();
 
   getUptimeMs(): number {
     return this.uptimeMs;
@@ -30,9 +31,16 @@ export class VirtualClock implements Clock {
   async advanceBy(durationMs: number): Promise<void> {
     const endMs = this.uptimeMs + durationMs;
     do {
+      if (this.pendingOperations.size > 0) await Promise.allSettled(this.pendingOperations);
       await new Promise<void>((resolve) => setImmediate(resolve));
-    } while (this.runNextTimer(endMs));
+    } while (this.pendingOperations.size > 0 || this.runNextTimer(endMs));
     this.uptimeMs = endMs;
+  }
+
+  /** Keeps `advanceBy` from moving the time while `operation`, which takes real time, is pending. */
+  pauseDuring<Result>(operation: Promise<Result>): Promise<Result> {
+    this.pendingOperations.add(operation);
+    return operation.finally(() => this.pendingOperations.delete(operation));
   }
 
   /** Like `advanceBy` and much faster, for code that awaits no promise between its timers. */

@@ -6,7 +6,7 @@ import type {
   VariableValue,
 } from '@tinwire/protocol';
 import type { Hardware } from '../hardware/hardware';
-import type { Wifi } from '../hardware/system';
+import type { BoardIdentity, Wifi } from '../hardware/system';
 
 export type ScriptAlert = Omit<DeviceAlert, 'id' | 'ts'>;
 
@@ -26,16 +26,8 @@ export interface ScriptWallClock {
 
 export type ScriptHardware = Pick<
   Hardware,
-  | 'identity'
-  | 'clock'
-  | 'io'
-  | 'files'
-  | 'encoding'
-  | 'http'
-  | 'getRandom'
-  | 'getFreeMemoryBytes'
-  | 'reboot'
-> & { wifi: Pick<Wifi, 'getRssi'> };
+  'clock' | 'io' | 'files' | 'encoding' | 'http' | 'getRandom' | 'getFreeMemoryBytes' | 'reboot'
+> & { identity: Pick<BoardIdentity, 'chip' | 'firmwareVersion'>; wifi: Pick<Wifi, 'getRssi'> };
 
 /** What a running script needs from the device. No callback is called after `stop`. */
 export interface ScriptHost {

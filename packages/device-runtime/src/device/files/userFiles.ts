@@ -14,7 +14,7 @@ const DEPLOY_RESERVE_BYTES = 32 * 1024;
 interface UserFilesOptions {
   disk: FileSystem;
   store: KeyValueStore;
-  wallClock: WallClock;
+  wallClock: Pick<WallClock, 'getTimestamp'>;
   getActiveScriptPath: () => string | null;
 }
 
