@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TrackDrawing } from '@tinwire/mobile/components/map/TrackDrawing';
+import { parseServerUrl } from '@tinwire/mobile/lib/services/serverUrl';
+import { shareFile } from '@tinwire/mobile/lib/services/shareFile';
+import { createTokenStore } from '@tinwire/mobile/lib/services/tokenStore';
+import { registerApp } from '@tinwire/mobile/registerApp';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { changeLanguage } from 'i18next';
+import { downloadFile } from './downloadFile';
+
+declare global {
+  /** Browser tests set this to the address of their own server. */
+  var tinwireServerUrl: string | undefined;
+  /** Screenshots switch the language with this, without changing the account. */
+  var setPreviewLanguage: (locale: string) => Promise<unknown>;
+}
+
+globalThis.setPreviewLanguage = changeLanguage;
+
+// In a browser, the sign-in popup returns to this page and passes its result to the opener.
+maybeCompleteAuthSession();
+
+const serverUrl = parseServerUrl(globalThis.tinwireServerUrl ?? process.env.EXPO_PUBLIC_SERVER_URL);
+
+registerApp({
+  serverUrl,
+  tokenStore: createTokenStore(AsyncStorage),
+  TrackMap: TrackDrawing,
+  shareFile: 'document' in globalThis ? downloadFile : shareFile,
+});

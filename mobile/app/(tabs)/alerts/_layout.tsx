@@ -1,0 +1,3 @@
+export { StackLayout as default } from '../../../components/app/StackLayout';
+
+export const unstable_settings = { anchor: 'index' };

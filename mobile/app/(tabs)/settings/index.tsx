@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { LargeTitleHeader, Screen } from '../../../components/ui';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<LargeTitleHeader title={t('tabs.settings')} />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '../components/ui';
+
+export default function OnboardingScreen() {
+  return <Screen header={<StackHeader />} />;
+}

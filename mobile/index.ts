@@ -1,0 +1,17 @@
+import * as SecureStore from 'expo-secure-store';
+import { TrackDrawing } from './components/map/TrackDrawing';
+import { parseServerUrl } from './lib/services/serverUrl';
+import { shareFile } from './lib/services/shareFile';
+import { createTokenStore } from './lib/services/tokenStore';
+import { registerApp } from './registerApp';
+
+registerApp({
+  serverUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
+  tokenStore: createTokenStore({
+    getItem: SecureStore.getItemAsync,
+    setItem: SecureStore.setItemAsync,
+    removeItem: SecureStore.deleteItemAsync,
+  }),
+  TrackMap: TrackDrawing,
+  shareFile,
+});

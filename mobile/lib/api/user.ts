@@ -1,0 +1,24 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { EndpointRequest, endpoints } from '@tinwire/protocol';
+import { useClient } from './client';
+
+const USER_KEY = ['user'];
+
+type UserChanges = EndpointRequest<typeof endpoints.updateUser>['body'];
+
+export function useUser() {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: USER_KEY,
+    queryFn: ({ signal }) => api.request('getUser', { signal }),
+  });
+}
+
+export function useUpdateUser() {
+  const { api } = useClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: UserChanges) => api.request('updateUser', { body }),
+    onSuccess: (user) => queryClient.setQueryData(USER_KEY, user),
+  });
+}

@@ -1,0 +1,33 @@
+import type { TokenStore } from '@tinwire/client';
+import type { Position } from '@tinwire/protocol';
+import { createContext, type ComponentType } from 'react';
+import { useRequiredContext } from '../useRequiredContext';
+
+export interface TrackMapProps {
+  /** In time order and never empty. The last position gets the marker. */
+  track: readonly Position[];
+  /** Allows panning and zooming. */
+  interactive?: boolean;
+}
+
+export interface SharedFile {
+  filename: string;
+  mimeType: string;
+  content: Uint8Array<ArrayBuffer>;
+}
+
+/** What an entry point hands to `registerApp`. */
+export interface Services {
+  /** Without a trailing slash. */
+  serverUrl: string;
+  tokenStore: TokenStore;
+  /** Fills its parent. */
+  TrackMap: ComponentType<TrackMapProps>;
+  shareFile: (file: SharedFile) => Promise<void>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
