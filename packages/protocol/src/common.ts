@@ -7,7 +7,7 @@ export type Locale = z.infer<typeof localeSchema>;
 /** Epoch milliseconds. Every time in the protocol has this form. */
 export const timestampSchema = z.int().nonnegative();
 
-export const idSchema = z.guid();
+export const idSchema = z.guid().toLowerCase();
 export const sha256Schema = z.hash('sha256');
 
 /** A string that PostgreSQL can store: no NUL and no unpaired surrogate. */

@@ -111,6 +111,7 @@ export class JobQueue {
   private createWorkerEvents(): WorkerEvents {
     const events: WorkerEvents = new EventEmitter();
     return events.on('pool:listen:success', ({ client, workerPool }) => {
+      // The runner is about to send LISTEN, and a client takes one query at a time.
       client.once('drain', () => {
         client
           .query('SELECT pg_advisory_lock_shared(hashtext($1))', [workerPool.id])

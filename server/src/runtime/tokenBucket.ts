@@ -1,6 +1,6 @@
 import { SECOND_MS } from './clock';
 
-interface RateLimit {
+export interface RateLimit {
   perSecond: number;
   burst: number;
 }

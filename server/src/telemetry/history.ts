@@ -9,6 +9,8 @@ export interface TimeRange {
   endTs: number;
 }
 
+type BucketRow = Omit<Bucket, 'mean'> & { sum: number };
+
 /** Each width divides an hour, so buckets keep their edges when the chart pans. */
 const BUCKET_WIDTHS_MS = [
   ...[1, 10, 50, 100, 250, 500],
@@ -42,6 +44,11 @@ function chooseSource(bucketMs: number): string {
           UNION ALL ${QUEUED_SOURCE}`;
 }
 
+function convertToBucket({ ts, min, max, sum, count }: BucketRow): Bucket {
+  // Rounding in the sum can put the mean of equal values just outside them.
+  return { ts, min, mean: Math.min(Math.max(sum / count, min), max), max, count };
+}
+
 /** Returns the whole of each bucket that `range` touches. */
 export async function getHistory(
   database: Queryable,
@@ -51,15 +58,12 @@ export async function getHistory(
 ): Promise<History> {
   const bucketMs = chooseBucketWidth(range, now);
   const getBucketStart = (ts: number) => ts - (ts % bucketMs);
-  const buckets = await database.queryRows<Bucket>(
-    `SELECT ts - ts % $4 AS ts, min(min), sum(sum) / sum(count) AS mean, max(max), sum(count) AS count
+  const rows = await database.queryRows<BucketRow>(
+    `SELECT ts - ts % $4 AS ts, min(min), max(max), sum(sum), sum(count) AS count
      FROM (${chooseSource(bucketMs)}) AS source
      WHERE ts >= $2 AND ts < $3 AND sum IS NOT NULL
      GROUP BY 1 ORDER BY 1`,
     [variableId, getBucketStart(range.startTs), getBucketStart(range.endTs) + bucketMs, bucketMs],
   );
-  // Rounding in the sum can put the mean of equal values just outside them.
-  for (const bucket of buckets)
-    bucket.mean = Math.min(Math.max(bucket.mean, bucket.min), bucket.max);
-  return { bucketMs, buckets };
+  return { bucketMs, buckets: rows.map(convertToBucket) };
 }

@@ -1,5 +1,5 @@
 export { findFreePort } from './findFreePort';
 export { createTestDatabase } from './testDatabase';
-export { startTestServer, type TestServer } from './testServer';
+export { startPeerServer, startTestServer, type TestServer } from './testServer';
 export { connectAppSocket, connectBoard } from './testSockets';
 export type { TestUser } from './testUser';

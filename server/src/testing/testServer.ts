@@ -7,6 +7,7 @@ import { findFreePort } from './findFreePort';
 import { TestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
 import { createTestUser, signInTestUser, type TestUser } from './testUser';
+import { waitUntil } from './waitUntil';
 
 interface TestServerOptions extends Partial<Omit<ServerDependencies, 'settings' | 'clock'>> {
   /** With `databaseUrl`, the server joins that migrated database and leaves it in place. */
@@ -78,3 +79,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Starts a second instance on the database and clock of `server`, and waits until they have met. */
+export async function startPeerServer(server: TestServer, options: TestServerOptions = {}) {
+  const settings = { databaseUrl: server.databaseUrl, ...options.settings };
+  const peer = await startTestServer({ ...options, clock: server.clock, settings });
+  const [bus, peerBus] = [server.context.bus, peer.context.bus];
+  await waitUntil(() => bus.hasPeer(peerBus.instanceId) && peerBus.hasPeer(bus.instanceId));
+  return peer;
+}
