@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
 import type { Mailer } from './account/mailer';
 import { registerAccountRoutes } from './account/routes';
@@ -10,6 +11,10 @@ import { systemClock, type Clock } from './runtime/clock';
 import { registerTelemetry } from './telemetry/registerTelemetry';
 import { registerControls } from './variables/controls';
 import { registerVariableRoutes } from './variables/routes';
+import { createWebRouter } from './web/routes';
+
+// Resolves to web/dist from both src/ and dist/.
+const WEB_DIRECTORY = fileURLToPath(new URL('../../web/dist', import.meta.url));
 
 export interface ServerDependencies {
   settings: ServerSettings;
@@ -30,5 +35,6 @@ export function createServer(dependencies: ServerDependencies): Server {
   registerControls(context);
   registerTelemetry(context);
   registerFirmware(context);
+  context.router.use(createWebRouter(WEB_DIRECTORY));
   return createLifecycle(context);
 }
