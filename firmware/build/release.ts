@@ -30,8 +30,11 @@ export async function releaseBuild(
   if (!app) throw new Error(`Build ${name} has no image with role "app"`);
 
   const message = formatSignedMessage({ build: name, version, sha256: app.sha256 });
-  const signature = sign('sha256', Buffer.from(message), signingKey).toString('base64');
-  const entry = { name, version, images, signature };
+  const signature = sign('sha256', Buffer.from(message), {
+    key: signingKey,
+    dsaEncoding: 'ieee-p1363',
+  });
+  const entry = { name, version, images, signature: signature.toString('base64') };
   await replaceIndexEntry(join(directory, FIRMWARE_INDEX_FILENAME), entry);
   return entry;
 }

@@ -9,7 +9,8 @@ export const nodeCryptography: Cryptography = {
     const hash = createHash('sha256');
     return { update: (bytes) => void hash.update(bytes), getHexDigest: () => hash.digest('hex') };
   },
-  verifySignature: (message, signature) => verify('sha256', message, TEST_SIGNING_KEY, signature),
+  verifySignature: (message, signature) =>
+    verify('sha256', message, { key: TEST_SIGNING_KEY, dsaEncoding: 'ieee-p1363' }, signature),
 };
 
 function deriveSigningKey(phrase: string): KeyObject {

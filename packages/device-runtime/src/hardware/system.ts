@@ -60,7 +60,7 @@ export interface Sha256 {
 
 export interface Cryptography {
   createSha256(): Sha256;
-  /** Checks a DER-encoded ECDSA P-256 SHA-256 signature with the key built into the firmware. */
+  /** Checks an ECDSA P-256 SHA-256 signature (r, then s) with the key built into the firmware. */
   verifySignature(message: Uint8Array, signature: Uint8Array): boolean;
 }
 

@@ -8,9 +8,6 @@ import type { WallClock } from '../wallClock';
 /** TCP reports a vanished peer only after many minutes, so an overdue reply ends the session. */
 const REPLY_TIMEOUT_MS = 25_000;
 
-/** The server refuses NUL and unpaired surrogates, which a script can read from a bus or the web. */
-const UNSTORABLE_PATTERN = /[\0\uD800-\uDFFF]/gu;
-
 export interface SessionOptions {
   system: Pick<System, 'clock' | 'openSocket'>;
   wallClock: WallClock;
@@ -118,6 +115,7 @@ export class Session {
   }
 }
 
+/** The server refuses NUL and unpaired surrogates, which a script can read from a bus or the web. */
 function replaceUnstorableText(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.replace(UNSTORABLE_PATTERN, '\uFFFD') : value;
+  return typeof value === 'string' ? value.replace(/[\0\uD800-\uDFFF]/gu, '\uFFFD') : value;
 }
