@@ -66,7 +66,7 @@ export interface BusParameter extends ParameterBase {
 export type ParameterDefinition = ValueParameter | PinParameter | BusParameter;
 
 export interface Signature {
-  readonly parameters: readonly ParameterDefinition[];
+  readonly parameters: readonly ValueParameter[];
   /**
    * Absent if the call gives no value. `argument` is the type of the first argument: `abs` of a
    * duration is a duration.
@@ -84,12 +84,9 @@ interface ReferenceFields {
   readonly example: string;
 }
 
-export interface CommandDefinition extends Signature, ReferenceFields {
-  readonly parameters: readonly ValueParameter[];
-}
+export interface CommandDefinition extends Signature, ReferenceFields {}
 
 export interface MethodDefinition extends Signature {
-  readonly parameters: readonly ValueParameter[];
   /** A runtime error in a handler that calls this method puts the peripheral in its safe state. */
   readonly drivesOutput?: true;
 }

@@ -4,6 +4,7 @@
  */
 
 const BYTE_ORDER_MARK = '\ufeff';
+const DECOMPOSED_LETTER_PATTERN = /[a-z][\u0300-\u0327]/g;
 
 /** For each combining accent: the letters that it composes with, and the composed letters. */
 const COMPOSITIONS: Readonly<Record<string, readonly [string, string]>> = {
@@ -65,14 +66,10 @@ export function getContentStart(source: string): number {
 
 /** Gives one spelling to names that differ only in letter case or in the encoding of an accent. */
 export function foldName(text: string): string {
-  let name = text.toLowerCase();
-  for (let index = name.length - 1; index > 0; index--) {
-    const accent = name.charAt(index);
-    const composition = accent < '\u0300' ? undefined : COMPOSITIONS[accent];
-    if (!composition) continue;
-    const [letters, composedLetters] = composition;
-    const composed = composedLetters.charAt(letters.indexOf(name.charAt(index - 1)));
-    if (composed) name = name.slice(0, index - 1) + composed + name.slice(index + 1);
-  }
-  return name;
+  return text.toLowerCase().replace(DECOMPOSED_LETTER_PATTERN, composeLetter);
+}
+
+function composeLetter(pair: string): string {
+  const [letters = '', composedLetters = ''] = COMPOSITIONS[pair.charAt(1)] ?? [];
+  return composedLetters.charAt(letters.indexOf(pair.charAt(0))) || pair;
 }

@@ -1,0 +1,167 @@
+import { PERIPHERAL_ALIASES } from '../catalog/aliases';
+import { formatLiteral } from '../catalog/formatLiteral';
+import { findOwn } from '../catalog/lookup';
+import { PERIPHERALS } from '../catalog/peripherals';
+import type {
+  BusParameter,
+  ChipResource,
+  ParameterDefinition,
+  PeripheralDefinition,
+} from '../catalog/types';
+import { findNearestName } from '../findNearestName';
+import type { Identifier, PeripheralDeclaration } from '../parser/ast';
+import { abbreviateText } from '../parser/parseError';
+import { bindArguments, checkArgument, type Binding, type TypedArgument } from './arguments';
+import { CHIP_PROFILES } from './chips';
+import type { CheckContext } from './context';
+import { resolveVariable } from './names';
+import { checkPins } from './pins';
+import { isPeripheralType } from './scope';
+
+type ConfigBinding = Binding<ParameterDefinition>;
+
+/** What the lines above have declared. */
+interface ConfigState {
+  /** The names of the given arguments of each peripheral whose line has no mistake. */
+  readonly argumentNames: Map<string, string[]>;
+  /** Keyed by bus name and address. */
+  readonly addressOwners: Map<string, Identifier>;
+  readonly resourceCounts: Map<ChipResource, number>;
+}
+
+export function checkConfig(context: CheckContext, declarations: readonly PeripheralDeclaration[]) {
+  const state: ConfigState = {
+    argumentNames: new Map(),
+    addressOwners: new Map(),
+    resourceCounts: new Map(),
+  };
+  for (const { name } of declarations) context.globalLines.set(name.name, name.line);
+  const supported = declarations.filter((declaration) =>
+    checkDeclaration(context, state, declaration),
+  );
+  checkPins(context, supported);
+}
+
+/** Returns whether the chip has such a peripheral. */
+function checkDeclaration(
+  context: CheckContext,
+  state: ConfigState,
+  declaration: PeripheralDeclaration,
+): boolean {
+  const { callee } = declaration.call;
+  const type = callee.name;
+  if (!isPeripheralType(type)) {
+    const alias = findOwn(PERIPHERAL_ALIASES, type);
+    const suggestion = alias ?? findNearestName(type, Object.keys(PERIPHERALS));
+    context.reportUnknownName('unknown-peripheral', callee, suggestion);
+    context.suppressedNames.add(declaration.name.name);
+    return false;
+  }
+  const definition: PeripheralDefinition = PERIPHERALS[type];
+  const isSupported = definition.chips?.includes(context.chip) ?? true;
+  if (isSupported) {
+    checkOptions(context, state, declaration, definition);
+    claimResources(context, state, callee, definition);
+  } else {
+    context.reportName('unsupported-peripheral', callee, { chip: context.chip });
+  }
+  context.declareVariable(declaration.name, type, 'peripheral');
+  return isSupported;
+}
+
+function checkOptions(
+  context: CheckContext,
+  state: ConfigState,
+  { name, call }: PeripheralDeclaration,
+  definition: PeripheralDefinition,
+): void {
+  const findingCount = context.findings.length;
+  const typedArguments = call.arguments.map(({ name, value }): TypedArgument => {
+    const type = value.kind === 'literal' && value.type !== 'null' ? value.type : 'any';
+    return { name, node: value, type };
+  });
+  const typedCall = { callee: call.callee, arguments: typedArguments };
+  const bindings = bindArguments(context, typedCall, definition.parameters);
+  for (const binding of bindings) checkOption(context, state, binding);
+  if (context.findings.length > findingCount) return;
+
+  const given = bindings.filter(({ argument }) => !isNull(argument));
+  state.argumentNames.set(
+    name.name,
+    given.map(({ parameter }) => parameter.name),
+  );
+  claimAddress(context, state, name, definition, given);
+}
+
+function isNull({ node }: TypedArgument): boolean {
+  return node.kind === 'literal' && node.value === null;
+}
+
+function checkOption(context: CheckContext, state: ConfigState, binding: ConfigBinding): void {
+  const { parameter, argument } = binding;
+  if (isNull(argument) && parameter.default === null) return;
+  if (parameter.type === 'bus') return checkBus(context, state, parameter, argument);
+  if (argument.node.kind !== 'literal' || isNull(argument)) {
+    return context.report('config-not-literal', argument.node, { argument: parameter.name });
+  }
+  const { name } = parameter;
+  checkArgument(context, {
+    argument,
+    parameter: parameter.type === 'pin' ? { name, type: 'number' } : parameter,
+  });
+}
+
+function checkBus(
+  context: CheckContext,
+  state: ConfigState,
+  { bus, requiredPin }: BusParameter,
+  { node }: TypedArgument,
+): void {
+  if (node.kind !== 'identifier') return context.report('type-mismatch/bus', node, { bus });
+  const type = resolveVariable(context, node)?.type ?? 'any';
+  if (type !== bus && type !== 'any') return context.report('type-mismatch/bus', node, { bus });
+  if (requiredPin && state.argumentNames.get(node.name)?.includes(requiredPin) === false) {
+    context.reportName('missing-argument/bus-pin', node, { argument: requiredPin });
+  }
+}
+
+function claimAddress(
+  context: CheckContext,
+  state: ConfigState,
+  name: Identifier,
+  { parameters }: PeripheralDefinition,
+  bindings: readonly ConfigBinding[],
+): void {
+  const parameter = parameters.find((candidate) => candidate.name === 'address');
+  const bus = bindings.find((binding) => binding.parameter.type === 'bus')?.argument.node;
+  if (!parameter || bus?.kind !== 'identifier') return;
+
+  const node = bindings.find((binding) => binding.parameter === parameter)?.argument.node;
+  const value = node?.kind === 'literal' ? node.value : parameter.default;
+  const address = formatLiteral(Number(value), parameter);
+  const key = `${bus.name} ${address}`;
+  const owner = state.addressOwners.get(key);
+  if (owner) {
+    const first = { firstName: abbreviateText(owner.text), firstLine: owner.line };
+    context.report('duplicate-address', node ?? name, { address, ...first });
+  } else {
+    state.addressOwners.set(key, name);
+  }
+}
+
+function claimResources(
+  context: CheckContext,
+  { resourceCounts }: ConfigState,
+  callee: Identifier,
+  { resources = {} }: PeripheralDefinition,
+): void {
+  const { chip } = context;
+  for (const [resource, count] of Object.entries(resources) as [ChipResource, number][]) {
+    const total = (resourceCounts.get(resource) ?? 0) + count;
+    const limit = CHIP_PROFILES[chip].resources[resource];
+    if (total > limit) {
+      return context.report('limit-exceeded/resource', callee, { chip, resource, limit });
+    }
+    resourceCounts.set(resource, total);
+  }
+}

@@ -1,0 +1,18 @@
+export { COMMAND_ALIASES, PERIPHERAL_ALIASES } from './catalog/aliases';
+export { COMMANDS, CONTROL_COMMAND_NAMES, type CommandName } from './catalog/commands';
+export { formatLiteral } from './catalog/formatLiteral';
+export { findCommand, findMethod, findOwn, findPeripheral } from './catalog/lookup';
+export { PERIPHERALS, type PeripheralType } from './catalog/peripherals';
+export type * from './catalog/types';
+export { applyQuickFixes } from './checker/applyQuickFixes';
+export { checkScript } from './checker/checkScript';
+export type { Diagnostic, DiagnosticKey, QuickFix, TextEdit } from './checker/diagnostic';
+export { adaptPins } from './editing/adaptPins';
+export { isKnownCommand, listCommandNames } from './editing/commandNames';
+export type { Completion } from './editing/completionOptions';
+export { getArgumentHint, type ArgumentHint } from './editing/getArgumentHint';
+export { getCompletions, type CompletionList } from './editing/getCompletions';
+export { highlightLine, type HighlightSpan } from './editing/highlightLine';
+export { BLOCK_KEYWORDS, KEYWORDS, type Keyword } from './lexer/token';
+export type * from './parser/ast';
+export { parseScript } from './parser/parseScript';

@@ -1,0 +1,2 @@
+export { formatMessage } from './messages/formatMessage';
+export { formatQuickFix } from './messages/formatQuickFix';
