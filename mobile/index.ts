@@ -3,6 +3,7 @@ import { TrackDrawing } from './components/map/TrackDrawing';
 import { parseServerUrl } from './lib/services/serverUrl';
 import { shareFile } from './lib/services/shareFile';
 import { createTokenStore } from './lib/services/tokenStore';
+import { createUsbFlasher } from './lib/services/usbFlasher';
 import { registerApp } from './registerApp';
 
 registerApp({
@@ -14,4 +15,5 @@ registerApp({
   }),
   TrackMap: TrackDrawing,
   shareFile,
+  flasher: createUsbFlasher(),
 });

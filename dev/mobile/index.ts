@@ -8,8 +8,11 @@ import { registerApp } from '@tinwire/mobile/registerApp';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { changeLanguage } from 'i18next';
 import { downloadFile } from './downloadFile';
+import { createFakeFlasher } from './fakeFlasher';
 
 declare global {
+  /** Browser tests set this to see the guide as an iPhone shows it. */
+  var previewLacksUsb: boolean | undefined;
   /** Browser tests set this to the address of their own server. */
   var tinwireServerUrl: string | undefined;
   /** Screenshots switch the language with this, without changing the account. */
@@ -26,6 +29,7 @@ const serverUrl = parseServerUrl(globalThis.tinwireServerUrl ?? process.env.EXPO
 registerApp({
   serverUrl,
   tokenStore: createTokenStore(AsyncStorage),
+  flasher: globalThis.previewLacksUsb ? null : createFakeFlasher(serverUrl),
   TrackMap: TrackDrawing,
   shareFile: 'document' in globalThis ? downloadFile : shareFile,
 });

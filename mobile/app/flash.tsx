@@ -1,5 +1,7 @@
-import { Screen, StackHeader } from '../components/ui';
+import { useLocalSearchParams } from 'expo-router';
+import { SetupScreen } from '../components/flash/SetupScreen';
 
 export default function FlashScreen() {
-  return <Screen header={<StackHeader />} />;
+  const { deviceId, mode } = useLocalSearchParams<{ deviceId?: string; mode?: string }>();
+  return <SetupScreen mode={deviceId && mode === 'wifi' ? 'wifi' : 'flash'} deviceId={deviceId} />;
 }

@@ -1,5 +1,5 @@
-import { Screen, StackHeader } from '../components/ui';
+import { SetupScreen } from '../components/flash/SetupScreen';
 
 export default function OnboardingScreen() {
-  return <Screen header={<StackHeader />} />;
+  return <SetupScreen mode="guide" />;
 }

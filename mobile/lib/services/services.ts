@@ -1,4 +1,5 @@
 import type { TokenStore } from '@tinwire/client';
+import type { Flasher } from '@tinwire/flasher';
 import type { Position } from '@tinwire/protocol';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
@@ -21,6 +22,8 @@ export interface Services {
   /** Without a trailing slash. */
   serverUrl: string;
   tokenStore: TokenStore;
+  /** Null on a phone without USB serial. */
+  flasher: Flasher | null;
   /** Fills its parent. */
   TrackMap: ComponentType<TrackMapProps>;
   shareFile: (file: SharedFile) => Promise<void>;

@@ -1,4 +1,13 @@
-export type FlashErrorCode =
+const WIFI_ERROR_CODES = [
+  'wrong-password',
+  'network-not-found',
+  'join-failed',
+  'server-unreachable',
+] as const;
+
+export type WifiErrorCode = (typeof WIFI_ERROR_CODES)[number];
+
+export type FailureCode =
   | 'no-board'
   | 'permission-denied'
   | 'port-busy'
@@ -13,13 +22,16 @@ export type FlashErrorCode =
   | 'write-failed'
   | 'disconnected'
   | 'firmware-timeout'
-  | 'wrong-password'
-  | 'network-not-found'
-  | 'join-failed'
-  | 'server-unreachable'
   | 'online-timeout'
   | 'device-limit'
-  | 'request-failed';
+  | 'request-failed'
+  | 'unexpected';
+
+export type FlashErrorCode = FailureCode | WifiErrorCode;
+
+export function isWifiErrorCode(code: FlashErrorCode): code is WifiErrorCode {
+  return WIFI_ERROR_CODES.some((wifiErrorCode) => wifiErrorCode === code);
+}
 
 /** A failure for which the set-up screens have a message and help. */
 export class FlashError extends Error {

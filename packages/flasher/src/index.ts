@@ -1,5 +1,5 @@
-export type { DetectedBoard, Flasher, WifiCredentials, WifiNetwork } from './flasher';
-export { FlashError, type FlashErrorCode } from './flashError';
+export type { Flasher } from './flasher';
+export { FlashError } from './flashError';
 export { SerialFlasher, type SerialHost } from './serial/serialFlasher';
 export {
   DriverSerialPort,
@@ -9,3 +9,10 @@ export {
   type SerialSignals,
   type UsbIds,
 } from './serial/serialPort';
+export type { SetupMode } from './setup/boardSetup';
+export { hasReconnected } from './setup/waitUntilOnline';
+export { drawScene, ILLUSTRATION_VIEW_BOX, type SceneName } from './view/illustration';
+export type { Step } from './view/steps';
+export type { TipName } from './view/tips';
+export { useBoardSetup, type SetupView } from './view/useBoardSetup';
+export type { WifiForm } from './view/useWifiForm';

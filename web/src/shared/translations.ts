@@ -1,4 +1,5 @@
 import { editorTranslations } from '@tinwire/editor/translations';
+import { flashTranslations } from '@tinwire/flasher/translations';
 import de from './locales/de.json';
 import en from './locales/en.json';
 import es from './locales/es.json';
@@ -6,11 +7,11 @@ import fr from './locales/fr.json';
 import pt from './locales/pt.json';
 
 export const resources = {
-  en: { common: en, ...editorTranslations.en },
-  de: { common: de, ...editorTranslations.de },
-  es: { common: es, ...editorTranslations.es },
-  fr: { common: fr, ...editorTranslations.fr },
-  pt: { common: pt, ...editorTranslations.pt },
+  en: { common: en, ...editorTranslations.en, ...flashTranslations.en },
+  de: { common: de, ...editorTranslations.de, ...flashTranslations.de },
+  es: { common: es, ...editorTranslations.es, ...flashTranslations.es },
+  fr: { common: fr, ...editorTranslations.fr, ...flashTranslations.fr },
+  pt: { common: pt, ...editorTranslations.pt, ...flashTranslations.pt },
 };
 
 declare module 'i18next' {

@@ -1,13 +1,7 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { macSchema, type Chip } from '@tinwire/protocol';
-import {
-  ESPLoader,
-  Transport,
-  UnexpectedChipIdError,
-  UnexpectedChipMagicError,
-  type FlashSizeValues,
-} from 'esptool-js';
+import { ESPLoader, Transport, UnexpectedChipIdError, UnexpectedChipMagicError } from 'esptool-js';
 import type { DetectedBoard, DownloadedImage } from '../flasher';
 import { FlashError } from '../flashError';
 import { isChipLocked, readPsram } from './efuses';
@@ -15,7 +9,7 @@ import type { SerialPort } from './serialPort';
 
 const WRITE_BAUD_RATE = 460_800;
 const CONNECT_ATTEMPT_COUNT = 4;
-const BYTES_PER_MB = 1024 * 1024;
+const KB_PER_MB = 1024;
 
 /**
  * esptool-js compresses a file in one synchronous call, which would freeze a phone for seconds on
@@ -40,6 +34,18 @@ function splitImage({ offset, data }: DownloadedImage) {
   }));
 }
 
+/** Parses a size such as `4MB` or `512KB`. */
+function parseFlashMb(flashSize: string): number {
+  return parseInt(flashSize, 10) / (flashSize.endsWith('KB') ? KB_PER_MB : 1);
+}
+
+/** esptool-js allows 200 ms for the response to MEM_END, which one slow render can exceed. */
+class ExtendedTimeoutLoader extends ESPLoader {
+  override readPacket(opcode?: number | null, timeoutMs?: number) {
+    return super.readPacket(opcode, opcode === this.ESP_MEM_END ? this.DEFAULT_TIMEOUT : timeoutMs);
+  }
+}
+
 /** Talks to the ROM bootloader, and then to the flasher stub, through esptool-js. */
 export class BootloaderClient {
   private readonly loader: ESPLoader;
@@ -47,7 +53,7 @@ export class BootloaderClient {
   constructor(port: SerialPort) {
     // esptool-js is typed for a whole Web Serial port, and uses only what SerialPort declares.
     const transport = new Transport(port as Transport['device']);
-    this.loader = new ESPLoader({
+    this.loader = new ExtendedTimeoutLoader({
       transport,
       baudrate: WRITE_BAUD_RATE,
       terminal: SILENT_TERMINAL,
@@ -65,7 +71,7 @@ export class BootloaderClient {
     const psram = await readPsram(loader);
     return {
       chip: chip === 'S3' && psram.psramMb === 0 ? 'S3_NOPSRAM' : chip,
-      flashMb: loader.flashSizeBytes(flashSize as FlashSizeValues) / BYTES_PER_MB,
+      flashMb: parseFlashMb(flashSize),
       ...psram,
       mac: macSchema.parse(await loader.chip.readMac(loader)),
     };

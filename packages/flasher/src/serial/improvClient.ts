@@ -12,6 +12,7 @@ import {
 } from '@tinwire/device-runtime/improv';
 import type { ServerSettings, WifiCredentials, WifiNetwork } from '../flasher';
 import { FlashError, type FlashErrorCode } from '../flashError';
+import { decodeUtf8, encodeUtf8 } from '../utf8';
 import { DEFAULT_BAUD_RATE, type SerialPort } from './serialPort';
 
 const FIRMWARE_NAME = 'Tinwire';
@@ -33,9 +34,6 @@ interface PendingCommand {
   resolve(results: RpcMessage[]): void;
   reject(error: Error): void;
 }
-
-const encodeText = (text: string) => new TextEncoder().encode(text);
-const decodeText = (bytes?: Uint8Array) => new TextDecoder().decode(bytes);
 
 /**
  * The host's side of Improv Wi-Fi Serial. improv-wifi-serial-sdk does not fit: it cannot send a
@@ -62,7 +60,7 @@ export class ImprovClient {
       try {
         const [info] = await this.sendCommand(ImprovCommand.getInfo, [], BOOT_POLL_TIMEOUT_MS);
         // Other firmware speaks Improv too, and must not receive the device token.
-        if (decodeText(info?.fields[0]) === FIRMWARE_NAME) return;
+        if (decodeUtf8(info?.fields[0]) === FIRMWARE_NAME) return;
       } catch (error) {
         if (error instanceof FlashError && error.code === 'disconnected') throw error;
       }
@@ -72,7 +70,7 @@ export class ImprovClient {
 
   async setServer({ serverUrl, deviceToken, shouldStopScript }: ServerSettings): Promise<void> {
     const flags = Uint8Array.of(shouldStopScript ? STOP_SCRIPT_FLAG : 0);
-    const fields = [encodeText(serverUrl), encodeText(deviceToken), flags];
+    const fields = [encodeUtf8(serverUrl), encodeUtf8(deviceToken), flags];
     await this.sendCommand(ImprovCommand.setServer, fields, COMMAND_TIMEOUT_MS);
   }
 
@@ -80,13 +78,13 @@ export class ImprovClient {
     const results = await this.sendCommand(ImprovCommand.scanNetworks, [], COMMAND_TIMEOUT_MS);
     return results.flatMap(({ fields: [ssid, rssi, security] }) =>
       ssid?.length
-        ? [{ ssid, rssi: Number(decodeText(rssi)), isSecured: decodeText(security) !== 'NO' }]
+        ? [{ ssid, rssi: Number(decodeUtf8(rssi)), isSecured: decodeUtf8(security) !== 'NO' }]
         : [],
     );
   }
 
   async joinNetwork({ ssid, password }: WifiCredentials): Promise<void> {
-    await this.sendCommand(ImprovCommand.setWifi, [ssid, encodeText(password)], JOIN_TIMEOUT_MS);
+    await this.sendCommand(ImprovCommand.setWifi, [ssid, encodeUtf8(password)], JOIN_TIMEOUT_MS);
   }
 
   cancelCommand(): void {

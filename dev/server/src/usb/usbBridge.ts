@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { DEFAULT_ACCESS_POINT } from '@tinwire/simulator';
+import {
+  ROM_BAUD_RATE,
+  UsbBoard,
+  usbBoardSchema,
+  type UsbBoardOptions,
+} from '@tinwire/simulator/usb';
+import type { Router } from 'express';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { z } from 'zod';
+
+/** Between them, these networks give every result that joining can have. */
+const WIFI_NETWORKS = [
+  { ...DEFAULT_ACCESS_POINT, rssi: -48 },
+  { ssid: 'Makerspace', password: '', rssi: -66 },
+  { ssid: 'Café Guest', password: '', rssi: -81, hasInternet: false },
+  { ssid: 'Attic', password: DEFAULT_ACCESS_POINT.password, isHidden: true },
+];
+
+const portSettingsSchema = z.union([
+  z.object({ baudRate: z.int() }),
+  z.object({ signals: z.object({ dataTerminalReady: z.boolean(), requestToSend: z.boolean() }) }),
+]);
+
+function applyPortSettings(board: UsbBoard, text: string): Promise<void> {
+  const settings = portSettingsSchema.parse(JSON.parse(text));
+  return 'signals' in settings
+    ? board.setSignals(settings.signals)
+    : board.setBaudRate(settings.baudRate);
+}
+
+/** Binary frames are the serial data. Text frames carry the USB ids out, and port settings in. */
+async function attachSocket(socket: WebSocket, board: UsbBoard): Promise<void> {
+  await board.open(ROM_BAUD_RATE, {
+    onData: (bytes) => socket.send(bytes),
+    onDisconnect: () => socket.close(),
+  });
+  const handleFrame = async (data: Buffer, isBinary: boolean) =>
+    isBinary ? board.write(data) : applyPortSettings(board, data.toString());
+  socket.on('message', (data: Buffer, isBinary) => {
+    handleFrame(data, isBinary).catch(() => socket.close());
+  });
+  socket.on('close', () => void board.close());
+  socket.send(JSON.stringify(board.usbIds));
+}
+
+/**
+ * Gives the app's fake Flasher simulated boards to flash. The bridge has a port of its own on
+ * `host`, which `GET /dev/usb` names. A board keeps running after its socket has closed.
+ */
+export async function startUsbBridge(router: Router, host: string | undefined) {
+  const boards = new Map<string, UsbBoard>();
+
+  function getBoard(options: UsbBoardOptions): UsbBoard {
+    const key = JSON.stringify(options);
+    const board = boards.get(key) ?? new UsbBoard(options, { wifiNetworks: WIFI_NETWORKS });
+    boards.set(key, board);
+    return board;
+  }
+
+  async function acceptSocket(socket: WebSocket, url = ''): Promise<void> {
+    const query = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
+    await attachSocket(socket, getBoard(usbBoardSchema.parse(query)));
+  }
+
+  const server = new WebSocketServer({ host, port: 0 });
+  server.on('connection', (socket, request) => {
+    acceptSocket(socket, request.url).catch(() => socket.close());
+  });
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  router.get('/dev/usb', (request, response) => {
+    response.json({ bridgeUrl: `ws://${request.hostname}:${port}` });
+  });
+
+  return {
+    close(): void {
+      for (const socket of server.clients) socket.terminate();
+      for (const board of boards.values()) board.stop();
+      server.close();
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import type { SetupMode, Step } from '@tinwire/flasher';
+import type { Device } from '@tinwire/protocol';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+import { useDevices } from '../../lib/api/devices';
+import { useUser } from '../../lib/api/user';
+import { useServices } from '../../lib/services/services';
+import { NameStep } from '../onboarding/NameStep';
+import { Button, QueryState, Screen, showToast, StackHeader } from '../ui';
+import { findHandedOverDevice } from './findHandedOverDevice';
+import { SetupLayout } from './SetupLayout';
+import { StepList } from './StepList';
+import { useSetupCompletion } from './useSetupCompletion';
+
+interface HandOverProps {
+  mode: SetupMode;
+  deviceId?: string;
+}
+
+/** Sends the user of a phone without USB serial to the browser page, and watches for the board. */
+export function HandOver(props: HandOverProps) {
+  const devicesQuery = useDevices();
+  if (devicesQuery.data) {
+    return <BoardWatcher {...props} devices={devicesQuery.data} />;
+  }
+  return (
+    <Screen header={<Header mode={props.mode} />}>
+      <QueryState query={devicesQuery}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function Header({ mode }: { mode: SetupMode }) {
+  const { t } = useTranslation('flash');
+  return <StackHeader leading="close" title={t(`titles.${mode}`)} />;
+}
+
+function BoardWatcher({ mode, deviceId, devices }: HandOverProps & { devices: Device[] }) {
+  const [initialDevices] = useState(devices);
+  const device = findHandedOverDevice(initialDevices, devices, deviceId);
+  // A board that is moved to a charger goes offline for a moment, and still counts as set up.
+  const connectedDevice = device && device.status !== 'provisioning' ? device : null;
+  useSetupCompletion(mode, connectedDevice);
+
+  if (connectedDevice && mode === 'guide') {
+    return <NameStep header={<Header mode={mode} />} device={connectedDevice} />;
+  }
+  return <Instructions mode={mode} device={device} />;
+}
+
+function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
+  const { t } = useTranslation('flash');
+  const url = `${useServices().serverUrl}/flash`;
+  const email = useUser().data?.email;
+  const accountHint = email && t('handOver.account', { email });
+  const steps: Step[] = [
+    { number: 1, status: device ? 'done' : 'active', title: t('handOver.open'), detail: url },
+    {
+      number: 2,
+      status: device ? 'active' : 'pending',
+      title: t('handOver.follow'),
+      detail: device ? t('handOver.found', { name: device.name }) : accountHint,
+      isBusy: device !== undefined,
+    },
+    {
+      number: 3,
+      status: 'pending',
+      title: t('handOver.return'),
+      detail: t('handOver.returnDetail'),
+    },
+  ];
+
+  async function copyAddress() {
+    await setStringAsync(url);
+    showToast(t('handOver.copied'));
+  }
+
+  return (
+    <SetupLayout
+      header={<Header mode={mode} />}
+      scene="computer"
+      title={t('handOver.title')}
+      message={t('handOver.message')}
+      footer={
+        <>
+          <Button
+            icon="share-outline"
+            label={t('handOver.share')}
+            onPress={() => void Share.share({ url })}
+          />
+          <Button variant="plain" label={t('handOver.copy')} onPress={() => void copyAddress()} />
+        </>
+      }
+    >
+      <StepList steps={steps} />
+    </SetupLayout>
+  );
+}
