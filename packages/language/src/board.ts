@@ -2,6 +2,7 @@
 export { COMMANDS, type CommandName } from './catalog/commands';
 export { findCommand, findMethod, findPeripheral } from './catalog/lookup';
 export { PERIPHERALS, type PeripheralType } from './catalog/peripherals';
+export type * from './catalog/peripherals/faultCodes';
 export { compileLine } from './compiler/compileLine';
 export { compileProgram } from './compiler/compileProgram';
 export type * from './compiler/program';

@@ -108,13 +108,13 @@ export interface I2cBus extends Closable {
 
 export interface SpiBusOptions {
   sckPin: number;
-  mosiPin?: number;
-  misoPin?: number;
+  mosiPin: number | null;
+  misoPin: number | null;
 }
 
 export interface SpiDeviceOptions {
   /** Low for the length of each call. */
-  csPin?: number;
+  csPin: number | null;
   frequencyHz: number;
   mode: number;
 }
@@ -131,20 +131,22 @@ export interface SpiDevice extends Closable {
 }
 
 export interface UartOptions {
-  rxPin?: number;
-  txPin?: number;
+  rxPin: number | null;
+  txPin: number | null;
   baudRate: number;
+  /** Called from the event loop. */
+  onReceive: (bytes: Uint8Array) => void;
 }
 
 export interface Uart extends Closable {
   write(bytes: Uint8Array): void;
-  /** Drains the receive buffer, which holds 1,024 bytes. */
-  read(): Uint8Array;
 }
 
 export interface OneWireBus extends Closable {
   /** Returns whether a part answered with a presence pulse. */
   reset(): boolean;
+  /** Returns the 8-byte ROM code of each part. */
+  search(): Uint8Array[];
   write(bytes: Uint8Array): void;
   read(byteCount: number): Uint8Array;
 }
@@ -164,14 +166,16 @@ export interface I2sOutputOptions {
   lrclkPin: number;
   dataPin: number;
   /** Carries 256 times the sample rate. */
-  mclkPin?: number;
+  mclkPin: number | null;
   sampleRateHz: number;
+  /** A mono sample goes to both slots. Stereo samples are interleaved, left first. */
+  channelCount: number;
 }
 
-/** Philips format, 16 bits, the same sample in both slots. It sends silence when it has no data. */
+/** Philips format, 16 bits. It buffers 100 ms, and sends silence when it has no data. */
 export interface I2sOutput extends Closable {
-  /** Queues samples without blocking, and returns how many fitted. */
-  write(samples: Int16Array): number;
+  /** Queues samples times `gain` (0 to 1) without blocking, and returns how many fitted. */
+  write(samples: Int16Array, gain: number): number;
 }
 
 export interface CameraOptions {
@@ -183,8 +187,8 @@ export interface CameraOptions {
   hrefPin: number;
   /** D0 to D7. */
   dataPins: number[];
-  powerDownPin?: number;
-  resetPin?: number;
+  powerDownPin: number | null;
+  resetPin: number | null;
   width: number;
   height: number;
 }

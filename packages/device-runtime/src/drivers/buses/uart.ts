@@ -1,0 +1,39 @@
+import type { Driver, DriverOptions } from '../driver';
+import type { DriverContext } from '../driverContext';
+import { toBytes } from './bytes';
+import { LINE_FEED, ReceiveBuffer } from './receiveBuffer';
+
+const RECEIVE_CAPACITY_BYTES = 1024;
+
+export function createUart(options: DriverOptions<'uart'>, context: DriverContext): Driver<'uart'> {
+  const buffer = new ReceiveBuffer(RECEIVE_CAPACITY_BYTES);
+
+  function receiveBytes(bytes: Uint8Array): void {
+    for (const byte of bytes) {
+      buffer.appendByte(byte);
+      if (byte === LINE_FEED) context.emitEvent('line');
+    }
+  }
+
+  function readLine(): string | null {
+    const line = buffer.takeLine();
+    return line && context.encoding.decodeUtf8(line);
+  }
+
+  const uart = context.addResource(
+    context.io.openUart({
+      rxPin: options.rx,
+      txPin: options.tx,
+      baudRate: options.baud_rate,
+      onReceive: receiveBytes,
+    }),
+  );
+  return {
+    methods: {
+      write_text: (text) => uart.write(context.encoding.encodeUtf8(text)),
+      write_bytes: (bytes) => uart.write(toBytes(bytes)),
+      read_line: readLine,
+      read_bytes: (byteCount) => [...buffer.takeBytes(byteCount)],
+    },
+  };
+}

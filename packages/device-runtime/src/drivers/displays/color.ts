@@ -1,0 +1,70 @@
+import {
+  type DriverErrorCode,
+  formatValue,
+  RuntimeError,
+  type Value,
+} from '@tinwire/language/board';
+
+/** 0xRRGGBB. */
+export type Color = number;
+
+export const BLACK: Color = 0x000000;
+const WHITE: Color = 0xffffff;
+
+// Saturated values, because an LED shows the pale CSS colours of these names as nearly white.
+const NAMED_COLORS: Record<string, Color> = {
+  black: BLACK,
+  white: WHITE,
+  gray: 0x808080,
+  grey: 0x808080,
+  red: 0xff0000,
+  orange: 0xff6000,
+  yellow: 0xffd000,
+  green: 0x00ff00,
+  cyan: 0x00ffff,
+  blue: 0x0000ff,
+  purple: 0x8000ff,
+  magenta: 0xff00ff,
+  pink: 0xff4080,
+};
+
+function joinChannels(channels: number[]): Color {
+  return channels.reduce((color, channel) => (color << 8) | Math.round(channel), 0);
+}
+
+function isChannel(value: Value): value is number {
+  return typeof value === 'number' && value >= 0 && value <= 0xff;
+}
+
+function parseColorText(text: string): Color | undefined {
+  if (Object.hasOwn(NAMED_COLORS, text)) return NAMED_COLORS[text];
+  const digits =
+    /^#?([0-9a-f]{6})$/.exec(text)?.[1] ??
+    /^#([0-9a-f]{3})$/.exec(text)?.[1]?.replace(/./g, '$&$&');
+  return digits === undefined ? undefined : parseInt(digits, 16);
+}
+
+function findColor(value: Value): Color | undefined {
+  if (typeof value === 'string') return parseColorText(value.trim().toLowerCase());
+  if (typeof value === 'number') return (value & WHITE) === value ? value : undefined;
+  if (Array.isArray(value) && value.length === 3 && value.every(isChannel))
+    return joinChannels(value);
+  return undefined;
+}
+
+/** Takes a name, `"#RRGGBB"`, `"#RGB"`, `0xRRGGBB` or `[red, green, blue]`. */
+export function parseColor(value: Value): Color {
+  const color = findColor(value);
+  if (color !== undefined) return color;
+  throw new RuntimeError<DriverErrorCode>('invalid-color', { value: formatValue(value) });
+}
+
+/** The fully saturated colour at `hue` degrees: 0 is red, 120 green and 240 blue. */
+export function convertHue(hue: number): Color {
+  const channels = [0, 120, 240].map((peakHue) => {
+    const offset = Math.abs(hue - peakHue) % 360;
+    const distance = Math.min(offset, 360 - offset);
+    return 0xff * Math.min(1, Math.max(0, 2 - distance / 60));
+  });
+  return joinChannels(channels);
+}

@@ -1,0 +1,75 @@
+import type { DriverFaultCode, ErrorParameters } from '@tinwire/language/board';
+import type { Hardware } from '../hardware/hardware';
+import type { Closable } from '../hardware/io';
+import type { Timer } from '../hardware/system';
+import { DriverFault } from './driverFault';
+
+export interface PeripheralHost extends Pick<Hardware, 'io' | 'clock' | 'files' | 'encoding'> {
+  onEvent: (eventName: string) => void;
+}
+
+/** What one driver may use. It releases the driver's timers and pins, so drivers have no `close`. */
+export class DriverContext {
+  readonly io: Hardware['io'];
+  readonly files: Hardware['files'];
+  readonly encoding: Hardware['encoding'];
+  private readonly resources: Closable[] = [];
+  private timers: Timer[] = [];
+  private isClosed = false;
+
+  constructor(
+    private readonly name: string,
+    private readonly host: PeripheralHost,
+  ) {
+    this.io = host.io;
+    this.files = host.files;
+    this.encoding = host.encoding;
+  }
+
+  /** Closes `resource` with the peripheral, in the reverse order of registration. */
+  addResource<Resource extends Closable>(resource: Resource): Resource {
+    this.resources.push(resource);
+    return resource;
+  }
+
+  getUptimeMs(): number {
+    return this.host.clock.getUptimeMs();
+  }
+
+  /** The callback never runs after `close`. */
+  setTimeout(callback: () => void, delayMs: number): Timer {
+    const removeTimer = () => {
+      this.timers = this.timers.filter((other) => other !== timer);
+    };
+    const timer = this.host.clock.setTimeout(() => {
+      removeTimer();
+      if (!this.isClosed) callback();
+    }, delayMs);
+    this.timers.push(timer);
+    return {
+      cancel: () => {
+        removeTimer();
+        timer.cancel();
+      },
+    };
+  }
+
+  /** Never resolves after `close`, so an interrupted measurement does not touch a released bus. */
+  sleep(durationMs: number): Promise<void> {
+    return new Promise((resolve) => this.setTimeout(resolve, durationMs));
+  }
+
+  emitEvent(eventName: string): void {
+    this.host.onEvent(eventName);
+  }
+
+  createFault(code: DriverFaultCode, parameters?: ErrorParameters): DriverFault {
+    return new DriverFault(code, { name: this.name, ...parameters });
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const timer of this.timers.splice(0)) timer.cancel();
+    for (const resource of this.resources.splice(0).reverse()) resource.close();
+  }
+}

@@ -1,0 +1,95 @@
+import { I2cDevice } from '../buses/i2cDevice';
+import type { Driver, DriverOptions } from '../driver';
+import type { DriverContext } from '../driverContext';
+import { shareMeasurement } from './shareMeasurement';
+
+const GYROSCOPE_CONFIG_REGISTER = 0x1b;
+const ACCELEROMETER_CONFIG_REGISTER = 0x1c;
+const DATA_REGISTER = 0x3b;
+const POWER_REGISTER = 0x6b;
+
+const AWAKE_WITH_GYROSCOPE_CLOCK = 0x01;
+const RANGE_500_DEGREES_PER_SECOND = 0x08;
+const RANGE_4_G = 0x08;
+const COUNTS_PER_DEGREE_PER_SECOND = 65.5;
+const COUNTS_PER_G = 8192;
+
+const START_UP_MS = 100;
+const VIBRATION_SAMPLE_COUNT = 32;
+/** Not a divisor of the mains period, so that a motor's hum does not alias to a constant. */
+const VIBRATION_SAMPLE_INTERVAL_MS = 7;
+
+type Vector = Record<'x' | 'y' | 'z', number>;
+
+function decodeVector(data: DataView, offset: number, countsPerUnit: number): Vector {
+  return {
+    x: data.getInt16(offset) / countsPerUnit,
+    y: data.getInt16(offset + 2) / countsPerUnit,
+    z: data.getInt16(offset + 4) / countsPerUnit,
+  };
+}
+
+function computeTiltDegrees({ x, y, z }: Vector): number {
+  return (Math.atan2(Math.hypot(x, y), z) * 180) / Math.PI;
+}
+
+function computeSquaredLength({ x, y, z }: Vector): number {
+  return x * x + y * y + z * z;
+}
+
+export function createMpu6050(
+  options: DriverOptions<'mpu6050'>,
+  context: DriverContext,
+): Driver<'mpu6050'> {
+  const device = new I2cDevice(options, context);
+  let isConfigured = false;
+
+  // The part sleeps after a loss of power, and then reports zeros without any error.
+  async function ensureAwake(): Promise<void> {
+    const powerMode = device.readRegisters(POWER_REGISTER, 1).getUint8(0);
+    if (isConfigured && powerMode === AWAKE_WITH_GYROSCOPE_CLOCK) return;
+    isConfigured = false;
+    device.write([POWER_REGISTER, AWAKE_WITH_GYROSCOPE_CLOCK]);
+    device.write([GYROSCOPE_CONFIG_REGISTER, RANGE_500_DEGREES_PER_SECOND]);
+    device.write([ACCELEROMETER_CONFIG_REGISTER, RANGE_4_G]);
+    await context.sleep(START_UP_MS);
+    isConfigured = true;
+  }
+
+  async function readSample() {
+    await ensureAwake();
+    const data = device.readRegisters(DATA_REGISTER, 14);
+    return {
+      acceleration: decodeVector(data, 0, COUNTS_PER_G),
+      temperature: data.getInt16(6) / 340 + 36.53,
+      rotation: decodeVector(data, 8, COUNTS_PER_DEGREE_PER_SECOND),
+    };
+  }
+
+  const measure = shareMeasurement(context, readSample, 0);
+
+  /** The root mean square of the acceleration about its mean, which removes gravity. */
+  async function readVibration(): Promise<number> {
+    const mean = { x: 0, y: 0, z: 0 };
+    let meanSquare = 0;
+    for (let index = 0; index < VIBRATION_SAMPLE_COUNT; index++) {
+      const { acceleration } = await measure();
+      mean.x += acceleration.x / VIBRATION_SAMPLE_COUNT;
+      mean.y += acceleration.y / VIBRATION_SAMPLE_COUNT;
+      mean.z += acceleration.z / VIBRATION_SAMPLE_COUNT;
+      meanSquare += computeSquaredLength(acceleration) / VIBRATION_SAMPLE_COUNT;
+      await context.sleep(VIBRATION_SAMPLE_INTERVAL_MS);
+    }
+    return Math.sqrt(Math.max(0, meanSquare - computeSquaredLength(mean)));
+  }
+
+  return {
+    methods: {
+      read_acceleration: async () => new Map(Object.entries((await measure()).acceleration)),
+      read_rotation: async () => new Map(Object.entries((await measure()).rotation)),
+      read_tilt: async () => computeTiltDegrees((await measure()).acceleration),
+      read_vibration: readVibration,
+      read_temperature: async () => (await measure()).temperature,
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import type { DriverErrorCode, DriverFaultCode } from '@tinwire/language/board';
+import type { MessageTable } from './messageTable';
+
+export const driverFaults: MessageTable<DriverFaultCode | DriverErrorCode> = {
+  'peripheral-unavailable': {
+    en: 'The board could not set up {name} ({reason}). Check its pins, or declare fewer peripherals.',
+    de: 'Das Board konnte {name} nicht einrichten ({reason}). Prüfe die Pins oder deklariere weniger Peripheriegeräte.',
+    es: 'La placa no pudo configurar {name} ({reason}). Revisa sus pines o declara menos periféricos.',
+    fr: 'La carte n’a pas pu configurer {name} ({reason}). Vérifiez ses broches ou déclarez moins de périphériques.',
+    pt: 'A placa não conseguiu configurar {name} ({reason}). Confira os pinos ou declare menos periféricos.',
+  },
+  'part-missing': {
+    en: '{name} does not answer. Check its wiring and power.',
+    de: '{name} antwortet nicht. Prüfe Verkabelung und Stromversorgung.',
+    es: '{name} no responde. Revisa el cableado y la alimentación.',
+    fr: '{name} ne répond pas. Vérifiez le câblage et l’alimentation.',
+    pt: '{name} não responde. Confira a fiação e a alimentação.',
+  },
+  'i2c-part-missing': {
+    en: '{name} gets no answer at address {address}. Check SDA, SCL and power. The bus’s scan_addresses() lists what is connected.',
+    de: '{name} erhält an Adresse {address} keine Antwort. Prüfe SDA, SCL und die Stromversorgung. scan_addresses() am Bus zeigt, was angeschlossen ist.',
+    es: '{name} no recibe respuesta en la dirección {address}. Revisa SDA, SCL y la alimentación. scan_addresses() del bus muestra lo que está conectado.',
+    fr: '{name} ne reçoit aucune réponse à l’adresse {address}. Vérifiez SDA, SCL et l’alimentation. scan_addresses() sur le bus liste ce qui est branché.',
+    pt: '{name} não recebe resposta no endereço {address}. Confira SDA, SCL e a alimentação. scan_addresses() do barramento lista o que está conectado.',
+  },
+  'wrong-part': {
+    en: 'The part that answers as {name} is not a {type}. Check its type and address.',
+    de: 'Das Bauteil, das als {name} antwortet, ist kein {type}. Prüfe Typ und Adresse.',
+    es: 'El componente que responde como {name} no es un {type}. Revisa su tipo y su dirección.',
+    fr: 'Le composant qui répond pour {name} n’est pas un {type}. Vérifiez son type et son adresse.',
+    pt: 'O componente que responde como {name} não é um {type}. Confira o tipo e o endereço.',
+  },
+  'part-checksum-mismatch': {
+    en: 'The data from {name} arrived damaged. Check for loose or long wires and a missing pull-up resistor.',
+    de: 'Die Daten von {name} kamen beschädigt an. Achte auf lose oder lange Kabel und einen fehlenden Pull-up-Widerstand.',
+    es: 'Los datos de {name} llegaron dañados. Busca cables sueltos o largos y comprueba la resistencia pull-up.',
+    fr: 'Les données de {name} sont arrivées altérées. Cherchez un fil mal branché ou trop long, ou une résistance de tirage manquante.',
+    pt: 'Os dados de {name} chegaram corrompidos. Procure fios soltos ou longos e confira o resistor de pull-up.',
+  },
+  'invalid-reading': {
+    en: '{name} gave no valid reading. Check its power and its measuring range.',
+    de: '{name} hat keinen gültigen Messwert geliefert. Prüfe Stromversorgung und Messbereich.',
+    es: '{name} no dio una lectura válida. Revisa su alimentación y su rango de medida.',
+    fr: '{name} n’a pas donné de mesure valide. Vérifiez son alimentation et sa plage de mesure.',
+    pt: '{name} não forneceu uma leitura válida. Confira a alimentação e a faixa de medição.',
+  },
+  'humidity-unsupported': {
+    en: '{name} is a BMP280, which looks like a BME280 but cannot measure humidity.',
+    de: '{name} ist ein BMP280. Er sieht aus wie ein BME280, misst aber keine Luftfeuchte.',
+    es: '{name} es un BMP280, que se parece a un BME280 pero no mide la humedad.',
+    fr: '{name} est un BMP280, qui ressemble à un BME280 mais ne mesure pas l’humidité.',
+    pt: '{name} é um BMP280, que parece um BME280, mas não mede umidade.',
+  },
+  'thermocouple-open': {
+    en: 'The thermocouple of {name} is broken or not connected.',
+    de: 'Das Thermoelement von {name} ist unterbrochen oder nicht angeschlossen.',
+    es: 'El termopar de {name} está roto o desconectado.',
+    fr: 'Le thermocouple de {name} est coupé ou débranché.',
+    pt: 'O termopar de {name} está rompido ou desconectado.',
+  },
+  'thermocouple-shorted': {
+    en: 'The thermocouple of {name} is shorted to ground or to the supply.',
+    de: 'Das Thermoelement von {name} hat einen Kurzschluss gegen Masse oder Versorgung.',
+    es: 'El termopar de {name} está en cortocircuito con masa o con la alimentación.',
+    fr: 'Le thermocouple de {name} est en court-circuit avec la masse ou l’alimentation.',
+    pt: 'O termopar de {name} está em curto com o terra ou com a alimentação.',
+  },
+  'multiple-probes': {
+    en: 'Several probes share the pin of {name}. List them with {name}.scan_probes() and choose one with probe_id.',
+    de: 'Am Pin von {name} hängen mehrere Fühler. Liste sie mit {name}.scan_probes() auf und wähle einen mit probe_id.',
+    es: 'Varias sondas comparten el pin de {name}. Enuméralas con {name}.scan_probes() y elige una con probe_id.',
+    fr: 'Plusieurs sondes partagent la broche de {name}. Listez-les avec {name}.scan_probes() et choisissez-en une avec probe_id.',
+    pt: 'Várias sondas compartilham o pino de {name}. Liste-as com {name}.scan_probes() e escolha uma com probe_id.',
+  },
+  'invalid-byte': {
+    en: '{value} is not a byte. Use whole numbers from 0 to 255.',
+    de: '{value} ist kein Byte. Verwende ganze Zahlen von 0 bis 255.',
+    es: '{value} no es un byte. Usa números enteros de 0 a 255.',
+    fr: '{value} n’est pas un octet. Utilisez des nombres entiers de 0 à 255.',
+    pt: '{value} não é um byte. Use números inteiros de 0 a 255.',
+  },
+  'invalid-color': {
+    en: '{value} is not a colour. Use a name such as "red", a code such as "#FF8000" or a list such as [255, 128, 0].',
+    de: '{value} ist keine Farbe. Verwende einen englischen Namen wie "red", einen Code wie "#FF8000" oder eine Liste wie [255, 128, 0].',
+    es: '{value} no es un color. Usa un nombre en inglés como "red", un código como "#FF8000" o una lista como [255, 128, 0].',
+    fr: '{value} n’est pas une couleur. Utilisez un nom anglais comme "red", un code comme "#FF8000" ou une liste comme [255, 128, 0].',
+    pt: '{value} não é uma cor. Use um nome em inglês como "red", um código como "#FF8000" ou uma lista como [255, 128, 0].',
+  },
+  'unsupported-audio': {
+    en: 'The board cannot play {path}. Save it as a PCM WAV file with 8 or 16 bits, mono or stereo, at 8 to 48 kHz.',
+    de: 'Das Board kann {path} nicht abspielen. Speichere die Datei als PCM-WAV mit 8 oder 16 Bit, mono oder stereo, mit 8 bis 48 kHz.',
+    es: 'La placa no puede reproducir {path}. Guárdalo como WAV PCM de 8 o 16 bits, mono o estéreo, de 8 a 48 kHz.',
+    fr: 'La carte ne peut pas lire {path}. Enregistrez-le en WAV PCM 8 ou 16 bits, mono ou stéréo, de 8 à 48 kHz.',
+    pt: 'A placa não consegue tocar {path}. Salve-o como WAV PCM de 8 ou 16 bits, mono ou estéreo, de 8 a 48 kHz.',
+  },
+};
