@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['{packages,server,web,firmware,dev/server,dev/simulator}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
   },
 });

@@ -9,7 +9,6 @@ CREATE TABLE devices (
   psram_mode text,
   firmware_version text NOT NULL DEFAULT '',
   firmware_build text,
-  active_script_id uuid,
   script_name text,
   script_state text NOT NULL DEFAULT 'none',
   status text NOT NULL DEFAULT 'provisioning',

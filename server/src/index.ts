@@ -6,6 +6,8 @@ export { createServer, type ServerDependencies } from './createServer';
 export type { Database } from './database/database';
 export { registerDevice } from './devices/queries';
 export { migrateDatabase } from './migrate';
+export { createApnsSender } from './push/apnsSender';
+export { createFcmSender } from './push/fcmSender';
 export { createLogger } from './runtime/logger';
 export { importHistory } from './telemetry/importHistory';
 export { saveVariables } from './variables/declarations';

@@ -12,6 +12,8 @@ export const MAX_NUMBER_MAGNITUDE = 1e290;
 
 /** Fits the largest script even when JSON escapes every character. */
 export const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
+/** A script can write a file that is larger than any upload. */
+export const MAX_DOWNLOAD_BYTES = 16 * 1024 * 1024;
 export const MAX_FORM_BODY_BYTES = 16 * 1024;
 /** A socket is closed when its peer leaves this much unread. */
 export const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
@@ -19,6 +21,8 @@ export const MAX_APP_SOCKETS_PER_USER = 100;
 
 export const POINT_RATE_LIMIT = { perSecond: 200, burst: 20_000 };
 export const DEVICE_FRAME_RATE_LIMIT = { perSecond: 1000, burst: 30_000 };
+export const TERMINAL_LINE_RATE_LIMIT = { perSecond: 100, burst: 1000 };
+export const ALERT_RATE_LIMIT = { perSecond: 5, burst: 500 };
 export const APP_FRAME_RATE_LIMIT = { perSecond: 50, burst: 200 };
 
 export const REQUEST_LIMIT = { count: 6000, windowMs: MINUTE_MS };

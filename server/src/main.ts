@@ -4,6 +4,7 @@ import { parseConfig, type Config } from './config';
 import { createServer, type ServerDependencies } from './createServer';
 import { startMetricsServer } from './metrics/metricsServer';
 import { migrateDatabase } from './migrate';
+import { loadPushSenders } from './push/config';
 import { SECOND_MS } from './runtime/clock';
 import { createLogger } from './runtime/logger';
 
@@ -25,6 +26,7 @@ function createDependencies(config: Config): ServerDependencies {
     },
     logger,
     mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, mailSender) : undefined,
+    pushSenders: loadPushSenders(process.env),
   };
 }
 

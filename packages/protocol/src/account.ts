@@ -20,6 +20,10 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** An IANA name, with the zone's current offset from UTC. */
+const timeZoneSchema = z.object({ name: z.string(), offsetMinutes: z.int() });
+export type TimeZone = z.infer<typeof timeZoneSchema>;
+
 export const tokenResponseSchema = z.object({
   access_token: z.string(),
   refresh_token: z.string(),
@@ -39,6 +43,7 @@ export const accountEndpoints = {
       .partial(),
     response: userSchema,
   },
+  listTimeZones: { method: 'GET', path: '/time-zones', response: z.array(timeZoneSchema) },
   deleteUser: { method: 'DELETE', path: '/me' },
   /** A link to the hosted change-password page. The change ends every session but this one. */
   createPasswordLink: {

@@ -2,6 +2,7 @@ import { accountEndpoints } from './account';
 import { alertEndpoints } from './alerts';
 import { assistantEndpoints } from './assistant';
 import { deviceEndpoints } from './devices';
+import { exampleEndpoints } from './examples';
 import { fileEndpoints } from './files';
 import { firmwareEndpoints } from './firmware';
 import { scriptEndpoints } from './scripts';
@@ -16,6 +17,7 @@ export const endpoints = {
   ...variableEndpoints,
   ...telemetryEndpoints,
   ...scriptEndpoints,
+  ...exampleEndpoints,
   ...fileEndpoints,
   ...terminalEndpoints,
   ...alertEndpoints,

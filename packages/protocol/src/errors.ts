@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   'not-found': 404,
   'script-conflict': 409,
   'script-active': 409,
+  'no-script': 409,
   'file-exists': 409,
   'device-offline': 409,
   'device-busy': 409,
@@ -37,6 +38,8 @@ export type RefusalCode =
   | 'frame-invalid'
   | 'frame-rate-exceeded'
   | 'point-rate-exceeded'
+  | 'alert-rate-exceeded'
+  | 'line-rate-exceeded'
   | 'point-too-old'
   | 'point-type-mismatch'
   | 'point-out-of-range'

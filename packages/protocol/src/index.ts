@@ -8,6 +8,7 @@ export * from './devices';
 export * from './endpoint';
 export * from './endpoints';
 export * from './errors';
+export * from './examples';
 export * from './fileName';
 export * from './files';
 export * from './firmware';

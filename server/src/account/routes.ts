@@ -6,6 +6,7 @@ import { listUtcOffsets } from '../gateway/utcOffsets';
 import { ApiError } from '../http/apiError';
 import { cancelJobsOf } from '../jobs/jobQueue';
 import { deleteUser, getUser, updateUser } from './queries';
+import { listTimeZones } from './timeZones';
 
 function assertTimeZone(timeZone: string | undefined): void {
   try {
@@ -27,6 +28,8 @@ export function registerAccountRoutes(context: ServerContext): void {
   const { api, bus, database } = context;
 
   api.register(endpoints.getUser, ({ userId }) => getUser(database, userId));
+
+  api.register(endpoints.listTimeZones, () => listTimeZones(database));
 
   api.register(endpoints.updateUser, async ({ userId, body }) => {
     assertTimeZone(body.timeZone);

@@ -9,9 +9,11 @@ export async function deleteExpiredCredentials(database: Queryable, now: number)
   await database.execute('DELETE FROM authorization_codes WHERE expires_at < $1', [now]);
   await database.execute('DELETE FROM password_links WHERE expires_at < $1', [now]);
   await database.execute('DELETE FROM rate_limits WHERE expire < $1', [now]);
-  await database.execute('DELETE FROM sessions WHERE refreshed_at < $1', [
-    now - SESSION_IDLE_LIFETIME_MS,
-  ]);
+  // A phone keeps getting pushes after its tokens have expired, until it signs out.
+  await database.execute(
+    'DELETE FROM sessions WHERE refreshed_at < $1 AND id NOT IN (SELECT session_id FROM push_tokens)',
+    [now - SESSION_IDLE_LIFETIME_MS],
+  );
   await database.execute(
     `DELETE FROM session_tokens USING sessions
      WHERE id = session_id AND created_at < $1

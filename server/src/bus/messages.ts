@@ -13,6 +13,7 @@ export interface BusMessages {
     timeoutMs: number;
   };
   'device-response': DeviceResponse;
+  'deploy-queued': { deviceId: string };
   'devices-deleted': { deviceIds: string[] };
   'variable-deleted': { deviceId: string };
   /** An instance was cut off from the others, so sockets must reconnect and re-read their state. */

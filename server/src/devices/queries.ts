@@ -12,8 +12,10 @@ type DeviceChanges = EndpointRequest<typeof endpoints.updateDevice>['body'];
 async function selectDevices(database: Queryable, column: 'id' | 'owner_id', value: string) {
   const rows = await database.queryRows<Omit<Device, 'previewVariables'>>(
     `SELECT id, owner_id, mac, name, chip, flash_mb, psram_mb, psram_mode, firmware_version,
-            firmware_build, active_script_id, script_name, script_state, status, last_seen_at,
-            connected_at, alerts_muted, offline_alerts_enabled
+            firmware_build, script_name, script_state, status, last_seen_at, connected_at,
+            alerts_muted, offline_alerts_enabled,
+            (SELECT id FROM scripts WHERE device_id = devices.id AND filename = script_name)
+              AS active_script_id
      FROM devices WHERE ${column} = $1 ORDER BY creation_order`,
     [value],
   );

@@ -28,5 +28,5 @@ export type PushSenders = Partial<Record<PushToken['platform'], PushSender>>;
 export function parseRetryAfter(header: string | null | undefined): number | undefined {
   if (!header) return undefined;
   const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  return Number.isNaN(delayMs) ? undefined : delayMs;
+  return delayMs > 0 ? delayMs : undefined;
 }

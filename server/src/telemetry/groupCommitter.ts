@@ -6,6 +6,8 @@ import { PointStore, type StoredPoint } from './pointStore';
 
 /** Bounds the memory that points take while the database is slow or unreachable. */
 export const MAX_QUEUED_POINT_COUNT = 100_000;
+/** A commit costs as much CPU as dozens of points, so steady traffic is gathered for this long. */
+const MIN_COMMIT_INTERVAL_MS = 8;
 const RETRY_DELAY_MS = SECOND_MS / 2;
 
 export interface PointBatch {
@@ -38,12 +40,12 @@ export class GroupCommitter {
   private async drainQueue(): Promise<void> {
     this.isCommitting = true;
     try {
+      await waitForNextTurn();
       while (this.queue.length > 0) {
-        await waitForNextTurn();
         const batches = this.queue;
         this.queue = [];
         this.queuedPointCount = 0;
-        await this.commitBatches(batches);
+        await Promise.all([this.commitBatches(batches), sleep(MIN_COMMIT_INTERVAL_MS)]);
       }
     } finally {
       this.isCommitting = false;

@@ -30,6 +30,20 @@ export const serverRefusals: MessageTable<RefusalCode> = {
     fr: 'Le serveur enregistre jusqu’à {limit} valeurs par seconde et a ignoré le reste. Publiez moins souvent.',
     pt: 'O servidor guarda até {limit} valores por segundo e descartou o resto. Publique com menos frequência.',
   },
+  'alert-rate-exceeded': {
+    en: 'The server stores up to {limit} alerts a second and dropped the rest.',
+    de: 'Der Server speichert bis zu {limit} Alarme pro Sekunde und hat den Rest verworfen.',
+    es: 'El servidor guarda hasta {limit} alertas por segundo y descartó el resto.',
+    fr: 'Le serveur enregistre jusqu’à {limit} alertes par seconde et a ignoré le reste.',
+    pt: 'O servidor guarda até {limit} alertas por segundo e descartou o resto.',
+  },
+  'line-rate-exceeded': {
+    en: 'The server stores up to {limit} lines a second and dropped the rest.',
+    de: 'Der Server speichert bis zu {limit} Zeilen pro Sekunde und hat den Rest verworfen.',
+    es: 'El servidor guarda hasta {limit} líneas por segundo y descartó el resto.',
+    fr: 'Le serveur enregistre jusqu’à {limit} lignes par seconde et a ignoré le reste.',
+    pt: 'O servidor guarda até {limit} linhas por segundo e descartou o resto.',
+  },
   'point-too-old': {
     en: 'A value of {key} was not stored: its time is more than {days} days ago.',
     de: 'Ein Wert von {key} wurde nicht gespeichert: Sein Zeitpunkt liegt mehr als {days} Tage zurück.',
