@@ -2,7 +2,7 @@ import { createHash, type KeyObject, sign } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { formatSignedMessage } from '@tinwire/device-runtime';
+import { formatSignedMessage, type SignedFields } from '@tinwire/device-runtime';
 import {
   type BuildName,
   FIRMWARE_INDEX_FILENAME,
@@ -17,6 +17,12 @@ export interface CompiledBuild {
   images: (Pick<FirmwareImage, 'role' | 'offset'> & { bytes: Uint8Array })[];
 }
 
+/** Returns the signature in base64. */
+export function signImage(fields: SignedFields, key: KeyObject): string {
+  const message = Buffer.from(formatSignedMessage(fields));
+  return sign('sha256', message, { key, dsaEncoding: 'ieee-p1363' }).toString('base64');
+}
+
 /** Signs a build and adds it to the index in `directory`, in place of its previous version. */
 export async function releaseBuild(
   directory: string,
@@ -29,12 +35,8 @@ export async function releaseBuild(
   const app = images.find(({ role }) => role === 'app');
   if (!app) throw new Error(`Build ${name} has no image with role "app"`);
 
-  const message = formatSignedMessage({ build: name, version, sha256: app.sha256 });
-  const signature = sign('sha256', Buffer.from(message), {
-    key: signingKey,
-    dsaEncoding: 'ieee-p1363',
-  });
-  const entry = { name, version, images, signature: signature.toString('base64') };
+  const signature = signImage({ build: name, version, sha256: app.sha256 }, signingKey);
+  const entry = { name, version, images, signature };
   await replaceIndexEntry(join(directory, FIRMWARE_INDEX_FILENAME), entry);
   return entry;
 }

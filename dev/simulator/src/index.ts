@@ -10,3 +10,7 @@ export {
   SIMULATED_FIRMWARE_VERSION,
   type SimulatedFirmware,
 } from './system/simulatedImage';
+export { ScriptSimulation, startSimulation } from './scriptSimulation';
+export { nodeHttpClient } from './system/nodeHttpClient';
+export { evaluateExpression, getFirstError, getOutput } from './testing/scriptResults';
+export { simulateScript } from './simulateScript';

@@ -10,7 +10,7 @@ const REBOOT_DELAY_MS = 500;
 
 type FirmwareTarget = Extract<TransferTarget, { kind: 'firmware' }>;
 
-interface SignedFields {
+export interface SignedFields {
   build: BuildName;
   version: string;
   /** Of the app image. */

@@ -77,14 +77,25 @@ export class Peripherals {
   /** Makes `outputNames` safe, and every output that `caller` has driven. */
   enterSafeStates(caller: Routine, outputNames: readonly string[] = []): void {
     for (const name of new Set([...outputNames, ...(this.drivenNames.get(caller) ?? [])])) {
-      this.opened.get(name)?.enterSafeState();
+      this.runIsolated(() => this.opened.get(name)?.enterSafeState());
     }
   }
 
   /** Closes parts before their buses. A peripheral enters its safe state as it closes. */
   closeAll(): void {
-    for (const peripheral of [...this.opened.values()].reverse()) peripheral.close();
+    for (const peripheral of [...this.opened.values()].reverse()) {
+      this.runIsolated(() => peripheral.close());
+    }
     this.opened.clear();
+  }
+
+  /** A part that fails, such as an unplugged display, must not keep the next output switched on. */
+  private runIsolated(action: () => void): void {
+    try {
+      action();
+    } catch (error) {
+      this.options.host.reportWarning(describeError(error));
+    }
   }
 
   /** Stays synchronous for a quick read that succeeds, so that it does not suspend the task. */

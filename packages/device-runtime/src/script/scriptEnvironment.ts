@@ -8,7 +8,6 @@ import {
   type Environment,
   type Position,
   type Program,
-  type Routine,
   type Value,
 } from '@tinwire/language/board';
 import { AlertLimiter } from './alerts/alertLimiter';

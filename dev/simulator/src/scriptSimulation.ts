@@ -1,0 +1,157 @@
+import {
+  compileScript,
+  createScriptValues,
+  type HttpClient,
+  type RunningScript,
+  type ScriptAlert,
+  type ScriptHardware,
+  type ScriptHost,
+  type ScriptWallClock,
+  startScript,
+  UserFiles,
+} from '@tinwire/device-runtime';
+import type { Chip, CodedMessage, VariableDeclaration, VariableValue } from '@tinwire/protocol';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import { createSimulatedIo, type SimulatedIo } from './io/simulatedIo';
+import { MemoryFileSystem } from './system/memoryFileSystem';
+import { MemoryKeyValueStore } from './system/memoryKeyValueStore';
+import { nodeEncoding } from './system/nodeEncoding';
+import { VirtualClock } from './system/virtualClock';
+
+const DEFAULT_START_TS = Date.UTC(2027, 0, 1);
+const FREE_MEMORY_BYTES = 96 * 1024;
+const WIFI_RSSI = -55;
+
+export interface SimulationOptions {
+  chip?: Chip;
+  /** Varies the sensors and `random`. */
+  seed?: number;
+  /** The time at uptime 0, or null for a board that does not know the time. */
+  startTs?: number | null;
+  getUtcOffsetMs?: ScriptWallClock['getUtcOffsetMs'];
+  /** Virtual time stands still during a request. Without a client, every request fails. */
+  http?: HttpClient;
+}
+
+type EventContent =
+  | { type: 'declare'; declaration: VariableDeclaration }
+  | { type: 'publish'; key: string; value: VariableValue }
+  | { type: 'print'; text: string }
+  | ({ type: 'alert' } & ScriptAlert)
+  | { type: 'pin'; pin: number; level: number }
+  | ({ type: 'error' } & CodedMessage)
+  | ({ type: 'warning' } & CodedMessage)
+  | { type: 'failing'; cause: CodedMessage | null };
+
+export type SimulationEvent = EventContent & { uptimeMs: number };
+
+/** Starts `source` and runs it for `durationMs`, or else until it first waits. */
+export async function startSimulation(
+  source: string,
+  { durationMs = 0, ...options }: SimulationOptions & { durationMs?: number } = {},
+): Promise<ScriptSimulation> {
+  const simulation = new ScriptSimulation(options);
+  simulation.runScript(source);
+  await simulation.advanceBy(durationMs);
+  return simulation;
+}
+
+/** A board without a server that runs scripts in virtual time and records what they do. */
+export class ScriptSimulation {
+  readonly events: SimulationEvent[] = [];
+  readonly clock = new VirtualClock();
+  readonly io: SimulatedIo;
+  /** Assigning it sets the board's clock. */
+  startTs: number | null;
+  /** Null when the source did not compile. */
+  script: RunningScript | null = null;
+  private readonly host: ScriptHost;
+
+  constructor(private readonly options: SimulationOptions = {}) {
+    const { startTs = DEFAULT_START_TS, seed } = options;
+    this.startTs = startTs;
+    this.io = createSimulatedIo({
+      clock: this.clock,
+      seed,
+      onPinChange: (pin, level) => this.recordEvent({ type: 'pin', pin, level }),
+    });
+    this.host = this.createHost();
+  }
+
+  /** Replaces the running script. Stored values and files stay, as they do across a deploy. */
+  runScript(source: string): void {
+    this.script?.stop();
+    this.script = null;
+    const result = compileScript(source);
+    if ('error' in result) return this.host.reportError(result.error);
+    this.io.wireScript(result.script.peripherals);
+    this.script = startScript(result.script, this.host);
+    void this.script.started.then((error) => error && this.host.reportError(error));
+  }
+
+  advanceBy(durationMs: number): Promise<void> {
+    return this.clock.advanceBy(durationMs);
+  }
+
+  getEvents<Type extends SimulationEvent['type']>(type: Type) {
+    return this.events.filter(
+      (event): event is Extract<SimulationEvent, { type: Type }> => event.type === type,
+    );
+  }
+
+  getPrintedTexts(): string[] {
+    return this.getEvents('print').map(({ text }) => text);
+  }
+
+  private recordEvent(content: EventContent): void {
+    this.events.push({ ...content, uptimeMs: this.clock.getUptimeMs() });
+  }
+
+  private createHost(): ScriptHost {
+    const reportError = (error: CodedMessage) => this.recordEvent({ type: 'error', ...error });
+    const wallClock = {
+      getTimestamp: () => (this.startTs === null ? null : this.startTs + this.clock.getUptimeMs()),
+      getUtcOffsetMs: this.options.getUtcOffsetMs ?? (() => 0),
+    };
+    return {
+      hardware: this.createHardware(wallClock),
+      wallClock,
+      values: createScriptValues(new MemoryKeyValueStore()),
+      declareVariable: (declaration) => this.recordEvent({ type: 'declare', declaration }),
+      publishValue: (key, value) => this.recordEvent({ type: 'publish', key, value }),
+      printText: (text) => this.recordEvent({ type: 'print', text }),
+      raiseAlert: (alert) => this.recordEvent({ type: 'alert', ...alert }),
+      setFailing: (cause) => this.recordEvent({ type: 'failing', cause }),
+      reportWarning: (warning) => this.recordEvent({ type: 'warning', ...warning }),
+      reportError,
+      reportLateStartFailure: reportError,
+    };
+  }
+
+  private createHardware(wallClock: ScriptWallClock): ScriptHardware {
+    const { chip = 'S3', seed = 1, http } = this.options;
+    const generator = mersenne(seed);
+    return {
+      identity: { chip, firmwareVersion: 'simulated' },
+      clock: this.clock,
+      io: this.io,
+      encoding: nodeEncoding,
+      files: new UserFiles({
+        disk: new MemoryFileSystem(),
+        store: new MemoryKeyValueStore(),
+        wallClock,
+        getActiveScriptPath: () => null,
+      }),
+      http: {
+        sendRequest: async (request) =>
+          http ? this.clock.pauseDuring(http.sendRequest(request)) : { failure: 'unreachable' },
+      },
+      wifi: { getRssi: () => WIFI_RSSI },
+      getRandom: () => uniformFloat64(generator),
+      getFreeMemoryBytes: () => FREE_MEMORY_BYTES,
+      // A simulation covers one boot, so a reboot ends the script.
+      reboot: () => this.clock.setTimeout(() => this.script?.stop(), 0),
+    };
+  }
+}

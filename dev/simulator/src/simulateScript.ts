@@ -1,0 +1,62 @@
+import { tzOffset } from '@date-fns/tz';
+import type { VariableValue } from '@tinwire/protocol';
+import { formatMessage } from '@tinwire/reference';
+import { type SimulationEvent, type SimulationOptions, startSimulation } from './scriptSimulation';
+
+const MS_PER_MINUTE = 60_000;
+const STEP_DURATION_MS = 10_000;
+
+interface RunOptions extends Omit<SimulationOptions, 'getUtcOffsetMs'> {
+  durationMs: number;
+  /** An IANA name. The default is UTC. */
+  timeZone?: string;
+}
+
+/** One line of the output of `script:run`. */
+export type ScriptEvent = { ts: number } & (
+  | { type: 'publish'; key: string; value: VariableValue }
+  | { type: 'print'; text: string }
+  | { type: 'alert'; key: string; value: number | null; limit: number | null }
+  | { type: 'pin'; pin: number; level: number }
+  | { type: 'error'; line: number | null; message: string }
+);
+
+/** Runs `source` on a simulated board in virtual time and returns what it did. */
+export async function simulateScript(source: string, options: RunOptions): Promise<ScriptEvent[]> {
+  const events = [];
+  for await (const event of streamScriptEvents(source, options)) events.push(event);
+  return events;
+}
+
+/** Like `simulateScript`, for a run whose events would not all fit in memory. */
+export async function* streamScriptEvents(
+  source: string,
+  { durationMs, timeZone = 'UTC', ...options }: RunOptions,
+): AsyncGenerator<ScriptEvent> {
+  const getUtcOffsetMs = (ts: number) => tzOffset(timeZone, new Date(ts)) * MS_PER_MINUTE;
+  const simulation = await startSimulation(source, { ...options, getUtcOffsetMs });
+  const { clock, events, startTs } = simulation;
+  do {
+    await clock.advanceBy(Math.min(STEP_DURATION_MS, durationMs - clock.getUptimeMs()));
+    yield* events.splice(0).flatMap((event) => convertEvent(event, startTs ?? 0) ?? []);
+  } while (clock.getUptimeMs() < durationMs);
+}
+
+function convertEvent(event: SimulationEvent, startTs: number): ScriptEvent | null {
+  const ts = startTs + event.uptimeMs;
+  switch (event.type) {
+    case 'publish':
+      return { ts, type: 'publish', key: event.key, value: event.value };
+    case 'print':
+      return { ts, type: 'print', text: event.text };
+    case 'alert':
+      return { ts, type: 'alert', key: event.key, value: event.value, limit: event.limit };
+    case 'pin':
+      return { ts, type: 'pin', pin: event.pin, level: event.level };
+    case 'error':
+    case 'warning':
+      return { ts, type: 'error', line: event.line ?? null, message: formatMessage(event, 'en') };
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,2 @@
+export { forEachPowerCut } from './powerCuts';
+export { createTransferRequests, startTestBench } from './testBench';

@@ -1,0 +1,43 @@
+import { startSimulation } from '@tinwire/simulator';
+import { expect, test } from 'vitest';
+
+/** Runs a handler once a second, which fails where `failures` holds true. */
+function runWithFailures(failures) {
+  const source = `every 1s
+    if ${JSON.stringify(failures)}[get_uptime() / 1s]
+      sleep(null)
+    end
+  end`;
+  return startSimulation(source, { durationMs: (failures.length - 1) * 1000 });
+}
+
+test('three failed runs in a row raise one alert', async () => {
+  const simulation = await runWithFailures(Array(200).fill(true));
+  expect(simulation.getEvents('alert')).toMatchObject([
+    { kind: 'script_failing', cause: { code: 'null-argument', line: 3 }, uptimeMs: 2_000 },
+  ]);
+});
+
+test('a run that succeeds resets the count', async () => {
+  const simulation = await runWithFailures([true, true, false, true, true]);
+  expect(simulation.getEvents('alert')).toEqual([]);
+});
+
+test('the script is failing from the third failed run until one succeeds', async () => {
+  const simulation = await runWithFailures([true, true, true, true, false]);
+  expect(simulation.getEvents('failing')).toMatchObject([
+    { cause: { code: 'null-argument' }, uptimeMs: 2_000 },
+    { cause: null, uptimeMs: 4_000 },
+  ]);
+});
+
+test.each([
+  ['that is only published', 'publish_value("temp", probe.read_temperature())'],
+  ['that also fails its handler', 'if probe.read_temperature() > 5\nend'],
+])('a dead sensor %s raises one alert', async (_use, body) => {
+  const source = `config\nprobe = ds18b20(pin: 4)\nend\nevery 5s\n${body}\nend`;
+  const simulation = await startSimulation(source, { durationMs: 3_000 });
+  simulation.io.setConnected('probe', false);
+  await simulation.advanceBy(300_000);
+  expect(simulation.getEvents('alert')).toMatchObject([{ kind: 'sensor_fault', key: 'probe' }]);
+});
