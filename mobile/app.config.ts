@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -27,6 +28,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    './plugins/withPushNotifications',
     'expo-secure-store',
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['en', 'de', 'es', 'fr', 'pt'] }],

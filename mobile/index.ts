@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { TrackDrawing } from './components/map/TrackDrawing';
+import { createNativePushGateway } from './lib/services/nativePushGateway';
 import { parseServerUrl } from './lib/services/serverUrl';
 import { shareFile } from './lib/services/shareFile';
 import { createTokenStore } from './lib/services/tokenStore';
@@ -13,6 +14,7 @@ registerApp({
     setItem: SecureStore.setItemAsync,
     removeItem: SecureStore.deleteItemAsync,
   }),
+  pushGateway: createNativePushGateway(),
   TrackMap: TrackDrawing,
   shareFile,
   flasher: createUsbFlasher(),

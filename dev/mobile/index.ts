@@ -9,6 +9,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { changeLanguage } from 'i18next';
 import { downloadFile } from './downloadFile';
 import { createFakeFlasher } from './fakeFlasher';
+import { FakePushGateway } from './fakePushGateway';
 
 declare global {
   /** Browser tests set this to see the guide as an iPhone shows it. */
@@ -17,9 +18,12 @@ declare global {
   var tinwireServerUrl: string | undefined;
   /** Screenshots switch the language with this, without changing the account. */
   var setPreviewLanguage: (locale: string) => Promise<unknown>;
+  /** The console and the browser tests deliver pushes through this. */
+  var previewPush: FakePushGateway;
 }
 
 globalThis.setPreviewLanguage = changeLanguage;
+globalThis.previewPush = new FakePushGateway();
 
 // In a browser, the sign-in popup returns to this page and passes its result to the opener.
 maybeCompleteAuthSession();
@@ -29,6 +33,7 @@ const serverUrl = parseServerUrl(globalThis.tinwireServerUrl ?? process.env.EXPO
 registerApp({
   serverUrl,
   tokenStore: createTokenStore(AsyncStorage),
+  pushGateway: globalThis.previewPush,
   flasher: globalThis.previewLacksUsb ? null : createFakeFlasher(serverUrl),
   TrackMap: TrackDrawing,
   shareFile: 'document' in globalThis ? downloadFile : shareFile,

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui';
 import { usePalette } from '../../constants/theme';
+import { useUnreadAlertCount } from '../../lib/api/alerts';
 import { SCREEN_OPTIONS } from '../../lib/navigation';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 const TAB_ICONS = {
   devices: 'hardware-chip',
   assistant: 'sparkles',
@@ -19,6 +21,7 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const unreadAlertCount = useUnreadAlertCount();
 
   function getTabOptions(name: keyof typeof TAB_ICONS) {
     return {
@@ -54,10 +57,18 @@ export default function TabsLayout() {
       <Tabs.Screen name="devices" options={getTabOptions('devices')} />
       <Tabs.Screen name="assistant" options={getTabOptions('assistant')} />
       <Tabs.Screen name="reference" options={getTabOptions('reference')} />
-      <Tabs.Screen name="alerts" options={getTabOptions('alerts')} />
+      <Tabs.Screen
+        name="alerts"
+        options={{ ...getTabOptions('alerts'), tabBarBadge: formatBadge(unreadAlertCount) }}
+      />
       <Tabs.Screen name="settings" options={getTabOptions('settings')} />
     </Tabs>
   );
+}
+
+function formatBadge(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 /** The tab bar covers the bottom inset, so the screens above it must not add it again. */

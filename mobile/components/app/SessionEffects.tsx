@@ -1,11 +1,16 @@
 import { useAccountSync } from '../../lib/auth/useAccountSync';
+import { useIncomingAlerts } from '../../lib/push/useIncomingAlerts';
+import { usePushRegistration } from '../../lib/push/usePushRegistration';
 import { useCacheUpdates } from '../../lib/socket/useCacheUpdates';
 import { useSocketConnection } from '../../lib/socket/useSocketConnection';
+import { PushPermissionPrompt } from '../alerts/PushPermissionPrompt';
 
 /** The background work of a signed-in user, whichever screen is open. */
 export function SessionEffects() {
   useSocketConnection();
   useCacheUpdates();
   useAccountSync();
-  return null;
+  usePushRegistration();
+  useIncomingAlerts();
+  return <PushPermissionPrompt />;
 }

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { EndpointRequest, endpoints } from '@tinwire/protocol';
 import { useClient } from './client';
+import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
 
 const USER_KEY = ['user'];
 
@@ -20,5 +21,14 @@ export function useUpdateUser() {
   return useMutation({
     mutationFn: (body: UserChanges) => api.request('updateUser', { body }),
     onSuccess: (user) => queryClient.setQueryData(USER_KEY, user),
+  });
+}
+
+export function useTimeZones() {
+  const { api } = useClient();
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['timeZones'],
+    queryFn: ({ signal }) => api.request('listTimeZones', { signal }),
   });
 }

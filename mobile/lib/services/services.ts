@@ -3,6 +3,7 @@ import type { Flasher } from '@tinwire/flasher';
 import type { Position } from '@tinwire/protocol';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
+import type { PushGateway } from './pushGateway';
 
 export interface TrackMapProps {
   /** In time order and never empty. The last position gets the marker. */
@@ -22,6 +23,7 @@ export interface Services {
   /** Without a trailing slash. */
   serverUrl: string;
   tokenStore: TokenStore;
+  pushGateway: PushGateway;
   /** Null on a phone without USB serial. */
   flasher: Flasher | null;
   /** Fills its parent. */
