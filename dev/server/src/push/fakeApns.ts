@@ -10,7 +10,7 @@ import { jwtVerify } from 'jose';
 import { listenOnLoopback } from '../listenOnLoopback';
 import type { FakeResponse } from './fakeResponse';
 
-const ACCOUNT = { keyId: 'TESTKEY123', teamId: 'TESTTEAM12', bundleId: 'app.tinwire.mobile' };
+const ACCOUNT = { keyId: 'TESTKEY123', teamId: 'TESTTEAM12', bundleId: 'app.tinwire' };
 
 /** A local HTTP/2 server that checks and answers requests as APNs documents. */
 export async function startFakeApns() {
