@@ -11,8 +11,7 @@ import {
   UserFiles,
 } from '@tinwire/device-runtime';
 import type { Chip, CodedMessage, VariableDeclaration, VariableValue } from '@tinwire/protocol';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
+import { createRandom } from './io/random';
 import { createSimulatedIo, type SimulatedIo } from './io/simulatedIo';
 import { MemoryFileSystem } from './system/memoryFileSystem';
 import { MemoryKeyValueStore } from './system/memoryKeyValueStore';
@@ -22,6 +21,7 @@ import { VirtualClock } from './system/virtualClock';
 const DEFAULT_START_TS = Date.UTC(2027, 0, 1);
 const FREE_MEMORY_BYTES = 96 * 1024;
 const WIFI_RSSI = -55;
+const BOOT_DURATION_MS = 1000;
 
 export interface SimulationOptions {
   chip?: Chip;
@@ -44,6 +44,7 @@ type EventContent =
   | ({ type: 'warning' } & CodedMessage)
   | { type: 'failing'; cause: CodedMessage | null };
 
+/** `uptimeMs` counts from the first boot, also after `reboot_device`. */
 export type SimulationEvent = EventContent & { uptimeMs: number };
 
 /** Starts `source` and runs it for `durationMs`, or else until it first waits. */
@@ -67,6 +68,10 @@ export class ScriptSimulation {
   /** Null when the source did not compile. */
   script: RunningScript | null = null;
   private readonly host: ScriptHost;
+  private source = '';
+  private bootedAtMs = 0;
+  /** A display's data/command pin changes with every transfer, so it counts as part of its bus. */
+  private busPins: unknown[] = [];
 
   constructor(private readonly options: SimulationOptions = {}) {
     const { startTs = DEFAULT_START_TS, seed } = options;
@@ -74,7 +79,9 @@ export class ScriptSimulation {
     this.io = createSimulatedIo({
       clock: this.clock,
       seed,
-      onPinChange: (pin, level) => this.recordEvent({ type: 'pin', pin, level }),
+      onPinChange: (pin, level) => {
+        if (!this.busPins.includes(pin)) this.recordEvent({ type: 'pin', pin, level });
+      },
     });
     this.host = this.createHost();
   }
@@ -83,8 +90,10 @@ export class ScriptSimulation {
   runScript(source: string): void {
     this.script?.stop();
     this.script = null;
+    this.source = source;
     const result = compileScript(source);
     if ('error' in result) return this.host.reportError(result.error);
+    this.busPins = result.script.peripherals.map(({ options }) => options.dc);
     this.io.wireScript(result.script.peripherals);
     this.script = startScript(result.script, this.host);
     void this.script.started.then((error) => error && this.host.reportError(error));
@@ -102,6 +111,14 @@ export class ScriptSimulation {
 
   getPrintedTexts(): string[] {
     return this.getEvents('print').map(({ text }) => text);
+  }
+
+  private reboot(): void {
+    this.clock.setTimeout(() => this.script?.stop(), 0);
+    this.clock.setTimeout(() => {
+      this.bootedAtMs = this.clock.getUptimeMs();
+      this.runScript(this.source);
+    }, BOOT_DURATION_MS);
   }
 
   private recordEvent(content: EventContent): void {
@@ -131,10 +148,12 @@ export class ScriptSimulation {
 
   private createHardware(wallClock: ScriptWallClock): ScriptHardware {
     const { chip = 'S3', seed = 1, http } = this.options;
-    const generator = mersenne(seed);
     return {
       identity: { chip, firmwareVersion: 'simulated' },
-      clock: this.clock,
+      clock: {
+        getUptimeMs: () => this.clock.getUptimeMs() - this.bootedAtMs,
+        setTimeout: (callback, delayMs) => this.clock.setTimeout(callback, delayMs),
+      },
       io: this.io,
       encoding: nodeEncoding,
       files: new UserFiles({
@@ -148,10 +167,9 @@ export class ScriptSimulation {
           http ? this.clock.pauseDuring(http.sendRequest(request)) : { failure: 'unreachable' },
       },
       wifi: { getRssi: () => WIFI_RSSI },
-      getRandom: () => uniformFloat64(generator),
+      getRandom: createRandom(seed),
       getFreeMemoryBytes: () => FREE_MEMORY_BYTES,
-      // A simulation covers one boot, so a reboot ends the script.
-      reboot: () => this.clock.setTimeout(() => this.script?.stop(), 0),
+      reboot: () => this.reboot(),
     };
   }
 }

@@ -4,6 +4,8 @@ import { formatMessage } from '@tinwire/reference';
 import { type SimulationEvent, type SimulationOptions, startSimulation } from './scriptSimulation';
 
 const MS_PER_MINUTE = 60_000;
+/** Time zones change their offset only on a quarter of an hour. */
+const OFFSET_PERIOD_MS = 15 * MS_PER_MINUTE;
 const STEP_DURATION_MS = 10_000;
 
 interface RunOptions extends Omit<SimulationOptions, 'getUtcOffsetMs'> {
@@ -33,13 +35,25 @@ export async function* streamScriptEvents(
   source: string,
   { durationMs, timeZone = 'UTC', ...options }: RunOptions,
 ): AsyncGenerator<ScriptEvent> {
-  const getUtcOffsetMs = (ts: number) => tzOffset(timeZone, new Date(ts)) * MS_PER_MINUTE;
+  const getUtcOffsetMs = createOffsetLookup(timeZone);
   const simulation = await startSimulation(source, { ...options, getUtcOffsetMs });
   const { clock, events, startTs } = simulation;
   do {
     await clock.advanceBy(Math.min(STEP_DURATION_MS, durationMs - clock.getUptimeMs()));
     yield* events.splice(0).flatMap((event) => convertEvent(event, startTs ?? 0) ?? []);
   } while (clock.getUptimeMs() < durationMs);
+}
+
+/** `tzOffset` is slow, and a script may read the clock on every tick. */
+function createOffsetLookup(timeZone: string): (ts: number) => number {
+  let cached = { periodIndex: NaN, offsetMs: 0 };
+  return (ts) => {
+    const periodIndex = Math.floor(ts / OFFSET_PERIOD_MS);
+    if (periodIndex !== cached.periodIndex) {
+      cached = { periodIndex, offsetMs: tzOffset(timeZone, new Date(ts)) * MS_PER_MINUTE };
+    }
+    return cached.offsetMs;
+  };
 }
 
 function convertEvent(event: SimulationEvent, startTs: number): ScriptEvent | null {

@@ -88,10 +88,7 @@ export class PinBank {
     return {
       write: (duty) => updateSignal({ duty }),
       setFrequency: (newFrequencyHz) => updateSignal({ frequencyHz: newFrequencyHz }),
-      close: () => {
-        updateSignal({ duty: Math.round(signal.duty) });
-        claim.close();
-      },
+      close: claim.close,
     };
   }
 

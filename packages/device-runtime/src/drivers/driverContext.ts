@@ -2,6 +2,7 @@ import type { DriverFaultCode, ErrorParameters } from '@tinwire/language/board';
 import type { Hardware } from '../hardware/hardware';
 import type { Closable } from '../hardware/io';
 import type { Timer } from '../hardware/system';
+import { TimerGroup } from '../hardware/timerGroup';
 import { DriverFault } from './driverFault';
 
 export interface PeripheralHost extends Pick<Hardware, 'io' | 'clock' | 'files' | 'encoding'> {
@@ -14,8 +15,7 @@ export class DriverContext {
   readonly files: Hardware['files'];
   readonly encoding: Hardware['encoding'];
   private readonly resources: Closable[] = [];
-  private timers: Timer[] = [];
-  private isClosed = false;
+  private readonly timers: TimerGroup;
 
   constructor(
     private readonly name: string,
@@ -24,6 +24,7 @@ export class DriverContext {
     this.io = host.io;
     this.files = host.files;
     this.encoding = host.encoding;
+    this.timers = new TimerGroup(host.clock);
   }
 
   /** Closes `resource` with the peripheral, in the reverse order of registration. */
@@ -38,20 +39,7 @@ export class DriverContext {
 
   /** The callback never runs after `close`. */
   setTimeout(callback: () => void, delayMs: number): Timer {
-    const removeTimer = () => {
-      this.timers = this.timers.filter((other) => other !== timer);
-    };
-    const timer = this.host.clock.setTimeout(() => {
-      removeTimer();
-      if (!this.isClosed) callback();
-    }, delayMs);
-    this.timers.push(timer);
-    return {
-      cancel: () => {
-        removeTimer();
-        timer.cancel();
-      },
-    };
+    return this.timers.setTimeout(callback, delayMs);
   }
 
   /** Never resolves after `close`, so an interrupted measurement does not touch a released bus. */
@@ -68,8 +56,7 @@ export class DriverContext {
   }
 
   close(): void {
-    this.isClosed = true;
-    for (const timer of this.timers.splice(0)) timer.cancel();
+    this.timers.close();
     for (const resource of this.resources.splice(0).reverse()) resource.close();
   }
 }

@@ -58,7 +58,10 @@ export interface PwmOutputOptions {
   initialDuty: number;
 }
 
-/** After `close` the pin stays at the level nearest to its last duty cycle. */
+/**
+ * The pin keeps its last signal after `close`, so that a servo reaches its safe angle after Stop.
+ * That lasts until the pin is opened again or another output needs the channel.
+ */
 export interface PwmOutput extends Closable {
   /** Sets the duty cycle, from 0 to 1. */
   write(duty: number): void;

@@ -12,7 +12,7 @@ const PREAMBLE = `config
   uart = uart(rx: 17, tx: 18)
   relay = relay(pin: 4, max_on_duration: 20ms)
   servo = servo(pin: 5)
-  led_strip = led_strip(pin: 6, count: 8)
+  led_strip = led_strip(pin: 6, pixel_count: 8)
   sht3x = sht3x(bus: i2c)
   ssd1306 = ssd1306(bus: i2c)
 end

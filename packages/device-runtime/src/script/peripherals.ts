@@ -3,6 +3,7 @@ import {
   createUndefinedError,
   findMethod,
   findPeripheral,
+  formatValue,
   PeripheralHandle,
   rejectNullArguments,
   validateArguments,
@@ -13,7 +14,7 @@ import {
 } from '@tinwire/language/board';
 import { DriverFault } from '../drivers/driverFault';
 import { openPeripheral, type Peripheral } from '../drivers/registry';
-import type { FailureMonitor } from './alerts/failureMonitor';
+import type { FailureMonitor, SensorRead } from './alerts/failureMonitor';
 import { describeError } from './errors';
 import type { Scheduler } from './scheduler';
 import type { ScriptHost } from './types';
@@ -71,7 +72,9 @@ export class Peripherals {
     rejectNullArguments(methodName, method.parameters, values);
 
     const callDriver = () => peripheral.callMethod(methodName, values);
-    return method.returns && !method.drivesOutput ? this.readValue(name, callDriver) : callDriver();
+    if (!method.returns || method.drivesOutput) return callDriver();
+    const callId = `${methodName} ${formatValue(values[0] ?? '')}`;
+    return this.readValue({ peripheralName: name, callId }, callDriver);
   }
 
   /** Makes `outputNames` safe, and every output that `caller` has driven. */
@@ -99,37 +102,42 @@ export class Peripherals {
   }
 
   /** Stays synchronous for a quick read that succeeds, so that it does not suspend the task. */
-  private readValue(name: string, read: () => MethodResult): MethodResult {
+  private readValue(read: SensorRead, callDriver: () => MethodResult): MethodResult {
     const line = this.options.scheduler.runningLine;
-    const acceptValue = (value: Value) => this.acceptReading(name, value);
+    const acceptValue = (value: Value) => this.acceptReading(read, value);
     const retry = (error: unknown) => {
       if (!(error instanceof DriverFault)) throw error;
-      return this.retryRead(name, read, line);
+      return this.retryRead(read, callDriver, line);
     };
     try {
-      const result = read();
+      const result = callDriver();
       return result instanceof Promise ? result.then(acceptValue, retry) : acceptValue(result);
     } catch (error) {
       return retry(error);
     }
   }
 
-  private async retryRead(name: string, read: () => MethodResult, line: number): Promise<Value> {
+  private async retryRead(
+    read: SensorRead,
+    callDriver: () => MethodResult,
+    line: number,
+  ): Promise<Value> {
     const { host, scheduler, failures } = this.options;
     await new Promise<void>((resolve) => scheduler.setTimer(resolve, READ_RETRY_DELAY_MS));
     try {
-      return this.acceptReading(name, await read());
+      return this.acceptReading(read, await callDriver());
     } catch (error) {
       if (!(error instanceof DriverFault)) throw error;
       const fault = describeError(error, line);
       host.reportWarning(fault);
-      failures.recordRead(name, fault);
+      // A terminal line has no line number, and its mistakes do not mark the script as failing.
+      if (line > 0) failures.recordRead(read, fault);
       return null;
     }
   }
 
-  private acceptReading(name: string, value: Value): Value {
-    this.options.failures.recordRead(name, null);
+  private acceptReading(read: SensorRead, value: Value): Value {
+    this.options.failures.recordRead(read, null);
     return value;
   }
 

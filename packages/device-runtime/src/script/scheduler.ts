@@ -1,6 +1,7 @@
 import { Sleep, type Task, type TaskStatus, type Value } from '@tinwire/language/board';
 import type { CodedMessage } from '@tinwire/protocol';
 import type { Clock, Timer } from '../hardware/system';
+import { TimerGroup } from '../hardware/timerGroup';
 import { describeError } from './errors';
 
 /** A slice ends after either limit. The time limit covers slow calls, such as drawing a display. */
@@ -12,19 +13,18 @@ const INSTRUCTIONS_PER_CLOCK_READ = 50;
 const SPINNING_SLICE_COUNT = 1_000;
 const SPINNING_PAUSE_MS = 20;
 
-/** Platform timers overflow at 2^31 ms, so a longer delay takes several. */
-const MAX_TIMER_DELAY_MS = 86_400_000;
-
 type TaskEndListener = (error: CodedMessage | null) => void;
 
 /** Runs a script's tasks in short slices, and owns its timers so that `stop` ends everything. */
 export class Scheduler {
   private readonly tasks = new Map<Task, TaskEndListener>();
-  private readonly timers = new Set<Timer>();
+  private readonly timers: TimerGroup;
   private runningTask: Task | null = null;
   isStopped = false;
 
-  constructor(readonly clock: Clock) {}
+  constructor(readonly clock: Clock) {
+    this.timers = new TimerGroup(clock);
+  }
 
   /** The line of the statement that is executing, or 0. */
   get runningLine(): number {
@@ -33,26 +33,7 @@ export class Scheduler {
 
   /** Never fires early, and never after `stop`. */
   setTimer(callback: () => void, delayMs: number): Timer {
-    const dueMs = this.clock.getUptimeMs() + delayMs;
-    let platformTimer: Timer | undefined;
-    const timer = {
-      cancel: () => {
-        platformTimer?.cancel();
-        this.timers.delete(timer);
-      },
-    };
-    const armTimer = () => {
-      const remainingMs = Math.max(0, dueMs - this.clock.getUptimeMs());
-      platformTimer = this.clock.setTimeout(fireIfDue, Math.min(remainingMs, MAX_TIMER_DELAY_MS));
-      this.timers.add(timer);
-    };
-    const fireIfDue = () => {
-      if (this.clock.getUptimeMs() < dueMs) return armTimer();
-      this.timers.delete(timer);
-      callback();
-    };
-    if (!this.isStopped) armTimer();
-    return timer;
+    return this.timers.setTimeout(callback, delayMs);
   }
 
   /** Runs the first slice at once. `onEnd` is not called for a task that is cancelled. */
@@ -73,7 +54,7 @@ export class Scheduler {
   stop(): void {
     this.isStopped = true;
     this.tasks.clear();
-    for (const timer of this.timers) timer.cancel();
+    this.timers.close();
   }
 
   /** @param callResult The value of the call that suspended the task, if one did. */

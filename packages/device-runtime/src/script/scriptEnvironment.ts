@@ -66,13 +66,22 @@ export class ScriptEnvironment implements Environment, CommandContext {
     });
   }
 
-  /** Opens the peripherals of the config block. Throws with the line of one that fails. */
+  /**
+   * Opens the peripherals of the config block, and throws with the line of the first that fails.
+   * The later ones are opened all the same, so that no output is left floating.
+   */
   open(): void {
     this.alertLimiter.restoreCooldowns();
+    const errors: unknown[] = [];
     this.program.peripherals.forEach((config, index) => {
-      runAtLine(config.line, () => this.peripherals.open(config));
       this.globals.set(config.name, new PeripheralHandle(index, config.name, config.type));
+      try {
+        runAtLine(config.line, () => this.peripherals.open(config));
+      } catch (error) {
+        errors.push(error);
+      }
     });
+    if (errors.length > 0) throw errors[0];
   }
 
   stopScript(): void {

@@ -89,9 +89,13 @@ export function createIna219(read: ReadQuantity, shuntOhms: number): I2cTransfer
 }
 
 export function createMpu6050(read: ReadQuantity): I2cTransfer {
-  const REGISTERS = { accelerometerConfig: 0x1c, data: 0x3b, power: 0x6b };
+  const REGISTERS = { accelerometerConfig: 0x1c, data: 0x3b, power: 0x6b, whoAmI: 0x75 };
   const SLEEP_BIT = 0x40;
-  const values = new Map([[REGISTERS.power, SLEEP_BIT]]);
+  const CHIP_ID = 0x68;
+  const values = new Map([
+    [REGISTERS.power, SLEEP_BIT],
+    [REGISTERS.whoAmI, CHIP_ID],
+  ]);
   const getValue = (register: number) => values.get(register) ?? 0;
   let vibrationSign = 1;
 

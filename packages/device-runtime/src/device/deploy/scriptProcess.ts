@@ -1,6 +1,7 @@
 import type { CodedMessage, ControlValue } from '@tinwire/protocol';
 import { CONTROL_REPUBLISH_INTERVAL_MS } from '@tinwire/protocol/limits';
 import type { Timer } from '../../hardware/system';
+import { applySafeStates } from '../../script/applySafeStates';
 import { type CompiledScript, compileScript } from '../../script/compileScript';
 import { startScript } from '../../script/startScript';
 import type { RunningScript, ScriptHost, TerminalResult } from '../../script/types';
@@ -60,6 +61,11 @@ export class ScriptProcess {
     this.republishTimer?.cancel();
     this.script?.stop();
     this.script = null;
+  }
+
+  /** Leaves the pins as a Stop of `compiled` would, and runs none of its statements. */
+  applySafeStates(compiled: CompiledScript): void {
+    applySafeStates(compiled, this.services.hardware);
   }
 
   /** Returns the control's resulting value, or undefined when no script has that control. */

@@ -35,16 +35,11 @@ export class ScriptSupervisor {
 
   /** Continues after a reset. */
   start(): void {
-    const { active, isStopped, trial, compilingDeployId } = this.store.state;
-    if (!active || isStopped) return;
-    if (trial && this.options.system.resetReason === 'crash' && !compilingDeployId) {
-      const crashCount = trial.crashCount + 1;
-      if (crashCount === MAX_CRASH_COUNT) {
-        return this.failTrial(trial, createMessage('script-crashed', { count: crashCount }));
-      }
-      this.store.update({ trial: { ...trial, crashCount } });
-    }
-    this.runFile(active.path);
+    this.resumeScript();
+    const { active, isStopped } = this.store.state;
+    if (!active || !isStopped) return;
+    const result = compileFile(this.options.system, active.path);
+    if ('script' in result) this.options.process.applySafeStates(result.script);
   }
 
   setSession(session: Session | null): void {
@@ -90,6 +85,19 @@ export class ScriptSupervisor {
     if (!this.store.state.active) return 'none';
     if (this.store.state.isStopped) return 'stopped';
     return this.isFailing ? 'failing' : 'running';
+  }
+
+  private resumeScript(): void {
+    const { active, isStopped, trial, compilingDeployId } = this.store.state;
+    if (!active || isStopped) return;
+    if (trial && this.options.system.resetReason === 'crash' && !compilingDeployId) {
+      const crashCount = trial.crashCount + 1;
+      if (crashCount === MAX_CRASH_COUNT) {
+        return this.failTrial(trial, createMessage('script-crashed', { count: crashCount }));
+      }
+      this.store.update({ trial: { ...trial, crashCount } });
+    }
+    this.runFile(active.path);
   }
 
   private runFile(path: string): void {

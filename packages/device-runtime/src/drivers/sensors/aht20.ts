@@ -11,6 +11,8 @@ const STATUS_BUSY = 0x80;
 const STATUS_CALIBRATED = 0x08;
 const CALIBRATION_MS = 11;
 const MEASUREMENT_MS = 85;
+/** Some sensors take longer than the datasheet's 80 ms. */
+const MAX_POLL_COUNT = 3;
 const FULL_SCALE = 2 ** 20;
 
 export function createAht20(
@@ -25,18 +27,24 @@ export function createAht20(
     await context.sleep(CALIBRATION_MS);
   }
 
+  /** Returns a status byte, 20 bits of humidity, 20 bits of temperature and the CRC. */
+  async function waitForResult(): Promise<Uint8Array> {
+    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
+      await context.sleep(MEASUREMENT_MS);
+      const bytes = device.read(7);
+      if (!(toDataView(bytes).getUint8(0) & STATUS_BUSY)) return bytes;
+    }
+    throw context.createFault('invalid-reading');
+  }
+
   const measure = shareMeasurement(context, async () => {
     await ensureCalibrated();
     device.write(MEASURE_COMMAND);
-    await context.sleep(MEASUREMENT_MS);
-
-    // A status byte, 20 bits of humidity, 20 bits of temperature and the CRC.
-    const bytes = device.read(7);
-    const view = toDataView(bytes);
+    const bytes = await waitForResult();
     if (computeCrc8(bytes.subarray(0, 6)) !== bytes[6]) {
       throw context.createFault('part-checksum-mismatch');
     }
-    if (view.getUint8(0) & STATUS_BUSY) throw context.createFault('invalid-reading');
+    const view = toDataView(bytes);
     return {
       humidity: ((view.getUint32(1) >>> 12) / FULL_SCALE) * 100,
       temperature: ((view.getUint32(2) & 0xfffff) / FULL_SCALE) * 200 - 50,

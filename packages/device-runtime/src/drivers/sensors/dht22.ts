@@ -6,11 +6,19 @@ const START_SIGNAL_US = 1100;
 const TRANSMISSION_MS = 10;
 /** The sensor needs this long after power-on and between two requests. */
 const MIN_INTERVAL_MS = 2000;
+const MAX_READING_AGE_MS = 15_000;
 const BIT_COUNT = 40;
 /** The line is high for about 26 µs for a 0 and 70 µs for a 1. */
 const ONE_BIT_THRESHOLD_US = 48;
 const SIGN_BIT = 0x8000;
+const MIN_TWOS_COMPLEMENT_WORD = 0xf000;
 const MAX_CELSIUS = 125;
+
+/** The datasheet specifies a sign and a magnitude, but many sensors send two's complement. */
+function decodeTenths(word: number): number {
+  if (word >= MIN_TWOS_COMPLEMENT_WORD) return word - 0x10000;
+  return word >= SIGN_BIT ? SIGN_BIT - word : word;
+}
 
 function decodePulses(pulses: Uint16Array, context: DriverContext) {
   if (pulses.length < BIT_COUNT) throw context.createFault('part-missing');
@@ -27,10 +35,9 @@ function decodePulses(pulses: Uint16Array, context: DriverContext) {
   const humidity = ((getByte(0) << 8) | getByte(1)) / 10;
   if (humidity === 0 || humidity > 100) throw context.createFault('invalid-reading');
 
-  const word = (getByte(2) << 8) | getByte(3);
-  const magnitude = (word & ~SIGN_BIT) / 10;
-  if (magnitude > MAX_CELSIUS) throw context.createFault('invalid-reading');
-  return { humidity, temperature: word & SIGN_BIT ? -magnitude : magnitude };
+  const temperature = decodeTenths((getByte(2) << 8) | getByte(3)) / 10;
+  if (Math.abs(temperature) > MAX_CELSIUS) throw context.createFault('invalid-reading');
+  return { humidity, temperature };
 }
 
 export function createDht22(
@@ -45,17 +52,23 @@ export function createDht22(
       inputPin: options.pin,
     }),
   );
-  let nextRequestMs = MIN_INTERVAL_MS;
+  let previousRequestMs = 0;
 
-  async function requestReading() {
-    await context.sleep(Math.max(0, nextRequestMs - context.getUptimeMs()));
-    nextRequestMs = context.getUptimeMs() + MIN_INTERVAL_MS;
+  async function sendRequest(): Promise<void> {
+    await context.sleep(previousRequestMs + MIN_INTERVAL_MS - context.getUptimeMs());
+    previousRequestMs = context.getUptimeMs();
     reader.trigger();
+  }
+
+  // The sensor answers with what it measured at the previous request, so an old answer is skipped.
+  async function readMeasurement() {
+    if (context.getUptimeMs() - previousRequestMs > MAX_READING_AGE_MS) await sendRequest();
+    await sendRequest();
     await context.sleep(TRANSMISSION_MS);
     return decodePulses(reader.readPulses(), context);
   }
 
-  const measure = shareMeasurement(context, requestReading, MIN_INTERVAL_MS);
+  const measure = shareMeasurement(context, readMeasurement, MIN_INTERVAL_MS);
   return {
     methods: {
       read_temperature: async () => (await measure()).temperature,

@@ -7,6 +7,10 @@ const GYROSCOPE_CONFIG_REGISTER = 0x1b;
 const ACCELEROMETER_CONFIG_REGISTER = 0x1c;
 const DATA_REGISTER = 0x3b;
 const POWER_REGISTER = 0x6b;
+const WHO_AM_I_REGISTER = 0x75;
+
+/** The MPU-6050, and the two chips with the same motion registers that are sold as one. */
+const CHIP_IDS = { mpu6050: 0x68, mpu6500: 0x70, icm20689: 0x98 };
 
 const AWAKE_WITH_GYROSCOPE_CLOCK = 0x01;
 const RANGE_500_DEGREES_PER_SECOND = 0x08;
@@ -29,6 +33,13 @@ function decodeVector(data: DataView, offset: number, countsPerUnit: number): Ve
   };
 }
 
+/** Each chip's thermometer has its own scale. */
+function decodeCelsius(count: number, chipId: number): number {
+  if (chipId === CHIP_IDS.mpu6500) return count / 333.87 + 21;
+  if (chipId === CHIP_IDS.icm20689) return count / 326.8 + 25;
+  return count / 340 + 36.53;
+}
+
 function computeTiltDegrees({ x, y, z }: Vector): number {
   return (Math.atan2(Math.hypot(x, y), z) * 180) / Math.PI;
 }
@@ -44,6 +55,13 @@ export function createMpu6050(
   const device = new I2cDevice(options, context);
   let isConfigured = false;
 
+  // A DS3231 clock has the same address.
+  function readChipId(): number {
+    const chipId = device.readRegisters(WHO_AM_I_REGISTER, 1).getUint8(0);
+    if (Object.values(CHIP_IDS).includes(chipId)) return chipId;
+    throw context.createFault('wrong-part', { type: 'MPU-6050' });
+  }
+
   // The part sleeps after a loss of power, and then reports zeros without any error.
   async function ensureAwake(): Promise<void> {
     const powerMode = device.readRegisters(POWER_REGISTER, 1).getUint8(0);
@@ -57,11 +75,12 @@ export function createMpu6050(
   }
 
   async function readSample() {
+    const chipId = readChipId();
     await ensureAwake();
     const data = device.readRegisters(DATA_REGISTER, 14);
     return {
       acceleration: decodeVector(data, 0, COUNTS_PER_G),
-      temperature: data.getInt16(6) / 340 + 36.53,
+      temperature: decodeCelsius(data.getInt16(6), chipId),
       rotation: decodeVector(data, 8, COUNTS_PER_DEGREE_PER_SECOND),
     };
   }

@@ -12,6 +12,12 @@ const MISSING_VALUE_CODES: readonly string[] = [
   'null-argument',
 ] satisfies RuntimeErrorCode[];
 
+export interface SensorRead {
+  peripheralName: string;
+  /** The method and its first argument, which selects a probe or an I2C address. */
+  callId: string;
+}
+
 interface Streak {
   kind: 'sensor_fault' | 'script_failing';
   length: number;
@@ -21,16 +27,28 @@ interface Streak {
 /** Counts failures in a row for each sensor and each handler, and raises the runtime's own alerts. */
 export class FailureMonitor {
   private readonly streaks = new Map<string, Streak>();
+  /** The latest calls of each peripheral's streak. */
+  private readonly failedCallIds = new Map<string, string[]>();
 
   constructor(
     private readonly host: ScriptHost,
     private readonly limiter: AlertLimiter,
   ) {}
 
-  recordRead(peripheralName: string, error: CodedMessage | null): void {
+  /** One probe of several can die, so only a call that has failed can end a peripheral's streak. */
+  recordRead({ peripheralName, callId }: SensorRead, error: CodedMessage | null): void {
     const id = `read ${peripheralName}`;
-    if (error) this.extendStreak(id, 'sensor_fault', peripheralName, error);
-    else this.endStreak(id);
+    const failedCallIds = this.failedCallIds.get(peripheralName) ?? [];
+    if (error) {
+      this.failedCallIds.set(
+        peripheralName,
+        [...failedCallIds, callId].slice(-FAILING_STREAK_LENGTH),
+      );
+      this.extendStreak(id, 'sensor_fault', peripheralName, error);
+    } else if (failedCallIds.includes(callId)) {
+      this.failedCallIds.delete(peripheralName);
+      this.endStreak(id);
+    }
   }
 
   recordRun(handlerLine: number, error: CodedMessage | null): void {
