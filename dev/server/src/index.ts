@@ -1,0 +1,3 @@
+export { seedDevices } from './seed/seedDevices';
+export { startSampleBoards } from './seed/startSampleBoards';
+export { startDevServer, type DevServer } from './startDevServer';
