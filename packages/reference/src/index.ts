@@ -1,3 +1,6 @@
+export { describeReference, findReferenceEntry, getReferenceEntries } from './entries/lookup';
+export { searchReference } from './entries/search';
+export type * from './entries/types';
 export { formatAlert } from './messages/formatAlert';
 export { formatMessage } from './messages/formatMessage';
 export { formatQuickFix } from './messages/formatQuickFix';

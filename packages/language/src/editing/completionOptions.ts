@@ -25,7 +25,9 @@ export interface Completion {
   readonly snippet: string;
   /** A few characters that are the same in every language, such as the required arguments. */
   readonly detail: string;
+  /** The id of the Reference entry that describes this option, or its `argumentName`. */
   readonly referenceName?: string;
+  readonly argumentName?: string;
 }
 
 const KEYWORD_SNIPPETS: Readonly<Record<string, string>> = {
@@ -107,8 +109,9 @@ export function createDeclarationOption({ token, type, parameters }: Declaration
   return { label, kind: 'variable', snippet: label, detail: type ?? '', referenceName: type };
 }
 
-export function createArgumentOption({ name }: Pick<ParameterDefinition, 'name'>): Completion {
-  return { label: `${name}:`, kind: 'argument', snippet: `${name}: `, detail: '' };
+export function createArgumentOption(argumentName: string, referenceName?: string): Completion {
+  const label = `${argumentName}:`;
+  return { label, kind: 'argument', snippet: `${label} `, detail: '', referenceName, argumentName };
 }
 
 /** The values of a parameter that has few. */

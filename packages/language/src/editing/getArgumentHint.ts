@@ -8,6 +8,8 @@ export interface ArgumentHint {
   readonly parameters: readonly { readonly name: string; readonly isOptional: boolean }[];
   /** The index of the parameter at the cursor, or -1 for an argument that has none. */
   readonly activeIndex: number;
+  /** The name of the parameter at `activeIndex`. */
+  readonly argumentName?: string;
 }
 
 /** Describes the innermost call whose parentheses hold `offset`. */
@@ -22,5 +24,6 @@ export function getArgumentHint(source: string, offset: number): ArgumentHint | 
       return { name: parameter.name, isOptional: parameter.default !== undefined };
     }),
     activeIndex: parameters.findIndex((parameter) => parameter === activeParameter),
+    argumentName: activeParameter?.name,
   };
 }

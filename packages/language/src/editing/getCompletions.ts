@@ -1,4 +1,5 @@
 import { findPeripheral } from '../catalog/lookup';
+import type { ParameterDefinition } from '../catalog/types';
 import { isClosingBracket, isKeywordIn, isToken, isWord, type Token } from '../lexer/token';
 import {
   createArgumentOption,
@@ -60,7 +61,7 @@ function listOptions(outline: Outline, line: readonly Token[]): Completion[] {
   if (isToken(previous, 'else')) return [createPlainKeyword('if')];
   if (isToken(previous, 'at')) return listKeywordOptions(['sunrise', 'sunset']);
   if (isToken(first, 'alert')) {
-    if (isToken(previous, ',')) return [createArgumentOption({ name: 'hysteresis' })];
+    if (isToken(previous, ',')) return [createArgumentOption('hysteresis', 'alert')];
     if (isValueEnd(previous)) return [createPlainKeyword('for')];
   }
   if (!isValueEnd(previous)) return listValueOptions(outline);
@@ -120,13 +121,15 @@ function listCallOptions(outline: Outline, call: OpenCall, previous?: Token): Co
   if (previous && isValueEnd(previous)) return [];
   const isArgumentStart = !previous || isToken(previous, '(') || isToken(previous, ',');
   const nameable = isArgumentStart && call.isInnermostBracket ? call.unusedParameters : [];
+  const createOption = ({ name }: ParameterDefinition) =>
+    createArgumentOption(name, call.referenceName ?? undefined);
   if (!outline.blockKeywords.includes('config')) {
     const optional = nameable.filter((parameter) => parameter.default !== undefined);
     const named = optional.filter((parameter) => !('isVariadic' in parameter));
-    return [...named.map(createArgumentOption), ...listValueOptions(outline)];
+    return [...named.map(createOption), ...listValueOptions(outline)];
   }
   const parameter = call.activeParameter;
-  if (isArgumentStart || !parameter) return nameable.map(createArgumentOption);
+  if (isArgumentStart || !parameter) return nameable.map(createOption);
   if (parameter.type !== 'bus') return listChoiceOptions(parameter);
   return listDeclarationOptions(outline, ({ type }) => type === parameter.bus);
 }
