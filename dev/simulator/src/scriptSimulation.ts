@@ -10,6 +10,7 @@ import {
   startScript,
   UserFiles,
 } from '@tinwire/device-runtime';
+import type { Program } from '@tinwire/language/board';
 import type { Chip, CodedMessage, VariableDeclaration, VariableValue } from '@tinwire/protocol';
 import { createRandom } from './io/random';
 import { createSimulatedIo, type SimulatedIo } from './io/simulatedIo';
@@ -68,10 +69,8 @@ export class ScriptSimulation {
   /** Null when the source did not compile. */
   script: RunningScript | null = null;
   private readonly host: ScriptHost;
-  private source = '';
+  private program: Program | null = null;
   private bootedAtMs = 0;
-  /** A display's data/command pin changes with every transfer, so it counts as part of its bus. */
-  private busPins: unknown[] = [];
 
   constructor(private readonly options: SimulationOptions = {}) {
     const { startTs = DEFAULT_START_TS, seed } = options;
@@ -79,9 +78,7 @@ export class ScriptSimulation {
     this.io = createSimulatedIo({
       clock: this.clock,
       seed,
-      onPinChange: (pin, level) => {
-        if (!this.busPins.includes(pin)) this.recordEvent({ type: 'pin', pin, level });
-      },
+      onPinChange: (pin, level) => this.recordPinChange(pin, level),
     });
     this.host = this.createHost();
   }
@@ -90,12 +87,17 @@ export class ScriptSimulation {
   runScript(source: string): void {
     this.script?.stop();
     this.script = null;
-    this.source = source;
     const result = compileScript(source);
     if ('error' in result) return this.host.reportError(result.error);
-    this.busPins = result.script.peripherals.map(({ options }) => options.dc);
     this.io.wireScript(result.script.peripherals);
-    this.script = startScript(result.script, this.host);
+    this.startProgram(result.script);
+  }
+
+  /** Like `runScript`, for a compiled script whose parts are wired already. */
+  startProgram(program: Program): void {
+    this.script?.stop();
+    this.program = program;
+    this.script = startScript(program, this.host);
     void this.script.started.then((error) => error && this.host.reportError(error));
   }
 
@@ -117,12 +119,18 @@ export class ScriptSimulation {
     this.clock.setTimeout(() => this.script?.stop(), 0);
     this.clock.setTimeout(() => {
       this.bootedAtMs = this.clock.getUptimeMs();
-      this.runScript(this.source);
+      if (this.program) this.startProgram(this.program);
     }, BOOT_DURATION_MS);
   }
 
+  /** A display's data/command pin changes with every transfer, so it counts as part of its bus. */
+  private recordPinChange(pin: number, level: number): void {
+    const isBusPin = this.program?.peripherals.some(({ options }) => options.dc === pin);
+    if (!isBusPin) this.recordEvent({ type: 'pin', pin, level });
+  }
+
   private recordEvent(content: EventContent): void {
-    this.events.push({ ...content, uptimeMs: this.clock.getUptimeMs() });
+    this.events.push(Object.assign(content, { uptimeMs: this.clock.getUptimeMs() }));
   }
 
   private createHost(): ScriptHost {

@@ -6,7 +6,7 @@ import { type SimulationEvent, type SimulationOptions, startSimulation } from '.
 const MS_PER_MINUTE = 60_000;
 /** Time zones change their offset only on a quarter of an hour. */
 const OFFSET_PERIOD_MS = 15 * MS_PER_MINUTE;
-const STEP_DURATION_MS = 10_000;
+const STEP_DURATION_MS = MS_PER_MINUTE;
 
 interface RunOptions extends Omit<SimulationOptions, 'getUtcOffsetMs'> {
   durationMs: number;
@@ -25,22 +25,22 @@ export type ScriptEvent = { ts: number } & (
 
 /** Runs `source` on a simulated board in virtual time and returns what it did. */
 export async function simulateScript(source: string, options: RunOptions): Promise<ScriptEvent[]> {
-  const events = [];
-  for await (const event of streamScriptEvents(source, options)) events.push(event);
-  return events;
+  const batches = [];
+  for await (const batch of streamScriptEvents(source, options)) batches.push(batch);
+  return batches.flat();
 }
 
-/** Like `simulateScript`, for a run whose events would not all fit in memory. */
+/** Like `simulateScript` in batches, for a run whose events would not all fit in memory. */
 export async function* streamScriptEvents(
   source: string,
   { durationMs, timeZone = 'UTC', ...options }: RunOptions,
-): AsyncGenerator<ScriptEvent> {
+): AsyncGenerator<ScriptEvent[]> {
   const getUtcOffsetMs = createOffsetLookup(timeZone);
   const simulation = await startSimulation(source, { ...options, getUtcOffsetMs });
   const { clock, events, startTs } = simulation;
   do {
     await clock.advanceBy(Math.min(STEP_DURATION_MS, durationMs - clock.getUptimeMs()));
-    yield* events.splice(0).flatMap((event) => convertEvent(event, startTs ?? 0) ?? []);
+    yield events.splice(0).flatMap((event) => convertEvent(event, startTs ?? 0) ?? []);
   } while (clock.getUptimeMs() < durationMs);
 }
 

@@ -10,9 +10,11 @@ const USAGE = 'Usage: npm run script:run -- FILE --duration 10min [--start ISO] 
 try {
   const { path, ...options } = parseRunArguments(process.argv.slice(2));
   const source = await readFile(path, 'utf8');
-  const events = streamScriptEvents(source, { ...options, http: nodeHttpClient });
+  const batches = streamScriptEvents(source, { ...options, http: nodeHttpClient });
   await pipeline(async function* () {
-    for await (const event of events) yield `${JSON.stringify(event)}\n`;
+    for await (const events of batches) {
+      yield events.map((event) => `${JSON.stringify(event)}\n`).join('');
+    }
   }, process.stdout);
   if ('error' in compileScript(source)) process.exitCode = 1;
 } catch (error) {

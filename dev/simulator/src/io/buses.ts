@@ -16,7 +16,7 @@ const ROM_CODE_BYTES = 8;
 
 /** A bus clocks in exactly `byteCount` bytes, whatever the part has to send. */
 function resizeBytes(bytes: number[], byteCount: number, idleByte = 0): Uint8Array {
-  return Uint8Array.from({ length: byteCount }, (_, index) => bytes[index] ?? idleByte);
+  return new Uint8Array(byteCount).map((_, index) => bytes[index] ?? idleByte);
 }
 
 export function createBuses({ clock, pins, circuit }: SimulatedChip): Buses {

@@ -9,6 +9,7 @@ export class Circuit {
   private readonly scriptParts = new Map<string, Part>();
   private readonly attachedParts = new Map<string, Part>();
   private readonly disconnectedNames = new Set<string>();
+  private connectedParts: Part[] = [];
 
   constructor(
     private readonly clock: Clock,
@@ -26,26 +27,32 @@ export class Circuit {
       });
       if (part) this.scriptParts.set(config.name, part);
     }
+    this.updateConnectedParts();
   }
 
   attachPart(name: string, part: Part): void {
     this.attachedParts.set(name, part);
+    this.updateConnectedParts();
   }
 
   setConnected(name: string, isConnected: boolean): void {
     if (isConnected) this.disconnectedNames.delete(name);
     else this.disconnectedNames.add(name);
+    this.updateConnectedParts();
   }
 
   findParts<Kind extends PartKind>(
     kind: Kind,
     pin: number | null,
   ): Extract<Part, { kind: Kind }>[] {
-    return [...new Map([...this.scriptParts, ...this.attachedParts])]
+    return this.connectedParts.filter(
+      (part): part is Extract<Part, { kind: Kind }> => part.kind === kind && part.pin === pin,
+    );
+  }
+
+  private updateConnectedParts(): void {
+    this.connectedParts = [...new Map([...this.scriptParts, ...this.attachedParts])]
       .filter(([name]) => !this.disconnectedNames.has(name))
-      .map(([, part]) => part)
-      .filter(
-        (part): part is Extract<Part, { kind: Kind }> => part.kind === kind && part.pin === pin,
-      );
+      .map(([, part]) => part);
   }
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '@tinwire/device-runtime';
-import { hashToFraction } from './random';
+import { getRandomFraction, hashText } from './random';
 
 /** A reading stays within `spread` of `mean`. */
 interface Range {
@@ -32,6 +32,8 @@ const DEFAULT_RANGES = {
 export type Quantity = keyof typeof DEFAULT_RANGES;
 export type ReadQuantity = (quantity: Quantity) => number;
 
+type Signal = (uptimeMs: number) => number;
+
 /** A sensor's name in the script says where it is mounted. */
 const TEMPERATURE_RANGES_BY_NAME: [RegExp, Range][] = [
   [/freezer/, { mean: -18.5, spread: 1.2 }],
@@ -44,17 +46,18 @@ const RIPPLE_PERIOD_MS = 45_000;
 const RIPPLE_SHARE = 0.08;
 
 /** Smooth value noise from -1 to 1. It uses only arithmetic, so every engine gives the same. */
-function computeNoise(key: string, position: number): number {
+function computeNoise(seed: number, position: number): number {
   const index = Math.floor(position);
   const fraction = position - index;
   const weight = fraction * fraction * (3 - 2 * fraction);
-  const getKnot = (knotIndex: number) => hashToFraction(`${key}/${knotIndex}`) * 2 - 1;
-  return getKnot(index) * (1 - weight) + getKnot(index + 1) * weight;
+  const start = getRandomFraction(seed, index);
+  const end = getRandomFraction(seed, index + 1);
+  return (start + (end - start) * weight) * 2 - 1;
 }
 
 /** The physical world: each value depends only on the seed, the sensor's name and the time. */
 export class Readings {
-  private readonly overrides = new Map<string, number>();
+  private readonly signalsByName = new Map<string, Partial<Record<Quantity, Signal>>>();
 
   constructor(
     private readonly clock: Clock,
@@ -62,20 +65,30 @@ export class Readings {
   ) {}
 
   setValue(name: string, quantity: Quantity, value: number): void {
-    this.overrides.set(`${name}/${quantity}`, value);
+    this.getSignals(name)[quantity] = () => value;
   }
 
   getValue(name: string, quantity: Quantity): number {
-    return this.overrides.get(`${name}/${quantity}`) ?? this.generateValue(name, quantity);
+    const signals = this.getSignals(name);
+    signals[quantity] ??= this.createSignal(name, quantity);
+    return signals[quantity](this.clock.getUptimeMs());
   }
 
-  private generateValue(name: string, quantity: Quantity): number {
+  private getSignals(name: string) {
+    const signals = this.signalsByName.get(name) ?? {};
+    this.signalsByName.set(name, signals);
+    return signals;
+  }
+
+  private createSignal(name: string, quantity: Quantity): Signal {
     const { mean, spread } = findRange(name, quantity);
-    const key = `${this.seed}/${name}/${quantity}`;
-    const uptimeMs = this.clock.getUptimeMs();
-    const drift = computeNoise(key, uptimeMs / DRIFT_PERIOD_MS);
-    const ripple = computeNoise(`${key}/ripple`, uptimeMs / RIPPLE_PERIOD_MS);
-    return mean + spread * (drift * (1 - RIPPLE_SHARE) + ripple * RIPPLE_SHARE);
+    const driftSeed = hashText(`${this.seed}/${name}/${quantity}`);
+    const rippleSeed = hashText(`${driftSeed}/ripple`);
+    return (uptimeMs) => {
+      const drift = computeNoise(driftSeed, uptimeMs / DRIFT_PERIOD_MS);
+      const ripple = computeNoise(rippleSeed, uptimeMs / RIPPLE_PERIOD_MS);
+      return mean + spread * (drift * (1 - RIPPLE_SHARE) + ripple * RIPPLE_SHARE);
+    };
   }
 }
 

@@ -33,9 +33,9 @@ export type I2cTransfer = Responders['i2c']['transfer'];
 
 /** Rounds `value` and returns its low `byteCount` bytes, the most significant first. */
 export function toBigEndian(value: number, byteCount: number): number[] {
-  const integer = Math.round(value);
-  return Array.from(
-    { length: byteCount },
-    (_, index) => Math.floor(integer / 256 ** (byteCount - 1 - index)) & 0xff,
-  );
+  const bytes: number[] = [];
+  for (let rest = Math.round(value); bytes.length < byteCount; rest = Math.floor(rest / 256)) {
+    bytes.push(rest & 0xff);
+  }
+  return bytes.reverse();
 }
