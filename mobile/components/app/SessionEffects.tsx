@@ -1,4 +1,5 @@
 import { useAccountSync } from '../../lib/auth/useAccountSync';
+import { useUserWorkspace } from '../../lib/editor/useUserWorkspace';
 import { useIncomingAlerts } from '../../lib/push/useIncomingAlerts';
 import { usePushRegistration } from '../../lib/push/usePushRegistration';
 import { useCacheUpdates } from '../../lib/socket/useCacheUpdates';
@@ -10,6 +11,7 @@ export function SessionEffects() {
   useSocketConnection();
   useCacheUpdates();
   useAccountSync();
+  useUserWorkspace();
   usePushRegistration();
   useIncomingAlerts();
   return <PushPermissionPrompt />;

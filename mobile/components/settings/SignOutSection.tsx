@@ -1,3 +1,4 @@
+import { clearWorkspace } from '@tinwire/editor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../lib/api/client';
@@ -19,6 +20,7 @@ export function SignOutSection() {
       socket.start();
       throw error;
     }
+    clearWorkspace();
     await signOut();
     showToast(t('deleteAccount.done'));
   }

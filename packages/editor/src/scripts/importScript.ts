@@ -2,7 +2,7 @@ import { hasEqualContent, isSameScript, type ScriptAddress } from '../drafts/dra
 import type { Workspace } from '../workspace/workspace';
 import { createCopy, createScript, editScript, openScript } from './scriptActions';
 
-type ImportedScript = ScriptAddress & { content: string };
+export type ImportedScript = ScriptAddress & { content: string };
 
 /**
  * Opens `script` without changing any other: when its name belongs to a script with different text,

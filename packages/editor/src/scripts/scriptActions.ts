@@ -5,7 +5,8 @@ import type { Workspace } from '../workspace/workspace';
 import { createUniqueFilename } from './filenames';
 import type { ScriptEntry } from './scriptEntries';
 
-export type ConflictChoice = 'local' | 'remote' | 'both';
+export const CONFLICT_CHOICES = ['local', 'remote', 'both'] as const;
+type ConflictChoice = (typeof CONFLICT_CHOICES)[number];
 
 function toDraft({ deviceId, filename, content, baseRevision }: Draft): Draft {
   return { deviceId, filename, content, baseRevision };
@@ -66,6 +67,19 @@ export function dismissRejections(workspace: Workspace, address: ScriptAddress):
 export function discardDraft(workspace: Workspace, address: ScriptAddress): void {
   workspace.outbox.remove(address);
   workspace.drafts.deleteDraft(address);
+}
+
+/** Moves the draft of a renamed script to `newFilename`, unless another draft has that name. */
+export function followRename(workspace: Workspace, address: ScriptAddress, newFilename: string) {
+  const newAddress = { deviceId: address.deviceId, filename: newFilename };
+  const draft = workspace.drafts.getDraft(address);
+  if (workspace.drafts.getDraft(newAddress)) return;
+  if (workspace.openFilenames.get(address.deviceId) === address.filename) {
+    openScript(workspace, newAddress);
+  }
+  if (!draft) return;
+  workspace.drafts.setDraft({ ...draft, ...newAddress });
+  discardDraft(workspace, address);
 }
 
 export async function deleteScript(workspace: Workspace, entry: ScriptEntry): Promise<void> {

@@ -37,6 +37,19 @@ export function listScriptEntries(deviceId: string, sources: EntrySources): Scri
   });
 }
 
+/** The script that the user last opened, or else the board's active script, or else the first. */
+export function findOpenEntry(
+  entries: ScriptEntry[],
+  openFilename: string | undefined,
+  activeFilename: string | null,
+): ScriptEntry | undefined {
+  return (
+    entries.find(({ filename }) => filename === openFilename) ??
+    entries.find(({ filename }) => filename === activeFilename) ??
+    entries[0]
+  );
+}
+
 /** The draft of a script that was deleted elsewhere counts as a new script. */
 function getBaseRevision(draft: Draft | undefined, savedScript: Script | undefined): number | null {
   if (!savedScript) return null;

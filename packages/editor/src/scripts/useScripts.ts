@@ -7,7 +7,7 @@ import { useWorkspace } from '../workspace/currentWorkspace';
 import { toScriptFilename } from './filenames';
 import { createExamplesQuery, createScriptsQuery } from './queries';
 import { createScript, openScript } from './scriptActions';
-import { listScriptEntries } from './scriptEntries';
+import { findOpenEntry, listScriptEntries } from './scriptEntries';
 
 /** The scripts of one board, and which of them is open. */
 export function useScripts({ id: deviceId, chip, scriptName }: Device) {
@@ -21,9 +21,7 @@ export function useScripts({ id: deviceId, chip, scriptName }: Device) {
     submissions: Object.values(useStore(workspace.submissions.store).entries),
   });
 
-  const chosenEntry = entries.find(({ filename }) => filename === openFilename);
-  const defaultEntry = entries.find(({ filename }) => filename === scriptName) ?? entries[0];
-  const openEntry = chosenEntry ?? (query.isLoading ? undefined : defaultEntry);
+  const openEntry = query.isLoading ? undefined : findOpenEntry(entries, openFilename, scriptName);
 
   // Without a stored choice, a send from elsewhere would switch scripts under the user's cursor.
   const filename = openEntry?.filename;
@@ -35,6 +33,7 @@ export function useScripts({ id: deviceId, chip, scriptName }: Device) {
     query,
     examplesQuery,
     entries,
+    filenames: entries.map((entry) => entry.filename),
     openEntry,
     openScript: (filename: string) => openScript(workspace, { deviceId, filename }),
     /** A null `example` starts an empty script. */

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../workspace/currentWorkspace';
 import { createTerminalQuery } from './terminalLines';
+import { useFollowedLines } from './useFollowedLines';
 
 const HISTORY_LENGTH = 20;
 
@@ -14,9 +15,13 @@ export function useTerminal(device: Device, isOnline: boolean) {
   const { api, commandHistories } = useWorkspace();
   const params = { deviceId: device.id };
   const linesQuery = useQuery(createTerminalQuery(api, device.id));
+  const output = useFollowedLines(linesQuery.data ?? []);
   const history = useStore(commandHistories.store, ({ entries }) => entries[device.id]) ?? [];
   const [command, setCommand] = useState('');
-  const request = useMutation({ mutationFn: (sendRequest: () => Promise<void>) => sendRequest() });
+  const request = useMutation({
+    mutationFn: (sendRequest: () => Promise<void>) => sendRequest(),
+    onMutate: output.resumeFollowing,
+  });
   const isConnected = isOnline && device.status === 'online';
 
   function runCommand(text: string) {
@@ -29,6 +34,7 @@ export function useTerminal(device: Device, isOnline: boolean) {
 
   return {
     linesQuery,
+    output,
     isConnected,
     canRestart: isConnected && device.scriptState !== 'none',
     canStop: isConnected && (device.scriptState === 'running' || device.scriptState === 'failing'),

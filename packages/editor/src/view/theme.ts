@@ -13,6 +13,13 @@ import {
 
 const FONT_FAMILY = "'JetBrains Mono', monospace";
 
+/** On a phone, expo-font registers each weight as a family of its own. */
+const BOLD_FONT = {
+  fontFamily: `'JetBrains Mono Bold', ${FONT_FAMILY}`,
+  fontWeight: '700',
+  fontSynthesis: 'none',
+};
+
 function createTextRules(palette: Palette, fontSize: number) {
   return {
     '&': {
@@ -27,6 +34,7 @@ function createTextRules(palette: Palette, fontSize: number) {
     '.cm-content': { padding: `${spacing.sm}px 0 ${spacing.xxl}px`, caretColor: palette.accent },
     '.cm-line': { padding: `0 ${spacing.sm}px 0 ${spacing.xs}px` },
     '.cm-content ::selection': { backgroundColor: applyOpacity(palette.accent, 0.25) },
+    '.cm-snippetField': { backgroundColor: applyOpacity(palette.accent) },
     '.cm-placeholder': { color: palette.textSecondary },
     '.cm-gutters': {
       border: 'none',
@@ -42,10 +50,9 @@ function createTextRules(palette: Palette, fontSize: number) {
 }
 
 function createSyntaxRules(palette: Palette) {
-  const rules = Object.entries(getSyntaxColors(palette)).map(([kind, color]) => {
-    const fontWeight = kind === 'keyword' ? '700' : '400';
-    return [`.tin-${kind}`, { color, fontWeight }] as const;
-  });
+  const rules = Object.entries(getSyntaxColors(palette)).map(
+    ([kind, color]) => [`.tin-${kind}`, { color, ...(kind === 'keyword' && BOLD_FONT) }] as const,
+  );
   return Object.fromEntries(rules);
 }
 
@@ -93,7 +100,7 @@ function createPopupRules(palette: Palette) {
       backgroundColor: applyOpacity(palette.accent, 0.15),
     },
     '@media (pointer: coarse)': { [`${list} > li`]: { minHeight: `${MIN_TOUCH_TARGET}px` } },
-    '.cm-completionMatchedText': { fontWeight: '700', textDecoration: 'none' },
+    '.cm-completionMatchedText': { ...BOLD_FONT, textDecoration: 'none' },
     '.cm-completionDetail': {
       marginLeft: 'auto',
       paddingLeft: `${spacing.lg}px`,

@@ -32,6 +32,11 @@ export function getWorkspace(): Workspace {
   return requireWorkspace(useWorkspaceStore.getState());
 }
 
+/** Deletes the drafts and queued sends of a user whose account is gone. */
+export function clearWorkspace(): void {
+  useWorkspaceStore.getState().workspace?.clear();
+}
+
 export function useIsWorkspaceOpen(): boolean {
   return useWorkspaceStore(({ workspace }) => workspace !== null);
 }

@@ -25,6 +25,8 @@ export interface Completion {
   readonly snippet: string;
   /** A few characters that are the same in every language, such as the required arguments. */
   readonly detail: string;
+  /** The unit of a method's result. */
+  readonly unit?: string;
   /** The id of the Reference entry that describes this option, or its `argumentName`. */
   readonly referenceName?: string;
   readonly argumentName?: string;
@@ -86,9 +88,10 @@ export function listPeripheralOptions(): Completion[] {
 }
 
 export function listMethodOptions(type: string): Completion[] {
-  return Object.entries(findPeripheral(type)?.methods ?? {}).map(([name, { parameters }]) =>
-    createCallOption('method', name, parameters, `${type}.${name}`),
-  );
+  return Object.entries(findPeripheral(type)?.methods ?? {}).map(([name, method]) => ({
+    ...createCallOption('method', name, method.parameters, `${type}.${name}`),
+    unit: method.unit,
+  }));
 }
 
 export function listEventOptions(type: string): Completion[] {

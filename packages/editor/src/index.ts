@@ -1,0 +1,34 @@
+export type { KeyValueStorage } from './drafts/persistedMap';
+export type { StatusTone } from './scripts/describeStatus';
+export {
+  createUniqueFilename,
+  isScriptFilename,
+  toScriptFilename,
+  validateFilename,
+} from './scripts/filenames';
+export { importScript, replaceScript, type ImportedScript } from './scripts/importScript';
+export { createVersionsQuery } from './scripts/queries';
+export {
+  CONFLICT_CHOICES,
+  deleteScript,
+  discardDraft,
+  editScript,
+  followRename,
+  resolveConflict,
+} from './scripts/scriptActions';
+export { findOpenEntry, type ScriptEntry } from './scripts/scriptEntries';
+export { useScripts, type Scripts } from './scripts/useScripts';
+export type { HintDescription } from './session/describeHint';
+export { findMainProblem, type Problem } from './session/problems';
+export { useEditorSession, type EditorSession } from './session/useEditorSession';
+export { formatTerminalLine } from './terminal/formatTerminalLine';
+export { SUGGESTED_COMMANDS, useTerminal, type Terminal } from './terminal/useTerminal';
+export { DIFF_MARKERS, type DiffRow } from './text/diffRows';
+export { useDiffRows } from './text/useDiffRows';
+export {
+  clearWorkspace,
+  getWorkspace,
+  openWorkspace,
+  useIsWorkspaceOpen,
+  useWorkspace,
+} from './workspace/currentWorkspace';
