@@ -1,1 +1,3 @@
-export { StackLayout as default } from '../../components/app/StackLayout';
+export { ReferenceLayout as default } from '../../components/reference/ReferenceLayout';
+
+export const unstable_settings = { anchor: 'index' };

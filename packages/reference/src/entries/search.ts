@@ -8,12 +8,8 @@ import { findReferenceEntry, getReferenceEntries } from './lookup';
 import type { ReferenceEntry } from './types';
 
 const MAX_QUERY_LENGTH = 100;
-/** In a shorter word, one wrong letter usually makes another word. */
-const MIN_FUZZY_LENGTH = 4;
-/** From this length on, two swapped letters, which count as two edits, are forgiven too. */
-const MIN_TWO_EDIT_LENGTH = 5;
-/** Ranks a sensor above its many methods. */
-const MEMBER_WEIGHT = 0.3;
+/** With fewer letters left unchanged, a correction usually makes another word. */
+const MIN_UNEDITED_LENGTH = 3;
 
 /** Maps names that other languages and shops use to entry ids. */
 const ALIASES: Readonly<Record<string, string>> = {
@@ -57,11 +53,7 @@ const getIndex = cacheByLocale((locale) => {
   const index = new MiniSearch({
     fields: ['id', 'summary', 'terms'],
     tokenize: (text) => listSignificantWords(text, locale),
-    searchOptions: {
-      prefix: true,
-      boost: { id: 2 },
-      boostDocument: (id: string) => (id.includes('.') ? MEMBER_WEIGHT : 1),
-    },
+    searchOptions: { prefix: true, boost: { id: 2 } },
   });
   for (const { id, summary, terms = '' } of getReferenceEntries(locale)) {
     index.add({ id, summary, terms: terms + (aliasesById.get(id) ?? '') });
@@ -69,19 +61,19 @@ const getIndex = cacheByLocale((locale) => {
   return index;
 });
 
-function getMaxEditCount({ length }: string): number {
-  if (length < MIN_FUZZY_LENGTH) return 0;
-  return length < MIN_TWO_EDIT_LENGTH ? 1 : 2;
+function allowEdits(editCount: number) {
+  return (word: string) => (word.length - editCount >= MIN_UNEDITED_LENGTH ? editCount : 0);
 }
 
-/** From strict to lenient: all words as typed, all words with typos, any of the words. */
+/** From strict to lenient. Two swapped letters count as two edits. */
 const SEARCH_PASSES = [
   { combineWith: 'AND' },
-  { combineWith: 'AND', fuzzy: getMaxEditCount },
+  { combineWith: 'AND', fuzzy: allowEdits(1) },
   { combineWith: 'OR' },
+  { combineWith: 'AND', fuzzy: allowEdits(2) },
 ] as const;
 
-function searchIndex(query: string, locale: Locale): ReferenceEntry[] {
+function searchWords(query: string, locale: Locale): ReferenceEntry[] {
   for (const options of SEARCH_PASSES) {
     const results = getIndex(locale).search(query, options);
     if (results.length > 0) {
@@ -91,10 +83,26 @@ function searchIndex(query: string, locale: Locale): ReferenceEntry[] {
   return [];
 }
 
-/** Finds entries by name, or by meaning in `locale`. The best match is first. */
+function searchSymbol(symbol: string, locale: Locale): ReferenceEntry[] {
+  return getReferenceEntries(locale).filter(
+    ({ kind, syntax }) => kind === 'syntax' && syntax.includes(symbol),
+  );
+}
+
+/**
+ * Finds entries by name, or by meaning in `locale`. An exact name is first, and methods and events
+ * are last, because many peripherals share each of them.
+ */
 export function searchReference(query: string, locale: Locale): ReferenceEntry[] {
   const text = query.trim().slice(0, MAX_QUERY_LENGTH).toLowerCase();
+  if (text === '') return [];
+  if (splitWords(text).length === 0) return searchSymbol(text, locale);
+
   const namedEntry = findReferenceEntry(text, locale);
-  const matches = searchIndex(text, locale).filter((entry) => entry !== namedEntry);
-  return namedEntry ? [namedEntry, ...matches] : matches;
+  const matches = searchWords(text, locale).filter((entry) => entry !== namedEntry);
+  return [
+    ...(namedEntry ? [namedEntry] : []),
+    ...matches.filter(({ parentId }) => !parentId),
+    ...matches.filter(({ parentId }) => parentId),
+  ];
 }

@@ -80,17 +80,17 @@ export const peripherals = {
     summary: 'Sensor für Temperatur, Luftfeuchtigkeit und Luftdruck',
     wiring:
       'Halte etwas Abstand zum Board, denn es wird warm. Wird er nicht gefunden, versuche `address: 0x77`. Der ähnliche BMP280 misst keine Feuchte.',
-    terms: 'bmp280 barometer wetter klima feuchtigkeit',
+    terms: 'bmp280 barometer wetter klima feuchte feuchtigkeit',
   },
   sht3x: {
     summary: 'Genauer Sensor für Temperatur und Luftfeuchtigkeit',
     wiring: 'Liegt sein ADDR-Pin an 3,3 V, nimm `address: 0x45`.',
-    terms: 'sht30 sht31 sht35 hygrometer klima feuchtigkeit',
+    terms: 'sht30 sht31 sht35 hygrometer klima feuchte feuchtigkeit',
   },
   aht20: {
     summary: 'Günstiger Sensor für Temperatur und Luftfeuchtigkeit',
     wiring: 'Seine Adresse ist fest, deshalb passt nur einer an jeden Bus.',
-    terms: 'aht21 dht20 hygrometer klima feuchtigkeit',
+    terms: 'aht21 dht20 hygrometer klima feuchte feuchtigkeit',
   },
   bh1750: {
     summary: 'Lichtsensor, der in Lux misst',
@@ -128,7 +128,7 @@ export const peripherals = {
     summary: 'Sensor für Temperatur und Luftfeuchtigkeit an einem Pin',
     wiring:
       'Ein loser Sensor braucht 10 kΩ zwischen DATA und 3,3 V; ein Modul hat den Widerstand schon. Er misst höchstens alle 2 Sekunden.',
-    terms: 'hygrometer klima feuchtigkeit',
+    terms: 'hygrometer klima feuchte feuchtigkeit',
   },
   hcsr04: {
     summary: 'Ultraschallsensor für Entfernungen bis 4 m',
