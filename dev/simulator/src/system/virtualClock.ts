@@ -1,14 +1,22 @@
 import type { Clock, Timer } from '@tinwire/device-runtime';
 
-interface ScheduledCallback {
-  dueMs: number;
-  callback: () => void;
+class VirtualTimer implements Timer {
+  constructor(
+    private readonly queue: VirtualTimer[],
+    readonly dueMs: number,
+    readonly callback: () => void,
+  ) {}
+
+  cancel(): void {
+    const index = this.queue.indexOf(this);
+    if (index >= 0) this.queue.splice(index, 1);
+  }
 }
 
 /** A clock that moves only when told to. Timers due at the same time run in creation order. */
 export class VirtualClock implements Clock {
   private uptimeMs = 0;
-  private queue: ScheduledCallback[] = [];
+  private readonly queue: VirtualTimer[] = [];
   private readonly pendingOperations = new Set<Promise<unknown>>();
 
   getUptimeMs(): number {
@@ -17,14 +25,10 @@ export class VirtualClock implements Clock {
 
   /** A delay takes at least 1 ms, as on Node, so a task that always yields cannot stop time. */
   setTimeout(callback: () => void, delayMs: number): Timer {
-    const scheduled = { dueMs: this.uptimeMs + Math.max(1, Math.ceil(delayMs)), callback };
-    const index = this.queue.findLastIndex(({ dueMs }) => dueMs <= scheduled.dueMs) + 1;
-    this.queue.splice(index, 0, scheduled);
-    return {
-      cancel: () => {
-        this.queue = this.queue.filter((other) => other !== scheduled);
-      },
-    };
+    const dueMs = this.uptimeMs + Math.max(1, Math.ceil(delayMs));
+    const timer = new VirtualTimer(this.queue, dueMs, callback);
+    this.queue.splice(this.queue.findLastIndex((other) => other.dueMs <= dueMs) + 1, 0, timer);
+    return timer;
   }
 
   /** Runs every timer that is due within `durationMs`, and lets promises settle after each. */

@@ -6,7 +6,7 @@ import { TimerGroup } from '../hardware/timerGroup';
 import { DriverFault } from './driverFault';
 
 export interface PeripheralHost extends Pick<Hardware, 'io' | 'clock' | 'files' | 'encoding'> {
-  onEvent: (eventName: string) => void;
+  onEvent: (peripheralName: string, eventName: string) => void;
 }
 
 /** What one driver may use. It releases the driver's timers and pins, so drivers have no `close`. */
@@ -48,7 +48,7 @@ export class DriverContext {
   }
 
   emitEvent(eventName: string): void {
-    this.host.onEvent(eventName);
+    this.host.onEvent(this.name, eventName);
   }
 
   createFault(code: DriverFaultCode, parameters?: ErrorParameters): DriverFault {

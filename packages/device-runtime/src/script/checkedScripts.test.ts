@@ -118,7 +118,7 @@ test('a script that passes the checker cannot crash the VM', async () => {
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 });
 
-test.each(Object.entries(COMMANDS))(
+test.each(Object.entries({ ...COMMANDS, ...PERIPHERALS }))(
   'the reference example of %s runs',
   async (_name, { example }) => {
     const simulation = await startSimulation(example, { durationMs: 10_000 });

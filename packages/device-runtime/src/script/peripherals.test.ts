@@ -35,6 +35,14 @@ describe('safe states', () => {
     expect(listLevels(simulation, HEATER_PIN)).toEqual([0, 1, 0]);
   });
 
+  test('a peripheral that cannot be opened does not leave a later output floating', async () => {
+    const source =
+      'config\na = output(pin: 5)\nb = output(pin: 5)\nfan = relay(pin: 4, safe_state: true)\nend';
+    const simulation = await startSimulation(source);
+    expect(await simulation.script.started).toMatchObject({ line: 3 });
+    expect(simulation.io.getPinLevel(4)).toBe(1);
+  });
+
   test('an output that fails during Stop does not keep another one on', async () => {
     const simulation = new ScriptSimulation();
     const { openDigitalOutput } = simulation.io;

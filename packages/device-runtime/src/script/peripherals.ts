@@ -12,6 +12,7 @@ import {
   type Routine,
   type Value,
 } from '@tinwire/language/board';
+import type { PeripheralHost } from '../drivers/driverContext';
 import { DriverFault } from '../drivers/driverFault';
 import { openPeripheral, type Peripheral } from '../drivers/registry';
 import type { FailureMonitor, SensorRead } from './alerts/failureMonitor';
@@ -34,22 +35,23 @@ interface PeripheralsOptions {
 export class Peripherals {
   private readonly opened = new Map<string, Peripheral>();
   /** Finds outputs that the compiler cannot see, such as those taken from a global list. */
-  private readonly drivenNames = new WeakMap<Routine, Set<string>>();
+  private readonly drivenNames = new WeakMap<Routine, string[]>();
+  private readonly peripheralHost: PeripheralHost;
 
-  constructor(private readonly options: PeripheralsOptions) {}
+  constructor(private readonly options: PeripheralsOptions) {
+    const { io, clock, files, encoding } = options.host.hardware;
+    this.peripheralHost = { io, clock, files, encoding, onEvent: options.onEvent };
+  }
 
   open(config: PeripheralConfig): void {
     const { name, type } = config;
-    const { io, clock, files, encoding } = this.options.host.hardware;
     const options = Object.fromEntries(
       Object.entries(config.options).map(([option, value]) => [
         option,
         value instanceof PeripheralHandle ? (this.opened.get(value.name) ?? null) : value,
       ]),
     );
-    const onEvent = (eventName: string) => this.handleEvent(config, eventName);
-    const context = { io, clock, files, encoding, onEvent };
-    this.opened.set(name, openPeripheral({ name, type, options }, context));
+    this.opened.set(name, openPeripheral({ name, type, options }, this.peripheralHost));
   }
 
   callMethod(
@@ -66,15 +68,14 @@ export class Peripherals {
     }
     const values = bindArguments(methodName, method.parameters, callArguments);
     validateArguments(methodName, method.parameters, values);
-    if (method.drivesOutput) {
-      this.drivenNames.set(caller, (this.drivenNames.get(caller) ?? new Set<string>()).add(name));
-    }
+    if (method.drivesOutput) this.recordDrivenName(caller, name);
     rejectNullArguments(methodName, method.parameters, values);
 
-    const callDriver = () => peripheral.callMethod(methodName, values);
-    if (!method.returns || method.drivesOutput) return callDriver();
+    if (!method.returns || method.drivesOutput) return peripheral.callMethod(methodName, values);
     const callId = `${methodName} ${formatValue(values[0] ?? '')}`;
-    return this.readValue({ peripheralName: name, callId }, callDriver);
+    return this.readValue({ peripheralName: name, callId }, () =>
+      peripheral.callMethod(methodName, values),
+    );
   }
 
   /** Makes `outputNames` safe, and every output that `caller` has driven. */
@@ -92,6 +93,11 @@ export class Peripherals {
     this.opened.clear();
   }
 
+  private recordDrivenName(caller: Routine, name: string): void {
+    const names = this.drivenNames.get(caller) ?? [];
+    if (!names.includes(name)) this.drivenNames.set(caller, [...names, name]);
+  }
+
   /** A part that fails, such as an unplugged display, must not keep the next output switched on. */
   private runIsolated(action: () => void): void {
     try {
@@ -104,24 +110,25 @@ export class Peripherals {
   /** Stays synchronous for a quick read that succeeds, so that it does not suspend the task. */
   private readValue(read: SensorRead, callDriver: () => MethodResult): MethodResult {
     const line = this.options.scheduler.runningLine;
-    const acceptValue = (value: Value) => this.acceptReading(read, value);
-    const retry = (error: unknown) => {
-      if (!(error instanceof DriverFault)) throw error;
-      return this.retryRead(read, callDriver, line);
-    };
     try {
       const result = callDriver();
-      return result instanceof Promise ? result.then(acceptValue, retry) : acceptValue(result);
+      if (!(result instanceof Promise)) return this.acceptReading(read, result);
+      return result.then(
+        (value) => this.acceptReading(read, value),
+        (error: unknown) => this.retryRead(error, read, callDriver, line),
+      );
     } catch (error) {
-      return retry(error);
+      return this.retryRead(error, read, callDriver, line);
     }
   }
 
   private async retryRead(
+    firstError: unknown,
     read: SensorRead,
     callDriver: () => MethodResult,
     line: number,
   ): Promise<Value> {
+    if (!(firstError instanceof DriverFault)) throw firstError;
     const { host, scheduler, failures } = this.options;
     await new Promise<void>((resolve) => scheduler.setTimer(resolve, READ_RETRY_DELAY_MS));
     try {
@@ -139,12 +146,5 @@ export class Peripherals {
   private acceptReading(read: SensorRead, value: Value): Value {
     this.options.failures.recordRead(read, null);
     return value;
-  }
-
-  private handleEvent({ name, options }: PeripheralConfig, eventName: string): void {
-    if (eventName === 'timeout') {
-      this.options.failures.recordTimeout(name, Number(options.max_on_duration));
-    }
-    this.options.onEvent(name, eventName);
   }
 }

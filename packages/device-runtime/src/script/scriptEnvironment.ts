@@ -62,7 +62,7 @@ export class ScriptEnvironment implements Environment, CommandContext {
       host,
       scheduler,
       failures: this.failures,
-      onEvent: listener.onPeripheralEvent,
+      onEvent: (name, eventName) => this.handlePeripheralEvent(name, eventName),
     });
   }
 
@@ -113,5 +113,13 @@ export class ScriptEnvironment implements Environment, CommandContext {
 
   evaluateAlert(evaluation: AlertEvaluation): void {
     this.alertLines.evaluateAlert(evaluation);
+  }
+
+  private handlePeripheralEvent(peripheralName: string, eventName: string): void {
+    if (eventName === 'timeout') {
+      const config = this.program.peripherals.find(({ name }) => name === peripheralName);
+      this.failures.recordTimeout(peripheralName, Number(config?.options.max_on_duration));
+    }
+    this.listener.onPeripheralEvent(peripheralName, eventName);
   }
 }

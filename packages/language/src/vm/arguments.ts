@@ -1,9 +1,12 @@
-import type { ParameterDefinition, ValueParameter, ValueType } from '../catalog/types';
+import type { ParameterDefinition, ValueParameter } from '../catalog/types';
 import type { CallArguments } from './environment';
 import { RuntimeError } from './runtimeError';
 import { getValueKind, type Value, type ValueKind } from './values';
 
 type BindableParameter = Pick<ValueParameter, 'name' | 'default' | 'isVariadic'>;
+
+// These functions run for every call. They use indexed loops, because on XS an iterator or a
+// callback costs several times as much as the work that it wraps.
 
 /** Returns one value a parameter, in order, with defaults filled. A variadic one gets a list. */
 export function bindArguments(
@@ -11,30 +14,20 @@ export function bindArguments(
   parameters: readonly BindableParameter[],
   { positional, named }: CallArguments,
 ): Value[] {
-  const values: (Value | undefined)[] = [...positional];
-  if (parameters.at(-1)?.isVariadic && positional.length >= parameters.length) {
-    const firstIndex = parameters.length - 1;
-    values.splice(firstIndex, Infinity, positional.slice(firstIndex));
+  const lastIndex = parameters.length - 1;
+  const values = positional.slice();
+  if (values.length > lastIndex && parameters.at(-1)?.isVariadic) {
+    values.push(values.splice(lastIndex));
   }
   if (values.length > parameters.length) {
     throw new RuntimeError('argument-count', { command, max: parameters.length });
   }
-  for (const [argument, value] of named) {
-    const index = parameters.findIndex(({ name }) => name === argument);
-    if (index < 0) throw new RuntimeError('argument-unexpected', { command, argument });
-    if (values[index] !== undefined) {
-      throw new RuntimeError('argument-repeated', { command, argument });
-    }
-    values[index] = parameters[index]?.isVariadic ? [value] : value;
+  if (named.length > 0) bindNamedArguments(command, parameters, named, values);
+  for (let index = positional.length; index < parameters.length; index += 1) {
+    const parameter = parameters[index];
+    if (parameter && values[index] === undefined) values[index] = getDefault(command, parameter);
   }
-  return parameters.map((parameter, index) => {
-    const value = values[index];
-    if (value !== undefined) return value;
-    if (parameter.default === undefined) {
-      throw new RuntimeError('argument-absent', { command, argument: parameter.name });
-    }
-    return parameter.isVariadic ? [] : parameter.default;
-  });
+  return values;
 }
 
 /** Checks bound values against the catalog's types and ranges. `null` passes. */
@@ -43,14 +36,16 @@ export function validateArguments(
   parameters: readonly ParameterDefinition[],
   values: readonly Value[],
 ): void {
-  parameters.forEach((parameter, index) => {
+  for (let index = 0; index < parameters.length; index += 1) {
+    const parameter = parameters[index];
     const value = values[index] ?? null;
+    if (!parameter || parameter.type === 'any') continue;
     if ('isVariadic' in parameter && Array.isArray(value)) {
       for (const item of value) validateArgument(command, parameter, item);
     } else {
       validateArgument(command, parameter, value);
     }
-  });
+  }
 }
 
 /** Finds the first parameter that got `null` although it needs a value. */
@@ -58,6 +53,7 @@ export function findNullParameter(
   parameters: readonly ParameterDefinition[],
   values: readonly Value[],
 ): ParameterDefinition | undefined {
+  if (!values.includes(null)) return undefined;
   return parameters.find(
     (parameter, index) =>
       values[index] === null && parameter.default !== null && parameter.type !== 'any',
@@ -73,15 +69,37 @@ export function rejectNullArguments(
   if (parameter) throw new RuntimeError('null-argument', { command, argument: parameter.name });
 }
 
+function bindNamedArguments(
+  command: string,
+  parameters: readonly BindableParameter[],
+  named: CallArguments['named'],
+  values: Value[],
+): void {
+  for (const [argument, value] of named) {
+    const index = parameters.findIndex(({ name }) => name === argument);
+    if (index < 0) throw new RuntimeError('argument-unexpected', { command, argument });
+    if (values[index] !== undefined) {
+      throw new RuntimeError('argument-repeated', { command, argument });
+    }
+    values[index] = parameters[index]?.isVariadic ? [value] : value;
+  }
+}
+
+function getDefault(command: string, parameter: BindableParameter): Value {
+  if (parameter.default === undefined) {
+    throw new RuntimeError('argument-absent', { command, argument: parameter.name });
+  }
+  return parameter.isVariadic ? [] : parameter.default;
+}
+
 function validateArgument(command: string, parameter: ParameterDefinition, value: Value): void {
-  if (value === null || parameter.type === 'any') return;
+  if (value === null) return;
   const actualType = getValueKind(value);
-  const types = typeof parameter.type === 'string' ? [parameter.type] : parameter.type;
-  if (!types.some((type) => getKindOfType(type) === actualType)) {
+  if (!acceptsKind(parameter.type, actualType)) {
     throw new RuntimeError('wrong-argument-type', {
       command,
       argument: parameter.name,
-      expectedType: types.join('|'),
+      expectedType: [parameter.type].flat().join('|'),
       actualType,
     });
   }
@@ -107,7 +125,8 @@ function validateRange(command: string, parameter: ValueParameter, value: Value)
   }
 }
 
-function getKindOfType(type: ValueType | 'pin' | 'bus'): ValueKind | 'any' {
-  if (type === 'duration' || type === 'pin') return 'number';
-  return type === 'bus' ? 'peripheral' : type;
+function acceptsKind(type: ParameterDefinition['type'], kind: ValueKind): boolean {
+  if (typeof type !== 'string') return type.some((member) => acceptsKind(member, kind));
+  if (type === 'duration' || type === 'pin') return kind === 'number';
+  return kind === (type === 'bus' ? 'peripheral' : type);
 }

@@ -3,14 +3,17 @@ import { Position, TimeOfDay, type ListValue, type MapValue, type Value } from '
 
 const NUMBER_DECIMALS = 2;
 const POSITION_DECIMALS = 6;
+/** A float has 15 reliable digits, so a larger value has none left to round. */
+const MAX_ROUNDABLE_VALUE = 1e15;
 const ELLIPSIS = '…';
 
 /** Rounds halves away from zero, as the decimal text reads: 1.005 gives 1.01. */
 export function roundToDecimals(value: number, decimals: number): number {
-  if (Number.isInteger(value)) return value;
   const factor = 10 ** decimals;
-  const scaled = Number((Math.abs(value) * factor).toPrecision(15));
-  return (Math.sign(value) * Math.round(scaled)) / factor || 0;
+  const scaled = Math.abs(value) * factor;
+  if (scaled >= MAX_ROUNDABLE_VALUE) return value;
+  // 1.005 * 100 is 100.49999999999999, one step of a float below the half.
+  return (Math.sign(value) * Math.round(scaled * (1 + Number.EPSILON))) / factor || 0;
 }
 
 export function padTwoDigits(value: number): string {

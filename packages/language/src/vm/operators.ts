@@ -56,11 +56,10 @@ function createLogic(decisive: boolean): Operation {
   };
 }
 
-const addNumbers = createArithmetic('+', (left, right) => left + right);
-
 function addOrConcatenate(left: Value, right: Value): Value {
+  if (typeof left === 'number' && typeof right === 'number') return toFiniteOrNull(left + right);
   const hasString = typeof left === 'string' || typeof right === 'string';
-  if (!hasString || left === null || right === null) return addNumbers(left, right);
+  if (!hasString || left === null || right === null) return handleMismatch('+', left, right);
   return formatValue(left) + formatValue(right);
 }
 

@@ -61,45 +61,56 @@ export class Task {
 
   /** Executes at most `instructionBudget` instructions. Script errors are thrown as `RuntimeError`. */
   run(instructionBudget: number): TaskStatus {
+    const { stack, environment } = this;
     for (let remaining = instructionBudget; remaining > 0; remaining -= 1) {
-      const word = this.readWord();
-      const status = this.executeInstruction(word & OPCODE_MASK, word >> OPERAND_SHIFT);
-      if (status) return status;
+      const frame = this.frame;
+      const word = frame.routine.code[frame.address++] ?? Opcode.Return;
+      const opcode: Opcode = word & OPCODE_MASK;
+      const operand = word >> OPERAND_SHIFT;
+      // On XS a call costs more than any of these instructions, and the cases are tested in order.
+      switch (opcode) {
+        case Opcode.PushConstant:
+          stack.push(frame.routine.constants[operand] ?? null);
+          break;
+        case Opcode.Binary: {
+          const right = stack.pop() ?? null;
+          const result = BINARY_OPERATIONS[operand]?.(stack.pop() ?? null, right) ?? null;
+          stack.push(typeof result === 'string' ? environment.memory.admitValue(result) : result);
+          break;
+        }
+        case Opcode.GetLocal:
+          stack.push(stack[frame.base + operand] ?? null);
+          break;
+        case Opcode.Line:
+          frame.line = operand;
+          break;
+        case Opcode.GetGlobal:
+          stack.push(this.getGlobal(this.getName(operand)));
+          break;
+        case Opcode.SetLocal:
+          stack[frame.base + operand] = stack.pop() ?? null;
+          break;
+        case Opcode.JumpUnless:
+          if (!expectCondition(stack.pop() ?? null)) frame.address = operand;
+          break;
+        case Opcode.Jump:
+          frame.address = operand;
+          break;
+        case Opcode.Pop:
+          stack.pop();
+          break;
+        default: {
+          const status = this.executeOtherInstruction(opcode, operand);
+          if (status) return status;
+        }
+      }
     }
     return 'preempted';
   }
 
-  // XS tests the cases of a switch one by one, so the frequent opcodes come first.
-  private executeInstruction(opcode: Opcode, operand: number): TaskStatus | undefined {
+  private executeOtherInstruction(opcode: Opcode, operand: number): TaskStatus | undefined {
     const { stack, frame, environment } = this;
     switch (opcode) {
-      case Opcode.PushConstant:
-        stack.push(frame.routine.constants[operand] ?? null);
-        return;
-      case Opcode.GetLocal:
-        stack.push(stack[frame.base + operand] ?? null);
-        return;
-      case Opcode.Line:
-        frame.line = operand;
-        return;
-      case Opcode.Binary: {
-        const right = popValue(stack);
-        const result = BINARY_OPERATIONS[operand]?.(popValue(stack), right) ?? null;
-        stack.push(typeof result === 'string' ? environment.memory.admitValue(result) : result);
-        return;
-      }
-      case Opcode.GetGlobal:
-        stack.push(this.getGlobal(this.getName(operand)));
-        return;
-      case Opcode.SetLocal:
-        stack[frame.base + operand] = popValue(stack);
-        return;
-      case Opcode.JumpUnless:
-        if (!expectCondition(popValue(stack))) frame.address = operand;
-        return;
-      case Opcode.Jump:
-        frame.address = operand;
-        return;
       case Opcode.Call:
         return this.callRoutineOrCommand(this.getName(operand));
       case Opcode.CallMethod:
@@ -123,9 +134,6 @@ export class Task {
       }
       case Opcode.Return:
         return this.leaveFrame();
-      case Opcode.Pop:
-        stack.pop();
-        return;
       case Opcode.ShortCircuitAnd:
         if (stack.at(-1) === false) frame.address = operand;
         return;
@@ -177,7 +185,7 @@ export class Task {
   }
 
   private getName(constantIndex: number): string {
-    return expectString(this.frame.routine.constants[constantIndex] ?? null);
+    return this.frame.routine.constants[constantIndex] as string;
   }
 
   private getGlobal(name: string): Value {

@@ -41,3 +41,26 @@ test.each([
   await simulation.advanceBy(300_000);
   expect(simulation.getEvents('alert')).toMatchObject([{ kind: 'sensor_fault', key: 'probe' }]);
 });
+
+test('a sensor that answers again ends the failing state', async () => {
+  const source =
+    'config\nair = dht22(pin: 4)\nend\nevery 10s\nair.read_temperature()\nair.read_humidity()\nend';
+  const simulation = await startSimulation(source);
+  for (const isConnected of [false, true]) {
+    simulation.io.setConnected('air', isConnected);
+    await simulation.advanceBy(60_000);
+  }
+  expect(simulation.getEvents('failing')).toMatchObject([
+    { cause: { code: 'part-missing' } },
+    { cause: null },
+  ]);
+});
+
+test('failed reads from the terminal raise no alert', async () => {
+  const simulation = await startSimulation('config\nprobe = ds18b20(pin: 4)\nend');
+  for (const probeId of ['a', 'b', 'c']) {
+    void simulation.script.evaluateLine(`probe.read_temperature("${probeId}")`);
+  }
+  await simulation.advanceBy(10_000);
+  expect(simulation.events.map(({ type }) => type)).toEqual(['warning', 'warning', 'warning']);
+});

@@ -1,6 +1,7 @@
 import type { Timer } from '../../hardware/system';
 import type { Handler } from '../handler';
 import type { Scheduler } from '../scheduler';
+import type { TriggerSetting } from './triggerSetting';
 
 /** Drives an `every` block. Ticks lie on a grid from the first one, so delays never add up. */
 export class PeriodicTrigger {
@@ -11,7 +12,7 @@ export class PeriodicTrigger {
   constructor(
     private readonly handler: Handler,
     private readonly scheduler: Scheduler,
-    private readonly getPeriodMs: () => number,
+    private readonly period: TriggerSetting,
   ) {}
 
   start(): void {
@@ -21,7 +22,7 @@ export class PeriodicTrigger {
   /** Reads the period again, and moves the next tick when it has changed. */
   scheduleTick(): void {
     const { clock } = this.scheduler;
-    const periodMs = this.getPeriodMs();
+    const periodMs = this.period.readValue();
     if (this.timer && periodMs === this.periodMs) return;
     this.periodMs = periodMs;
     this.timer?.cancel();
