@@ -14,3 +14,4 @@ export { ScriptSimulation, startSimulation } from './scriptSimulation';
 export { nodeHttpClient } from './system/nodeHttpClient';
 export { evaluateExpression, getFirstError, getOutput } from './testing/scriptResults';
 export { simulateScript } from './simulateScript';
+export { wireI2cPeripherals, wirePeripherals } from './testing/peripheralBench';

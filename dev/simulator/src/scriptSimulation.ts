@@ -1,6 +1,7 @@
 import {
   compileScript,
   createScriptValues,
+  type FileSystem,
   type HttpClient,
   type RunningScript,
   type ScriptAlert,
@@ -69,7 +70,7 @@ export class ScriptSimulation {
   /** Null when the source did not compile. */
   script: RunningScript | null = null;
   private readonly host: ScriptHost;
-  private program: Program | null = null;
+  protected program: Program | null = null;
   private bootedAtMs = 0;
 
   constructor(private readonly options: SimulationOptions = {}) {
@@ -81,6 +82,10 @@ export class ScriptSimulation {
       onPinChange: (pin, level) => this.recordPinChange(pin, level),
     });
     this.host = this.createHost();
+  }
+
+  get files(): FileSystem {
+    return this.host.hardware.files;
   }
 
   /** Replaces the running script. Stored values and files stay, as they do across a deploy. */

@@ -3,6 +3,7 @@ import type { Driver, DriverOptions } from '../driver';
 import type { DriverContext } from '../driverContext';
 import { parseFixQuality, parseMotion, splitSentence } from './nmea';
 
+const DOLLAR_SIGN = 0x24;
 const MAX_SENTENCE_BYTES = 128;
 /** Receivers report once a second. */
 const MAX_SENTENCE_AGE_MS = 2500;
@@ -21,8 +22,9 @@ export function createGps(options: DriverOptions<'gps'>, context: DriverContext)
   function receiveByte(byte: number): void {
     buffer.appendByte(byte);
     const line = byte === LINE_FEED ? buffer.takeLine() : null;
-    if (!line) return;
-    const text = String.fromCharCode(...line);
+    if (!line?.includes(DOLLAR_SIGN)) return;
+    // A receiver can send binary messages between its sentences.
+    const text = String.fromCharCode(...line.subarray(line.lastIndexOf(DOLLAR_SIGN)));
     // The type follows `$` and two letters for the satellite system.
     const type = text.slice(3, 6);
     if (type === 'RMC' || type === 'GGA') {

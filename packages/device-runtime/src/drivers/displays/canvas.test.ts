@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { Canvas } from './canvas';
+import { renderText } from './font';
+
+const WHITE = 0xffffff;
+const STYLE = { size: 1, color: WHITE, background: 0 };
+
+function drawRows(width, height, draw) {
+  const rows = Array.from({ length: height }, () => Array(width).fill('.'));
+  const fillRectangle = (x, y, columnCount, rowCount, color) => {
+    for (let row = y; row < y + rowCount; row++) {
+      rows[row].splice(x, columnCount, ...Array(columnCount).fill(color ? '#' : '.'));
+    }
+  };
+  draw(new Canvas({ width, height, fillRectangle }));
+  return rows.map((row) => row.join(''));
+}
+
+test('a line includes both ends', () => {
+  const rows = drawRows(3, 3, (canvas) => canvas.drawLine(2, 0, 0, 2, WHITE));
+  expect(rows).toEqual(['..#', '.#.', '#..']);
+});
+
+test('an outline lies inside its width and height', () => {
+  const rows = drawRows(5, 3, (canvas) => canvas.strokeRectangle(0, 0, 4, 3, WHITE));
+  expect(rows).toEqual(['####.', '#..#.', '####.']);
+});
+
+test('what falls outside the surface is clipped', () => {
+  const rows = drawRows(3, 2, (canvas) => canvas.fillRectangle(1, -5, 10, 6, WHITE));
+  expect(rows).toEqual(['.##', '...']);
+});
+
+test('a glyph is five columns by seven rows', () => {
+  const rows = drawRows(5, 7, (canvas) => canvas.drawText('F', 0, 0, STYLE));
+  expect(rows).toEqual(['#####', '#....', '#....', '####.', '#....', '#....', '#....']);
+});
+
+test('size multiplies each pixel of a glyph', () => {
+  const rows = drawRows(12, 3, (canvas) => canvas.drawText('T', 0, 0, { ...STYLE, size: 2 }));
+  expect(rows).toEqual(['##########..', '##########..', '....##......']);
+});
+
+test('a line feed continues eight rows below', () => {
+  expect(drawRows(5, 9, (canvas) => canvas.drawText('.\nT', 0, 0, STYLE))[8]).toBe('#####');
+});
+
+test('each accented letter of the five languages has a glyph', () => {
+  const letters = [...'äöüßÄÖÜáéíóúñÑ¿¡àâçèêëîïôœùûÉÇãõÃÕ'];
+  const fallback = renderText('?').join();
+  expect(letters.filter((letter) => renderText(letter).join() === fallback)).toEqual([]);
+});
+
+test("a phone's typography is drawn as plain characters", () => {
+  expect(renderText('“It’s” – 5\u00a0º')).toEqual(renderText('"It\'s" - 5 °'));
+});
+
+test('an emoji without a glyph is one question mark', () => {
+  expect(renderText('🙂')).toEqual(renderText('?'));
+});
