@@ -1,5 +1,6 @@
+export { hasEqualContent } from './drafts/draftStore';
 export type { KeyValueStorage } from './drafts/persistedMap';
-export type { StatusTone } from './scripts/describeStatus';
+export { describeStatus, type StatusTone } from './scripts/describeStatus';
 export {
   createUniqueFilename,
   isScriptFilename,

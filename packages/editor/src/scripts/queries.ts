@@ -20,8 +20,6 @@ export function createVersionsQuery(api: Api, { deviceId, savedScript }: ScriptE
     queryKey: [...getScriptsKey(deviceId), 'versions', scriptId],
     queryFn: ({ signal }) =>
       scriptId ? api.request('listScriptVersions', { params: { deviceId, scriptId }, signal }) : [],
-    // Twenty whole scripts are too large for the phone's persisted cache.
-    gcTime: 0,
   });
 }
 

@@ -59,7 +59,10 @@ function getDeployStatus({ entry, device }: StatusInputs): ScriptStatus {
   return { kind: device.scriptState };
 }
 
-export function getSaveState({ entry, isOnline }: Pick<StatusInputs, 'entry' | 'isOnline'>) {
+export function getSaveState({
+  entry,
+  isOnline,
+}: Pick<StatusInputs, 'entry' | 'isOnline'>): 'saved' | 'draft' | 'saving' | 'queued' {
   if (!entry.hasDraft) return 'saved';
   const isQueued = entry.submissions.some(
     ({ content, rejectionCode }) => content === entry.content && !rejectionCode,

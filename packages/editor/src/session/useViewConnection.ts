@@ -25,7 +25,9 @@ export function useViewConnection(
 
   // A passive effect could run after the next keystroke, and would then revert it.
   useLayoutEffect(() => {
-    if (viewContentRef.current !== content) runCommand({ type: 'replace', content });
+    if (viewContentRef.current === null || viewContentRef.current === content) return;
+    viewContentRef.current = content;
+    runCommand({ type: 'replace', content });
   }, [content]);
 
   useEffect(() => {

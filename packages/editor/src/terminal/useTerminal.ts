@@ -36,6 +36,8 @@ export function useTerminal(device: Device, isOnline: boolean) {
     linesQuery,
     output,
     isConnected,
+    /** A script prints as soon as it starts, so they also stay until the user's first command. */
+    showsSuggestions: isConnected && (output.lines.length === 0 || history.length === 0),
     canRestart: isConnected && device.scriptState !== 'none',
     canStop: isConnected && (device.scriptState === 'running' || device.scriptState === 'failing'),
     /** Why the last command, restart or stop did not reach the board. */

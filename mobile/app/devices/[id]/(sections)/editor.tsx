@@ -1,6 +1,11 @@
 import { DeviceHeader } from '../../../../components/devices/DeviceHeader';
-import { Screen } from '../../../../components/ui';
+import { EditorSection } from '../../../../components/editor/EditorSection';
+import { WorkspaceGate } from '../../../../components/editor/WorkspaceGate';
 
 export default function EditorScreen() {
-  return <Screen header={<DeviceHeader section="editor" />} />;
+  return (
+    <WorkspaceGate header={<DeviceHeader section="editor" />}>
+      <EditorSection />
+    </WorkspaceGate>
+  );
 }

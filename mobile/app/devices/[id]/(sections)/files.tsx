@@ -1,6 +1,11 @@
 import { DeviceHeader } from '../../../../components/devices/DeviceHeader';
-import { Screen } from '../../../../components/ui';
+import { WorkspaceGate } from '../../../../components/editor/WorkspaceGate';
+import { FilesSection } from '../../../../components/files/FilesSection';
 
 export default function FilesScreen() {
-  return <Screen header={<DeviceHeader section="files" />} />;
+  return (
+    <WorkspaceGate header={<DeviceHeader section="files" />}>
+      <FilesSection />
+    </WorkspaceGate>
+  );
 }

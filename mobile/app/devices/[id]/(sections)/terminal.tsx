@@ -1,6 +1,11 @@
 import { DeviceHeader } from '../../../../components/devices/DeviceHeader';
-import { Screen } from '../../../../components/ui';
+import { WorkspaceGate } from '../../../../components/editor/WorkspaceGate';
+import { TerminalSection } from '../../../../components/terminal/TerminalSection';
 
 export default function TerminalScreen() {
-  return <Screen header={<DeviceHeader section="terminal" />} />;
+  return (
+    <WorkspaceGate header={<DeviceHeader section="terminal" />}>
+      <TerminalSection />
+    </WorkspaceGate>
+  );
 }
