@@ -46,6 +46,16 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     return value < 0 && digits !== '0' ? `−${digits}` : digits;
   }
 
+  /** Keeps the digits that matter at any magnitude: 0.00421, 3.142, 1,013.25, 12,480, 1.5e15. */
+  function formatMeasurement(value: number): string {
+    const exponent = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
+    if (exponent < -6 || exponent >= 12) {
+      return `${formatNumber(value / 10 ** exponent)}e${formatNumber(exponent)}`;
+    }
+    if (exponent >= 5) return formatNumber(value, 0);
+    return formatNumber(value, exponent >= 1 ? 2 : Math.max(3, 2 - exponent));
+  }
+
   /** In the largest unit that fits, rounded down: "8 s", "4 min", "24 h", "7 d". */
   function formatDuration(durationMs: number): string {
     const { unit, unitMs } =
@@ -71,6 +81,8 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
 
   return {
     formatNumber,
+    formatMeasurement,
+    decimalSeparator: formatNumber(0.5).charAt(1),
     formatDuration,
     formatAge,
     formatDay,

@@ -1,6 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { DEVICES_KEY, getDeviceKey, patchCachedDevice } from '../api/devices';
 import { setServerTime } from '../clock';
+import { confirmCommand, failCommand } from '../stores/controlCommands';
 import { recordReading } from '../stores/readings';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -18,6 +19,8 @@ export function useCacheUpdates(): void {
   useSocketEvent('auth_ack', () => void refetchQueries());
   useSocketEvent('pong', ({ serverTime }) => setServerTime(serverTime));
   useSocketEvent('variable', recordReading);
+  useSocketEvent('echo', confirmCommand);
+  useSocketEvent('error', ({ commandId }) => failCommand(commandId, 'unconfirmed'));
   useSocketEvent('heartbeat', ({ deviceId, ts }) =>
     patchCachedDevice(queryClient, deviceId, { lastSeenAt: ts }),
   );

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Variable, VariableValue } from '@tinwire/protocol';
+import { ECHO_TIMEOUT_MS, type Variable, type VariableValue } from '@tinwire/protocol';
 import { create } from 'zustand';
 import { subscribeToSignOut } from '../auth/session';
+import { getServerTime } from '../clock';
 import { throttleCalls } from '../throttle';
 
 const STORAGE_KEY = 'tinwire.readings';
@@ -28,6 +29,16 @@ export function recordReading(event: VariableAddress & Reading): void {
   if (event.ts >= (useReadingStore.getState()[variableId]?.ts ?? 0)) {
     useReadingStore.setState({ [variableId]: { value: event.value, ts: event.ts } });
   }
+}
+
+/**
+ * An echo has no timestamp. Its value takes over that of the current reading, so that whatever the
+ * board publishes next replaces it.
+ */
+export function recordEchoedValue(variable: Variable, value: VariableValue): void {
+  const liveTs = useReadingStore.getState()[getVariableId(variable)]?.ts ?? 0;
+  const ts = Math.max(liveTs, variable.lastAt ?? getServerTime() - ECHO_TIMEOUT_MS);
+  recordReading({ ...variable, value, ts });
 }
 
 /** The newer of the fetched value and the live one. Null before the first value. */

@@ -9,7 +9,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const START_SAMPLE_COUNT = 10;
 
 /** The great-circle distance, by the haversine formula. */
-function computeDistanceMetres(from: Position, to: Position): number {
+export function computeDistanceMetres(from: Position, to: Position): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
     Math.cos(from.lat * RADIANS_PER_DEGREE) *

@@ -1,0 +1,105 @@
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import type { Api } from '@tinwire/client';
+import { lightFormat } from 'date-fns';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { getServerTime } from '../clock';
+import type { RangeHistory } from '../history/buckets';
+import { resolvePeriod, type Period, type TimeRange } from '../history/period';
+import { useServices } from '../services/services';
+import type { VariableAddress } from '../stores/readings';
+import { useClient } from './client';
+import { getDeviceKey } from './devices';
+import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
+
+// The socket delivers new values. A refetch drops the oldest and adds those that arrived late.
+export const HISTORY_REFETCH_INTERVAL_MS = millisecondsInMinute;
+export const TRACK_REFETCH_INTERVAL_MS = 5 * millisecondsInMinute;
+
+export const LAST_DAY: Period = { durationMs: millisecondsInDay, endTs: null };
+
+function getTelemetryKey({ deviceId, key }: VariableAddress, ...resource: unknown[]): unknown[] {
+  return getDeviceKey(deviceId, 'telemetry', key, ...resource);
+}
+
+function createRequest({ deviceId, key }: VariableAddress, range: TimeRange, signal?: AbortSignal) {
+  return { params: { deviceId }, query: { key, ...range }, signal };
+}
+
+async function fetchHistory(
+  api: Api,
+  variable: VariableAddress,
+  range: TimeRange,
+  signal: AbortSignal,
+): Promise<RangeHistory> {
+  return { ...range, ...(await api.request('getHistory', createRequest(variable, range, signal))) };
+}
+
+/** Fetches nothing without a `period`. With `keepsPrevious`, old data stays while new data loads. */
+export function useHistory(
+  variable: VariableAddress,
+  period: Period | null,
+  { keepsPrevious = false } = {},
+) {
+  const { api } = useClient();
+  const isLive = period?.endTs === null;
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: getTelemetryKey(variable, 'history', period),
+    queryFn: period
+      ? async ({ signal }) => {
+          const range = resolvePeriod(period, getServerTime());
+          return { ...(await fetchHistory(api, variable, range, signal)), isLive };
+        }
+      : skipToken,
+    staleTime: 0,
+    refetchInterval: isLive && HISTORY_REFETCH_INTERVAL_MS,
+    placeholderData: keepsPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** The last day. If values fill less than half of it, only the time since the first, in more detail. */
+export function useRecentHistory(variable: VariableAddress) {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: getTelemetryKey(variable, 'recent'),
+    async queryFn({ signal }) {
+      const range = resolvePeriod(LAST_DAY, getServerTime());
+      const history = await fetchHistory(api, variable, range, signal);
+      const startTs = history.buckets[0]?.ts ?? range.endTs - millisecondsInMinute;
+      const filledMs = range.endTs - startTs;
+      return filledMs > 0 && filledMs < LAST_DAY.durationMs / 2
+        ? fetchHistory(api, variable, { ...range, startTs }, signal)
+        : history;
+    },
+    staleTime: 0,
+    refetchInterval: HISTORY_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useTrack(variable: VariableAddress, period: Period) {
+  const { api } = useClient();
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: getTelemetryKey(variable, 'track', period),
+    queryFn({ signal }) {
+      const range = resolvePeriod(period, getServerTime());
+      return api.request('getTrack', createRequest(variable, range, signal));
+    },
+    refetchInterval: TRACK_REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Downloads the raw points of a range and opens the share sheet with them. */
+export function useCsvExport(variable: VariableAddress) {
+  const { api } = useClient();
+  const { shareFile } = useServices();
+  return useMutation({
+    async mutationFn(period: Period) {
+      const range = resolvePeriod(period, getServerTime());
+      const content = await api.download('exportHistory', createRequest(variable, range));
+      const baseName = variable.key.replace(/[\s./\\:*?"<>|#%]+/g, '_');
+      const filename = `${baseName}-${lightFormat(range.endTs, 'yyyy-MM-dd')}.csv`;
+      await shareFile({ filename, mimeType: 'text/csv', content });
+    },
+  });
+}

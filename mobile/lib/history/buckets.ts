@@ -1,0 +1,47 @@
+import type { Bucket, History } from '@tinwire/protocol';
+import type { Reading } from '../stores/readings';
+import type { TimeRange } from './period';
+
+/** A history with the range that it was fetched for. */
+export type RangeHistory = History & TimeRange;
+
+export type Summary = Omit<Bucket, 'ts'>;
+
+/** The mean is weighted by each bucket's number of points. */
+export function mergeSummaries(first: Summary, second: Summary): Summary {
+  const count = first.count + second.count;
+  return {
+    min: Math.min(first.min, second.min),
+    mean: first.mean + ((second.mean - first.mean) * second.count) / count,
+    max: Math.max(first.max, second.max),
+    count,
+  };
+}
+
+/** Covers the buckets that overlap `range`. Null when there are none. */
+export function summarizeRange({ buckets, bucketMs }: History, range: TimeRange): Summary | null {
+  const overlapping: Summary[] = buckets.filter(
+    ({ ts }) => ts + bucketMs > range.startTs && ts <= range.endTs,
+  );
+  return overlapping.length > 0 ? overlapping.reduce(mergeSummaries) : null;
+}
+
+/** Extends `history` by those of `readings` that are newer than its end. */
+export function appendReadings(history: RangeHistory, readings: readonly Reading[]): RangeHistory {
+  const buckets = [...history.buckets];
+  let { endTs } = history;
+  for (const reading of readings) {
+    const value = Number(reading.value);
+    if (reading.ts <= endTs || Number.isNaN(value)) continue;
+    endTs = reading.ts;
+    const ts = endTs - (endTs % history.bucketMs);
+    const bucket = { ts, min: value, mean: value, max: value, count: 1 };
+    const lastBucket = buckets.at(-1);
+    if (lastBucket?.ts === ts) {
+      buckets[buckets.length - 1] = { ts, ...mergeSummaries(lastBucket, bucket) };
+    } else {
+      buckets.push(bucket);
+    }
+  }
+  return { ...history, buckets, endTs };
+}
