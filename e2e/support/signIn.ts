@@ -11,10 +11,10 @@ export async function submitSignInForm(hostedPage: Page, credentials: Credential
   await hostedPage.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
 }
 
-/** Presses a button of the app's Sign in screen, and returns the hosted page that opens. */
+/** Presses a button of the app, and returns the hosted page that opens. */
 export async function openHostedPage(page: Page, buttonName: string): Promise<Page> {
-  const popup = page.waitForEvent('popup');
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  const popup = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: buttonName }).click();
   return popup;
 }
 

@@ -1,3 +1,4 @@
+export { startFakeFcm } from './push/fakeFcm';
 export { seedDevices } from './seed/seedDevices';
 export { startSampleBoards } from './seed/startSampleBoards';
 export { startDevServer, type DevServer } from './startDevServer';

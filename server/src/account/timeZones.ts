@@ -6,7 +6,7 @@ export function listTimeZones(database: Queryable): Promise<TimeZone[]> {
   return database.queryRows<TimeZone>(
     `SELECT name, extract(epoch FROM utc_offset)::integer / 60 AS offset_minutes
      FROM pg_timezone_names
-     WHERE name ~ '^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/'
+     WHERE name ~ '^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/.[a-z]'
         OR name = 'UTC'
      ORDER BY regexp_replace(name, '.*/', '')`,
   );

@@ -1,3 +1,4 @@
+export { createAlertFrame } from '../alerts/testing/alertFrame';
 export { findFreePort } from './findFreePort';
 export { createTestDatabase } from './testDatabase';
 export { startPeerServer, startTestServer, type TestServer } from './testServer';

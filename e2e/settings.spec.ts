@@ -1,0 +1,71 @@
+import { findUserByEmail } from '@tinwire/server';
+import { expect, test } from './support/fixtures';
+import { openHostedPage } from './support/signIn';
+
+async function getUser(account) {
+  return (await account.request('GET', '/me')).body;
+}
+
+test('a chosen language changes the app and the account', async ({ app, account }) => {
+  await app.goto('/settings');
+
+  await app.getByRole('button', { name: 'Language' }).click();
+  await app.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await expect(app.getByRole('heading', { name: 'Optionen' })).toBeVisible();
+  await expect.poll(() => getUser(account)).toMatchObject({ locale: 'de' });
+});
+
+test('a time zone is found by its city', async ({ app, account }) => {
+  await app.goto('/settings');
+  await app.getByRole('button', { name: 'Time zone' }).click();
+
+  await app.getByRole('searchbox').fill('são paulo');
+  await app.getByRole('radio', { name: 'Sao Paulo' }).click();
+
+  await expect.poll(() => getUser(account)).toMatchObject({ timeZone: 'America/Sao_Paulo' });
+});
+
+test('the password is changed on the hosted page', async ({ app, account }) => {
+  await app.goto('/settings');
+  const hostedPage = await openHostedPage(app, 'Change password');
+
+  await hostedPage.getByLabel('Current password').fill(account.password);
+  await hostedPage.getByLabel('New password').fill('a much better password');
+  await hostedPage.getByRole('button', { name: 'Change password' }).click();
+
+  await expect(hostedPage.getByRole('heading')).toHaveText('Password changed');
+});
+
+test('signing out ends the session on the server', async ({ app, account }) => {
+  await app.goto('/settings');
+
+  await app.getByRole('button', { name: 'Sign out' }).click();
+  await app.getByRole('button', { name: 'Sign out of this phone' }).click();
+
+  await expect(app).toHaveURL('/sign-in');
+  await expect.poll(() => getUser(account)).toMatchObject({ error: { code: 'unauthorized' } });
+});
+
+test('the account is deleted after a confirmation', async ({ app, account, server }) => {
+  await app.goto('/settings');
+
+  await app.getByRole('button', { name: 'Delete account' }).click();
+  await app.getByRole('button', { name: 'Delete everything' }).click();
+
+  await expect(app).toHaveURL('/sign-in');
+  expect(await findUserByEmail(server.context.database, account.email)).toBeUndefined();
+});
+
+test.describe('on a phone that denies notifications', () => {
+  test.use({ pushPermission: 'denied' });
+
+  test('Settings links to the system settings', async ({ app }) => {
+    await app.goto('/settings');
+
+    await app.getByRole('button', { name: 'Allow notifications' }).click();
+
+    await expect(app.getByText('Denied')).toBeVisible();
+    await expect(app.getByRole('button', { name: 'Open system settings' })).toBeVisible();
+  });
+});
