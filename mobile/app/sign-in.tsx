@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SignInIllustration } from '../components/auth/SignInIllustration';
+import { Wordmark } from '../components/auth/Wordmark';
 import { Banner, Button, ScrollScreen, Text } from '../components/ui';
 import { spacing } from '../constants/theme';
 import { useSessionStore } from '../lib/auth/session';
@@ -17,7 +19,11 @@ export default function SignInScreen() {
 
   return (
     <ScrollScreen contentContainerStyle={styles.content}>
-      <Text>{t('tagline')}</Text>
+      <Wordmark />
+      <SignInIllustration />
+      <Text variant="title" align="center">
+        {t('tagline')}
+      </Text>
       <View style={styles.actions}>
         {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t('offline')} />}
         {isOnline && signIn.isError && (
@@ -51,6 +57,13 @@ export default function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: spacing.xl },
-  actions: { gap: spacing.md },
+  content: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    paddingTop: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+  },
+  actions: { gap: spacing.md, paddingTop: spacing.sm },
 });

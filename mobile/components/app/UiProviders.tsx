@@ -11,6 +11,7 @@ import { ToastHost } from '../ui';
 function createNavigationTheme(baseTheme: Theme, palette: Palette): Theme {
   return {
     ...baseTheme,
+    fonts: { ...baseTheme.fonts, medium: { fontFamily: 'System', fontWeight: '500' } },
     colors: {
       primary: palette.accent,
       background: palette.background,

@@ -115,7 +115,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
-      accessibilityRole="none"
       accessibilityLabel={t('actions.dismiss')}
     />
   );

@@ -30,6 +30,8 @@ export { Sheet } from './Sheet';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StackHeader } from './StackHeader';
+export { StatisticsCard } from './StatisticsCard';
+export { Stepper } from './Stepper';
 export { SwipeableCard } from './SwipeableCard';
 export { Text } from './Text';
 export { TextField } from './TextField';

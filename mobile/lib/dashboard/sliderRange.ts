@@ -1,14 +1,10 @@
 import type { VariableTile } from '../api/tiles';
+import { countFractionDigits } from '../format/fractionDigits';
 
 export interface SliderRange {
   min: number;
   max: number;
   step: number;
-}
-
-function countFractionDigits(value: number): number {
-  const [mantissa = '', exponent] = value.toExponential().split('e');
-  return Math.max(0, (mantissa.split('.')[1]?.length ?? 0) - Number(exponent));
 }
 
 /** Without a declared step, a slider moves in whole numbers, or finer to have 100 steps. */
@@ -22,8 +18,7 @@ export function getSliderRange({ variable, step }: VariableTile): SliderRange {
 /** The nearest of `min`, `min + step`, ... that is at most `max`, free of binary rounding error. */
 export function roundToStep(value: number, { min, max, step }: SliderRange): number {
   const fractionDigits = Math.max(countFractionDigits(min), countFractionDigits(step));
-  const getStepValue = (index: number) =>
-    Number((min + index * step).toFixed(Math.min(fractionDigits, 100)));
+  const getStepValue = (index: number) => Number((min + index * step).toFixed(fractionDigits));
   const stepIndex = Math.round((Math.min(Math.max(value, min), max) - min) / step);
   return getStepValue(getStepValue(stepIndex) > max ? stepIndex - 1 : stepIndex);
 }

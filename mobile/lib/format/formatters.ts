@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, isSameDay, isSameYear } from 'date-fns';
 import {
   millisecondsInDay,
   millisecondsInHour,
@@ -79,6 +79,16 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     return (isSameYear(ts, now) ? monthDayFormat : dateFormat).format(ts);
   }
 
+  function formatDateTime(ts: number): string {
+    return `${formatDay(ts)} ${timeFormat.format(ts)}`;
+  }
+
+  /** Names the day once if both ends share it. */
+  function formatTimeRange(startTs: number, endTs: number): string {
+    const end = isSameDay(startTs, endTs) ? timeFormat.format(endTs) : formatDateTime(endTs);
+    return `${formatDateTime(startTs)} – ${end}`;
+  }
+
   return {
     formatNumber,
     formatMeasurement,
@@ -90,6 +100,7 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     formatTimeWithSeconds: (ts: number) => timeWithSecondsFormat.format(ts),
     formatMonthDay: (ts: number) => monthDayFormat.format(ts),
     formatDate: (ts: number) => dateFormat.format(ts),
-    formatDateTime: (ts: number) => `${formatDay(ts)} ${timeFormat.format(ts)}`,
+    formatDateTime,
+    formatTimeRange,
   };
 }

@@ -1,4 +1,5 @@
 import type { Bucket, History } from '@tinwire/protocol';
+import { countFractionDigits } from '../format/fractionDigits';
 import type { Reading } from '../stores/readings';
 import type { TimeRange } from './period';
 
@@ -44,4 +45,14 @@ export function appendReadings(history: RangeHistory, readings: readonly Reading
     }
   }
   return { ...history, buckets, endTs };
+}
+
+/** A mean with no more fraction digits than the values that it comes from, or one if they are close. */
+export function roundMean({ min, mean, max }: Summary): number {
+  const fractionDigits = Math.max(
+    countFractionDigits(min),
+    countFractionDigits(max),
+    max - min < 20 ? 1 : 0,
+  );
+  return Number(mean.toFixed(fractionDigits));
 }

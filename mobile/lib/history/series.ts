@@ -1,5 +1,6 @@
-import { DEFAULT_STALE_AFTER_MS, type Bucket, type History } from '@tinwire/protocol';
-import { mergeSummaries, type Summary } from './buckets';
+import { DEFAULT_STALE_AFTER_MS, type Bucket } from '@tinwire/protocol';
+import { mergeSummaries, type RangeHistory, type Summary } from './buckets';
+import type { TimeRange } from './period';
 
 /** A gap of more publishing intervals than this is an outage. */
 const OUTAGE_INTERVAL_COUNT = 3;
@@ -41,14 +42,14 @@ function splitBuckets(
   return groups;
 }
 
-function mergeIntoPoint(buckets: Bucket[], bucketMs: number): ChartPoint {
+function mergeIntoPoint(buckets: Bucket[], bucketMs: number, endTs: number): ChartPoint {
   const summaries: Summary[] = buckets;
   const meanTs = buckets.reduce((sum, { ts }) => sum + ts, 0) / buckets.length;
-  return { ...summaries.reduce(mergeSummaries), ts: meanTs + bucketMs / 2 };
+  return { ...summaries.reduce(mergeSummaries), ts: Math.min(meanTs + bucketMs / 2, endTs) };
 }
 
 export function buildSeries(
-  { buckets, bucketMs }: History,
+  { buckets, bucketMs, endTs }: RangeHistory,
   { resolutionMs, staleAfterMs }: SeriesOptions,
 ): Series {
   const maxGapMs = Math.max(
@@ -61,11 +62,18 @@ export function buildSeries(
     Math.floor(previousTs / pointMs) !== Math.floor(ts / pointMs);
 
   return splitBuckets(buckets, isOutage).map((segment) =>
-    splitBuckets(segment, isNextPoint).map((group) => mergeIntoPoint(group, bucketMs)),
+    splitBuckets(segment, isNextPoint).map((group) => mergeIntoPoint(group, bucketMs, endTs)),
   );
 }
 
-export function findNearestPoint(points: ChartPoint[], ts: number): ChartPoint | undefined {
+export function findNearestPoint(
+  series: Series,
+  ts: number,
+  viewport: TimeRange,
+): ChartPoint | undefined {
+  const points = series
+    .flat()
+    .filter((point) => point.ts >= viewport.startTs && point.ts <= viewport.endTs);
   const distances = points.map((point) => Math.abs(point.ts - ts));
   return points[distances.indexOf(Math.min(...distances))];
 }

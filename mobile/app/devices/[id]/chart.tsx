@@ -1,5 +1,10 @@
-import { Screen, StackHeader } from '../../../components/ui';
+import { ChartView } from '../../../components/chart/ChartView';
+import { VariableRoute } from '../../../components/dashboard/VariableRoute';
 
 export default function ChartScreen() {
-  return <Screen header={<StackHeader />} />;
+  return (
+    <VariableRoute types={['number', 'bool']}>
+      {(variable) => <ChartView key={variable.key} variable={variable} />}
+    </VariableRoute>
+  );
 }

@@ -1,5 +1,10 @@
-import { Screen, StackHeader } from '../../../components/ui';
+import { VariableRoute } from '../../../components/dashboard/VariableRoute';
+import { TrackView } from '../../../components/map/TrackView';
 
 export default function MapScreen() {
-  return <Screen header={<StackHeader />} />;
+  return (
+    <VariableRoute types={['position']}>
+      {(variable) => <TrackView key={variable.key} variable={variable} />}
+    </VariableRoute>
+  );
 }
