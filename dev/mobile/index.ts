@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createTokenStore } from '@tinwire/client';
 import { TrackDrawing } from '@tinwire/mobile/components/map/TrackDrawing';
 import { parseServerUrl } from '@tinwire/mobile/lib/services/serverUrl';
 import { shareFile } from '@tinwire/mobile/lib/services/shareFile';
-import { createTokenStore } from '@tinwire/mobile/lib/services/tokenStore';
 import { registerApp } from '@tinwire/mobile/registerApp';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { changeLanguage } from 'i18next';

@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import { SessionEffects } from '../components/app/SessionEffects';
 import { UiProviders } from '../components/app/UiProviders';
 import { useSessionStore } from '../lib/auth/session';
+import { usePendingRevocations } from '../lib/auth/usePendingRevocations';
 import { SCREEN_OPTIONS } from '../lib/navigation';
 
 export { RenderErrorScreen as ErrorBoundary } from '../components/app/RenderErrorScreen';
 
 export default function RootLayout() {
   const isSignedIn = useSessionStore((state) => state.isSignedIn);
+  usePendingRevocations();
   return (
     <UiProviders>
       <Stack screenOptions={SCREEN_OPTIONS}>

@@ -1,21 +1,11 @@
 import { tokenResponseSchema } from '@tinwire/protocol';
 import { ApiError } from './apiError';
 import { fetchBytes, parseJsonBytes } from './http';
+import type { Tokens, TokenStore } from './tokenStore';
 
 /** RFC 6749, section 5.2: the status of `invalid_grant`. */
 const REJECTED_GRANT_STATUS = 400;
 const REVOKE_TIMEOUT_MS = 3_000;
-
-export interface Tokens {
-  accessToken: string;
-  refreshToken: string;
-}
-
-export interface TokenStore {
-  loadTokens(): Promise<Tokens | null>;
-  saveTokens(tokens: Tokens): Promise<void>;
-  clearTokens(): Promise<void>;
-}
 
 export interface ClientOptions {
   /** Without a trailing slash. */
@@ -68,16 +58,34 @@ export class Auth {
     return this.pendingRefresh;
   }
 
-  /** Forgets the tokens even when the server cannot be told to revoke them. */
+  /** Works offline too. The revocation then stays pending for `revokePendingTokens`. */
   async signOut(): Promise<void> {
     // A refresh that finished later would store its tokens again.
     await this.pendingRefresh?.catch(() => null);
-    const tokens = await this.options.tokenStore.loadTokens();
-    await this.clearTokens();
+    const { tokenStore } = this.options;
+    const tokens = await tokenStore.loadTokens();
     if (tokens) {
-      const fields = { token: tokens.refreshToken };
-      await this.postForm('/oauth/revoke', fields, REVOKE_TIMEOUT_MS).catch(() => null);
+      const pendingTokens = await tokenStore.loadPendingRevocations();
+      await tokenStore.savePendingRevocations([...pendingTokens, tokens.refreshToken]);
     }
+    await this.clearTokens();
+    await this.revokePendingTokens();
+  }
+
+  /** Returns false if a revocation failed and must be repeated later. */
+  async revokePendingTokens(): Promise<boolean> {
+    const { tokenStore } = this.options;
+    for (const token of await tokenStore.loadPendingRevocations()) {
+      try {
+        await this.postForm('/oauth/revoke', { token }, REVOKE_TIMEOUT_MS);
+      } catch {
+        return false;
+      }
+      // Another sign-out may have added a token in the meantime.
+      const pendingTokens = await tokenStore.loadPendingRevocations();
+      await tokenStore.savePendingRevocations(pendingTokens.filter((other) => other !== token));
+    }
+    return true;
   }
 
   private async rotateTokens(rejectedAccessToken: string): Promise<string> {

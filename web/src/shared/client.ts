@@ -1,20 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createClient, isNetworkError, type Tokens, type TokenStore } from '@tinwire/client';
+import { createClient, createTokenStore, isNetworkError } from '@tinwire/client';
 import { WEB_CLIENT_ID } from '@tinwire/protocol';
 
-const TOKENS_KEY = 'tinwire.tokens';
-
-export const tokenStore: TokenStore = {
-  loadTokens() {
-    return Promise.resolve(JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null') as Tokens | null);
-  },
-  saveTokens(tokens) {
-    return Promise.resolve(localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)));
-  },
-  clearTokens() {
-    return Promise.resolve(localStorage.removeItem(TOKENS_KEY));
-  },
-};
+export const tokenStore = createTokenStore(localStorage);
 
 export const client = createClient({
   serverUrl: location.origin,
@@ -23,6 +11,8 @@ export const client = createClient({
   // A reload drops the user's data from memory and shows the sign-in page.
   onSessionExpired: () => location.reload(),
 });
+
+void client.auth.revokePendingTokens();
 
 export const queryClient = new QueryClient({
   defaultOptions: {
