@@ -1,9 +1,4 @@
-import {
-  createUniqueFilename,
-  toScriptFilename,
-  useScripts,
-  validateFilename,
-} from '@tinwire/editor';
+import { suggestFilename, toScriptFilename, useScripts, validateFilename } from '@tinwire/editor';
 import type { Example } from '@tinwire/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +18,6 @@ import {
   Text,
   type IconName,
 } from '../ui';
-
-const BLANK_SCRIPT_NAME = 'script';
 
 const EXAMPLE_ICONS: Partial<Record<string, IconName>> = {
   hello: 'hand-left-outline',
@@ -98,7 +91,7 @@ export function TemplateList() {
           title={choice.example?.title[locale] ?? t('newScript.blankTitle')}
           message={choice.example?.summary[locale]}
           label={t('newScript.name')}
-          initialValue={createUniqueFilename(choice.example?.id ?? BLANK_SCRIPT_NAME, filenames)}
+          initialValue={suggestFilename(choice.example, filenames)}
           inputProps={VERBATIM_INPUT_PROPS}
           submitLabel={t('newScript.create')}
           validate={(name) => validateFilename(toScriptFilename(name), filenames, t)}

@@ -1,12 +1,7 @@
 export { hasEqualContent } from './drafts/draftStore';
 export type { KeyValueStorage } from './drafts/persistedMap';
 export { describeStatus, type StatusTone } from './scripts/describeStatus';
-export {
-  createUniqueFilename,
-  isScriptFilename,
-  toScriptFilename,
-  validateFilename,
-} from './scripts/filenames';
+export { isScriptFilename, toScriptFilename, validateFilename } from './scripts/filenames';
 export { importScript, replaceScript, type ImportedScript } from './scripts/importScript';
 export { createVersionsQuery } from './scripts/queries';
 export {
@@ -18,6 +13,7 @@ export {
   resolveConflict,
 } from './scripts/scriptActions';
 export { findOpenEntry, type ScriptEntry } from './scripts/scriptEntries';
+export { createTemplateContent, suggestFilename } from './scripts/templates';
 export { useScripts, type Scripts } from './scripts/useScripts';
 export type { HintDescription } from './session/describeHint';
 export { findMainProblem, type Problem } from './session/problems';

@@ -1,3 +1,4 @@
 import { renderPage } from '../shared/renderPage';
+import { EditorPage } from './EditorPage';
 
-await renderPage('editor', null);
+await renderPage('editor', <EditorPage />);

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { adaptPins } from '@tinwire/language';
-import type { Device, Example } from '@tinwire/protocol';
+import type { Device } from '@tinwire/protocol';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../workspace/currentWorkspace';
@@ -8,6 +7,7 @@ import { toScriptFilename } from './filenames';
 import { createExamplesQuery, createScriptsQuery } from './queries';
 import { createScript, openScript } from './scriptActions';
 import { findOpenEntry, listScriptEntries } from './scriptEntries';
+import { createTemplateContent, type Template } from './templates';
 
 /** The scripts of one board, and which of them is open. */
 export function useScripts({ id: deviceId, chip, scriptName }: Device) {
@@ -36,9 +36,8 @@ export function useScripts({ id: deviceId, chip, scriptName }: Device) {
     filenames: entries.map((entry) => entry.filename),
     openEntry,
     openScript: (filename: string) => openScript(workspace, { deviceId, filename }),
-    /** A null `example` starts an empty script. */
-    createScript: (name: string, example: Example | null) => {
-      const content = example ? adaptPins(example.source, chip) : '';
+    createScript: (name: string, template: Template) => {
+      const content = createTemplateContent(template, chip);
       createScript(workspace, { deviceId, filename: toScriptFilename(name), content });
     },
   };

@@ -44,6 +44,11 @@
     background: var(--color-surface-secondary);
     color: var(--color-text-secondary);
   }
+
+  &[data-variant='plain']:disabled {
+    background: none;
+    opacity: 0.4;
+  }
 }
 
 .iconButton {

@@ -11,6 +11,10 @@
   background: color-mix(in srgb, var(--tone) 12%, transparent);
   font-size: var(--font-size-sm);
 
+  &[data-tone='neutral'] {
+    --tone: var(--color-text-secondary);
+  }
+
   &[data-tone='success'] {
     --tone: var(--color-status-success);
   }

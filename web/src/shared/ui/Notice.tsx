@@ -1,9 +1,16 @@
-import { alertCircle, checkmarkCircle, informationCircle, warning } from 'ionicons/icons';
+import {
+  alertCircle,
+  checkmarkCircle,
+  ellipseOutline,
+  informationCircle,
+  warning,
+} from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import styles from './Notice.module.css';
 
 const TONE_ICONS = {
+  neutral: ellipseOutline,
   info: informationCircle,
   success: checkmarkCircle,
   warning,

@@ -1,0 +1,93 @@
+import {
+  chooseMenuItem,
+  expectCode,
+  FAILING_STATEMENTS,
+  fetchScripts,
+  getButton,
+  getCode,
+  getStatus,
+  runCode,
+  sendCode,
+} from './pages/editor';
+import { expect, test } from './support/fixtures';
+
+const FIRST_SCRIPT = 'print("first")';
+const SECOND_SCRIPT = 'print("second")';
+
+let device, board;
+
+test.beforeEach(async ({ app, account }) => {
+  ({ device, board } = await account.addBoard({ script: FIRST_SCRIPT }));
+  await app.goto(`${device.path}/editor`);
+  await getCode(app).waitFor();
+});
+
+test('a script that fails at start shows its line and the rollback', async ({ app }) => {
+  await sendCode(app, FAILING_STATEMENTS);
+
+  await expect(getStatus(app, 'Failed on line 2')).toContainText('went back to the last script');
+});
+
+test('a failed script with other wiring says that the board stopped', async ({ app }) => {
+  await sendCode(app, `config\n  fan = relay(pin: 4)\nend\n${FAILING_STATEMENTS}`);
+
+  await expect(getStatus(app, 'Failed on line 5')).toContainText('in their safe state');
+});
+
+test('a send waits for an offline board', async ({ app, account }) => {
+  await account.takeOffline(device.id);
+  await sendCode(app, SECOND_SCRIPT);
+  await getStatus(app, 'Sending when the board is back online').waitFor();
+
+  board.powerOn();
+
+  await expect(getStatus(app, 'Running on the board')).toBeVisible();
+});
+
+test('a waiting send can be cancelled', async ({ app, account }) => {
+  await account.takeOffline(device.id);
+  await sendCode(app, SECOND_SCRIPT);
+  await getStatus(app, 'Sending when the board is back online').waitFor();
+
+  await getButton(app, 'Cancel').click();
+
+  await expect(getStatus(app, 'Changes not sent')).toBeVisible();
+  expect(await fetchScripts(account, device)).toMatchObject([{ deployState: 'draft' }]);
+});
+
+test('a send made offline is delivered after a restart of the app', async ({ app, account }) => {
+  await app.context().setOffline(true);
+  await sendCode(app, SECOND_SCRIPT);
+  await getStatus(app, 'Sending when you are back online').waitFor();
+  await app.goto('about:blank');
+
+  await app.context().setOffline(false);
+  await app.goto('/devices');
+
+  await expect
+    .poll(() => fetchScripts(account, device))
+    .toMatchObject([{ content: SECOND_SCRIPT, deployState: 'running' }]);
+});
+
+test('a sent version can be compared and restored', async ({ app }) => {
+  await runCode(app, SECOND_SCRIPT);
+
+  await chooseMenuItem(app, 'Sent versions');
+  await app.getByRole('button', { name: /Started$/ }).click();
+  await expect(app.getByText(`+${FIRST_SCRIPT}`)).toBeVisible();
+
+  await getButton(app, 'Restore this version').click();
+  await expectCode(app, FIRST_SCRIPT);
+});
+
+test('Undo brings back the text that a restored version replaced', async ({ app }) => {
+  await getCode(app).press('ControlOrMeta+End');
+  await app.keyboard.insertText(' # draft');
+  await chooseMenuItem(app, 'Sent versions');
+  await app.getByRole('button', { name: /Started$/ }).click();
+  await getButton(app, 'Restore this version').click();
+
+  await getButton(app, 'Undo').click();
+
+  await expectCode(app, `${FIRST_SCRIPT} # draft`);
+});

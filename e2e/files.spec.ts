@@ -1,0 +1,134 @@
+import { DUPLICATE_PIN_SCRIPT, expectCode, getButton, getDialogButton } from './pages/editor';
+import { chooseFileAction, getFile, storeFiles, uploadFile } from './pages/files';
+import { expect, test } from './support/fixtures';
+
+async function openFiles(app, account, files = {}, boardOptions = {}) {
+  const { device } = await account.addBoard({ script: 'print("main")', ...boardOptions });
+  await storeFiles(account, device, files);
+  await app.goto(`${device.path}/files`);
+  return device;
+}
+
+async function renameFile(app, path, newPath) {
+  await chooseFileAction(app, path, 'Rename');
+  await app.getByRole('textbox', { name: 'Name' }).fill(newPath);
+  await getDialogButton(app, 'Rename').click();
+}
+
+test('an uploaded file is listed with its size and time', async ({ app, account }) => {
+  await openFiles(app, account);
+
+  await uploadFile(app, 'chime.wav', Buffer.alloc(10_240));
+
+  await expect(app.getByRole('button', { name: /^chime\.wav 10 KB · \w+ \d+:\d+/ })).toBeVisible();
+});
+
+test('an upload replaces a file only when the user says so', async ({ app, account }) => {
+  await openFiles(app, account, { 'notes.txt': 'old text' });
+  await uploadFile(app, 'notes.txt', 'new text');
+  await expect(app.getByRole('alert')).toContainText('already exists');
+
+  await getButton(app, 'Replace').click();
+
+  await app.getByText('notes.txt is on the board').waitFor();
+  await getFile(app, 'notes.txt').click();
+  await expect(app.getByText('new text')).toBeVisible();
+});
+
+test('an upload to a full disk is explained', async ({ app, account }) => {
+  await openFiles(app, account, {}, { diskCapacityBytes: 64 * 1024 });
+
+  await uploadFile(app, 'chime.wav', Buffer.alloc(100 * 1024));
+
+  await expect(app.getByRole('alert')).toContainText('storage is full');
+});
+
+test('an interrupted upload can be tried again', async ({ app, account }) => {
+  await openFiles(app, account);
+  await app.route('**/files/content?*', (route) => route.abort(), { times: 1 });
+  await uploadFile(app, 'notes.txt', 'text');
+  await expect(app.getByRole('alert')).toContainText('The connection was lost');
+
+  await getButton(app, 'Try again').click();
+
+  await expect(getFile(app, 'notes.txt')).toBeVisible();
+});
+
+test('a file can be renamed', async ({ app, account }) => {
+  await openFiles(app, account, { 'notes.txt': 'text' });
+
+  await renameFile(app, 'notes.txt', 'ideas.txt');
+
+  await expect(getFile(app, 'ideas.txt')).toBeVisible();
+  await expect(getFile(app, 'notes.txt')).toBeHidden();
+});
+
+test('a name with .. is refused', async ({ app, account }) => {
+  await openFiles(app, account, { 'notes.txt': 'text' });
+
+  await renameFile(app, 'notes.txt', '../notes.txt');
+
+  await expect(app.getByRole('alert')).toContainText('“..”');
+});
+
+test('a file is deleted after a confirmation', async ({ app, account }) => {
+  await openFiles(app, account, { 'notes.txt': 'text' });
+  await chooseFileAction(app, 'notes.txt', 'Delete');
+
+  await getDialogButton(app, 'Delete').click();
+
+  await expect(getFile(app, 'notes.txt')).toBeHidden();
+});
+
+test('the active script cannot be deleted', async ({ app, account }) => {
+  await openFiles(app, account);
+
+  await getButton(app, 'Actions for main.tin').click();
+
+  await expect(
+    app.getByRole('button', { name: /Delete The board uses this script/ }),
+  ).toBeDisabled();
+});
+
+test('a script can be set as the active one', async ({ app, account }) => {
+  await openFiles(app, account, { 'night.tin': 'print("night")' });
+  await chooseFileAction(app, 'night.tin', 'Set as active script');
+
+  await getDialogButton(app, 'Set as active script').click();
+
+  await expect(app.getByRole('button', { name: /^night\.tin Active/ })).toBeVisible();
+});
+
+test('a script with errors cannot be set as the active one', async ({ app, account }) => {
+  await openFiles(app, account, { 'broken.tin': DUPLICATE_PIN_SCRIPT });
+  await chooseFileAction(app, 'broken.tin', 'Set as active script');
+
+  await getDialogButton(app, 'Set as active script').click();
+
+  await expect(app.getByRole('alert')).toContainText('broken.tin has errors');
+});
+
+test('a script opens in the editor', async ({ app, account }) => {
+  await openFiles(app, account, { 'night.tin': 'print("good")\r\nprint("night")' });
+
+  await getFile(app, 'night.tin').click();
+
+  await expectCode(app, 'print("good")\nprint("night")');
+});
+
+test('a JPEG opens as a picture', async ({ app, account }) => {
+  const photo = await app.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 64, height: 48 } });
+  await openFiles(app, account, { 'door.jpg': photo });
+
+  await getFile(app, 'door.jpg').click();
+
+  await expect(app.getByAltText('door.jpg')).toHaveJSProperty('naturalWidth', 64);
+});
+
+test('a binary file is not shown as text', async ({ app, account }) => {
+  await openFiles(app, account, { 'notes.txt': Buffer.from([0xff, 0xfe, 0x00]) });
+
+  await getFile(app, 'notes.txt').click();
+
+  await expect(app.getByText('It is not a text file')).toBeVisible();
+});
