@@ -1,3 +1,4 @@
+export { createSimulatedBuild, writeSimulatedFirmware } from './firmware/simulatedFirmware';
 export { startFakeFcm } from './push/fakeFcm';
 export { seedDevices } from './seed/seedDevices';
 export { startSampleBoards } from './seed/startSampleBoards';

@@ -1,5 +1,4 @@
 import { useBoardSetup, type Flasher, type SetupMode, type SetupView } from '@tinwire/flasher';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { useClient } from '../../lib/api/client';
 import { playHaptic } from '../../lib/haptics';
@@ -29,8 +28,6 @@ export function UsbSetup(props: UsbSetupProps) {
   const onlineDevice = job.state === 'done' ? job.device : null;
   const errorCode = job.error ?? job.wifiError;
 
-  // Android suspends JavaScript timers while the screen is off, which would break a write.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useSetupCompletion(mode, onlineDevice);
   useEffect(() => {
     if (errorCode) {

@@ -1,6 +1,13 @@
 import { DriverSerialPort, FlashError, type SerialDriver, type SerialHost } from '@tinwire/flasher';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { UsbDevice, UsbSerialModule } from '../../modules/usb-serial';
 
+const KEEP_AWAKE_TAG = 'usb-serial';
+
+/**
+ * Android suspends JavaScript timers while the screen is off, so an open port keeps it on. That
+ * includes a write that finishes after the user has left the set-up.
+ */
 function createDriver(
   usbSerial: UsbSerialModule,
   { usbDeviceId, ...usbIds }: UsbDevice,
@@ -11,14 +18,16 @@ function createDriver(
       await usbSerial.open(usbDeviceId, baudRate);
       usbSerial.addListener('onData', ({ bytes }) => listener.onData(bytes));
       usbSerial.addListener('onDisconnect', () => listener.onDisconnect());
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     },
     write: (bytes) => usbSerial.write(bytes),
     setSignals: (signals) => usbSerial.setSignals(signals.dataTerminalReady, signals.requestToSend),
     setBaudRate: (baudRate) => usbSerial.setBaudRate(baudRate),
-    close() {
+    async close() {
       usbSerial.removeAllListeners('onData');
       usbSerial.removeAllListeners('onDisconnect');
-      return usbSerial.close();
+      await usbSerial.close();
+      await deactivateKeepAwake(KEEP_AWAKE_TAG);
     },
   };
 }

@@ -78,7 +78,7 @@ function Actions({ view: { actions, job } }: { view: SetupView }) {
           <Button
             variant="primary"
             label={t('actions.openEditor')}
-            onClick={() => location.assign(`/editor?deviceId=${job.device?.id}`)}
+            onClick={() => location.assign(`/editor?device=${job.device?.id}`)}
           />
           <Button label={t('actions.addAnother')} onClick={() => location.reload()} />
         </>

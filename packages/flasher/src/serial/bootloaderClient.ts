@@ -46,13 +46,18 @@ class ExtendedTimeoutLoader extends ESPLoader {
   }
 }
 
+/** esptool-js logs some traces to the console even while tracing is off. */
+class SilentTransport extends Transport {
+  override trace(): void {}
+}
+
 /** Talks to the ROM bootloader, and then to the flasher stub, through esptool-js. */
 export class BootloaderClient {
   private readonly loader: ESPLoader;
 
   constructor(port: SerialPort) {
     // esptool-js is typed for a whole Web Serial port, and uses only what SerialPort declares.
-    const transport = new Transport(port as Transport['device']);
+    const transport = new SilentTransport(port as Transport['device']);
     this.loader = new ExtendedTimeoutLoader({
       transport,
       baudrate: WRITE_BAUD_RATE,

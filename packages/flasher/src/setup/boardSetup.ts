@@ -48,6 +48,8 @@ export class BoardSetup {
   readonly options: BoardSetupOptions;
   /** The board that needs no flashing when it is connected again. */
   private flashedDeviceId: string | undefined;
+  /** Kept for a retry, which does not ask again. */
+  private shouldStopScript = false;
   private isCancelled = false;
 
   constructor(options: BoardSetupOptions) {
@@ -66,7 +68,8 @@ export class BoardSetup {
     });
   }
 
-  install({ name, shouldStopScript }: InstallOptions = {}): Promise<void> {
+  install({ name, shouldStopScript = false }: InstallOptions = {}): Promise<void> {
+    this.shouldStopScript = shouldStopScript;
     return this.runAction(async () => {
       this.enterPhase('downloading');
       const build = await downloadBuild(this.options.api, this.getResult('build'));
@@ -79,15 +82,16 @@ export class BoardSetup {
         const remainingSeconds = estimateRemainingSeconds(Date.now() - startTs, progress);
         this.store.setState({ progress, remainingSeconds });
       });
-      await this.startProvisioning(deviceToken, shouldStopScript);
+      await this.startProvisioning(deviceToken);
     });
   }
 
   /** Goes on to Wi-Fi with the firmware that the board already has. */
-  skipInstall({ name, shouldStopScript }: InstallOptions = {}): Promise<void> {
+  skipInstall({ name, shouldStopScript = false }: InstallOptions = {}): Promise<void> {
+    this.shouldStopScript = shouldStopScript;
     return this.runAction(async () => {
       this.enterPhase('restarting');
-      await this.startProvisioning(await this.registerDevice(name), shouldStopScript);
+      await this.startProvisioning(await this.registerDevice(name));
     });
   }
 
@@ -135,7 +139,9 @@ export class BoardSetup {
     const knownDevice = devices.find(({ mac }) => mac === board.mac) ?? null;
     this.store.setState({ board, knownDevice });
     if (deviceId && knownDevice?.id !== deviceId) throw new FlashError('different-board');
-    if (knownDevice && knownDevice.id === this.flashedDeviceId) return this.skipInstall();
+    if (knownDevice && knownDevice.id === this.flashedDeviceId) {
+      return this.skipInstall({ shouldStopScript: this.shouldStopScript });
+    }
     this.enterPhase('reviewing', { build: selectBuild(board, builds) });
   }
 
@@ -147,12 +153,12 @@ export class BoardSetup {
     return deviceToken;
   }
 
-  private async startProvisioning(deviceToken: string, shouldStopScript = false): Promise<void> {
+  private async startProvisioning(deviceToken: string): Promise<void> {
     const { flasher, serverUrl } = this.options;
     this.enterPhase('restarting');
     this.flashedDeviceId = this.getResult('device').id;
     await flasher.startFirmware();
-    await flasher.setServer({ serverUrl, deviceToken, shouldStopScript });
+    await flasher.setServer({ serverUrl, deviceToken, shouldStopScript: this.shouldStopScript });
     await this.scanNetworks();
   }
 
