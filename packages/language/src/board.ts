@@ -18,6 +18,7 @@ export * from './vm/limits';
 export { checkStringLength, MemoryMeter } from './vm/memory';
 export { COMPARISONS } from './vm/operators';
 export * from './vm/runtimeError';
+export * from './vm/strings';
 export * from './vm/task';
 export * from './vm/undefinedError';
 export * from './vm/values';

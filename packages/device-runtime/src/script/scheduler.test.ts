@@ -1,4 +1,5 @@
 import { getOutput, ScriptSimulation, startSimulation } from '@tinwire/simulator';
+import { startTestBench } from '@tinwire/simulator/testing';
 import { expect, test } from 'vitest';
 
 const ENDLESS_HANDLER = 'every 1h\nwhile true\nend\nend';
@@ -58,4 +59,19 @@ test('uptime beyond 2^32 ms changes neither ticks nor sleeps', async () => {
   );
   await simulation.advanceBy(2_500);
   expect(simulation.getPrintedTexts()).toEqual(['200', '1200', '2200']);
+});
+
+test('an endless loop does not starve the heartbeat', async () => {
+  const bench = await startTestBench();
+  await bench.deployScript('while true\nend');
+  const heartbeatCount = bench.server.getFrames('heartbeat').length;
+  await bench.advanceBy(30_000);
+  expect(bench.server.getFrames('heartbeat')).toHaveLength(heartbeatCount + 2);
+});
+
+test('a deploy replaces an endless loop', async () => {
+  const bench = await startTestBench();
+  await bench.deployScript('while true\nend');
+  await bench.deployScript('let version = 2');
+  expect(await bench.evaluateLine('version')).toMatchObject({ text: '2' });
 });

@@ -1,14 +1,17 @@
 import { createTypeError, expectNumber, expectString } from './expectations';
 import { checkItemCount, LIST_ITEM_BYTES, MAP_ENTRY_BYTES, type MemoryMeter } from './memory';
 import { RuntimeError } from './runtimeError';
+import { countCharacters, sliceCharacters } from './strings';
 import { Position, type ListValue, type Value } from './values';
 
 /** Reads `container[key]` or `container.key`. */
 export function getItem(container: Value, key: Value): Value {
   if (container === null || key === null) return null;
   if (container instanceof Map) return container.get(expectString(key)) ?? null;
-  if (Array.isArray(container) || typeof container === 'string') {
-    return container[expectIndex(key, container.length)] ?? null;
+  if (Array.isArray(container)) return container[expectIndex(key, container.length)] ?? null;
+  if (typeof container === 'string') {
+    const index = expectIndex(key, countCharacters(container));
+    return sliceCharacters(container, index, index + 1);
   }
   if (!(container instanceof Position)) throw createTypeError(container, 'list|map');
   const field = expectString(key).toLowerCase();

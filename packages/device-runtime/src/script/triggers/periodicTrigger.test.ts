@@ -43,3 +43,9 @@ test('a period of zero fails the start', async () => {
     line: 2,
   });
 });
+
+test('a period that waits for a sensor fails the start', async () => {
+  const source = 'config\nprobe = ds18b20(pin: 4)\nend\nevery probe.read_temperature() * 1s\nend';
+  const { script } = await startSimulation(source);
+  expect(await script.started).toMatchObject({ code: 'trigger-not-immediate', line: 4 });
+});
