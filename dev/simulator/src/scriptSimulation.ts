@@ -20,7 +20,7 @@ import { MemoryKeyValueStore } from './system/memoryKeyValueStore';
 import { nodeEncoding } from './system/nodeEncoding';
 import { VirtualClock } from './system/virtualClock';
 
-const DEFAULT_START_TS = Date.UTC(2027, 0, 1);
+export const DEFAULT_START_TS = Date.UTC(2027, 0, 1);
 const FREE_MEMORY_BYTES = 96 * 1024;
 const WIFI_RSSI = -55;
 const BOOT_DURATION_MS = 1000;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startSimulation } from './scriptSimulation';
-import { simulateScript } from './simulateScript';
+import { listCheckerErrors, simulateScript } from './simulateScript';
 
 const FAN_PIN = 4;
 const PUMP_PIN = 5;
@@ -56,6 +56,19 @@ test('each event has the fields that script:run documents', async () => {
 test('two runs with the same seed give the same events', async () => {
   const run = () => simulateScript(`${GREENHOUSE}\nprint(random())`, { durationMs: 60_000 });
   expect(await run()).toEqual(await run());
+});
+
+test('a pin that only some chips have is no error', () => {
+  expect(listCheckerErrors('config\nknob = analog(pin: 34)\nend')).toEqual([]);
+});
+
+test('the local time follows a daylight saving change during the run', async () => {
+  const events = await simulateScript('every 1min\nprint(format_time())\nend', {
+    durationMs: 60_000,
+    startTs: Date.parse('2027-03-28T01:59+01:00'),
+    timeZone: 'Europe/Berlin',
+  });
+  expect(events.map(({ text }) => text)).toEqual(['01:59', '03:00']);
 });
 
 test('the greenhouse publishes a plausible temperature every 5 seconds', async () => {

@@ -1,7 +1,13 @@
 import { tzOffset } from '@date-fns/tz';
-import type { VariableValue } from '@tinwire/protocol';
+import { checkScript } from '@tinwire/language';
+import { CHIPS, type VariableValue } from '@tinwire/protocol';
 import { formatMessage } from '@tinwire/reference';
-import { type SimulationEvent, type SimulationOptions, startSimulation } from './scriptSimulation';
+import {
+  DEFAULT_START_TS,
+  type SimulationEvent,
+  type SimulationOptions,
+  startSimulation,
+} from './scriptSimulation';
 
 const MS_PER_MINUTE = 60_000;
 /** Time zones change their offset only on a quarter of an hour. */
@@ -42,6 +48,16 @@ export async function* streamScriptEvents(
     await clock.advanceBy(Math.min(STEP_DURATION_MS, durationMs - clock.getUptimeMs()));
     yield events.splice(0).flatMap((event) => convertEvent(event, startTs ?? 0) ?? []);
   } while (clock.getUptimeMs() < durationMs);
+}
+
+/** The simulated board stands for any chip, so these are the errors on the chip that fits best. */
+export function listCheckerErrors(source: string, ts = DEFAULT_START_TS): ScriptEvent[] {
+  const errorsByChip = CHIPS.map((chip) =>
+    checkScript(source, chip).filter(({ severity }) => severity === 'error'),
+  );
+  return errorsByChip
+    .reduce((fewest, errors) => (errors.length < fewest.length ? errors : fewest))
+    .map((error) => ({ ts, type: 'error', line: error.line, message: formatMessage(error, 'en') }));
 }
 
 /** `tzOffset` is slow, and a script may read the clock on every tick. */

@@ -30,7 +30,7 @@ function parseDurationMs(text: string): number {
   const [statement] = parseScript(text, () => {});
   const expression = statement?.kind === 'expression' ? statement.expression : null;
   if (expression?.kind !== 'literal' || expression.type !== 'duration') {
-    throw new Error(`--duration must be a Tin duration such as 30s, 10min or 2h, got "${text}"`);
+    throw new Error(`--duration must be a Tin duration such as 30s, 10min or 720h, got "${text}"`);
   }
   if (Number(expression.value) < 0)
     throw new Error(`--duration must not be negative, got "${text}"`);
