@@ -73,10 +73,10 @@ export class BoardSetup {
     return this.runAction(async () => {
       this.enterPhase('downloading');
       const build = await downloadBuild(this.options.api, this.getResult('build'));
-      // Registering first reports a full account before the board is changed.
-      const deviceToken = await this.registerDevice(name);
 
       this.enterPhase('writing');
+      // Registering first reports a full account before the board is changed.
+      const deviceToken = await this.registerDevice(name);
       const startTs = Date.now();
       await this.options.flasher.flash(build, (progress) => {
         const remainingSeconds = estimateRemainingSeconds(Date.now() - startTs, progress);
