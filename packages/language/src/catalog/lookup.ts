@@ -21,12 +21,3 @@ export function findPeripheral(type: string): PeripheralDefinition | undefined {
 export function findMethod(type: string, name: string): MethodDefinition | undefined {
   return findOwn(findPeripheral(type)?.methods ?? {}, name);
 }
-
-/** The method names of all peripherals, with repeats. */
-export function listMethodNames(): string[] {
-  return Object.values(PERIPHERALS).flatMap(({ methods }) => Object.keys(methods));
-}
-
-export function isMethodName(name: string): boolean {
-  return Object.values(PERIPHERALS).some(({ methods }) => Object.hasOwn(methods, name));
-}

@@ -60,13 +60,14 @@ export function bindArguments<Parameter extends BindableParameter>(
     }
   });
 
+  // An argument that was not bound is most likely a missing one under a wrong name.
+  const missing = [...unbound].filter((parameter) => parameter.default === undefined);
+  const soleCandidate = missing.length === 1 && unknownNames.length === 1 ? missing[0] : undefined;
   for (const name of unknownNames) {
     const candidates = Array.from(unbound, (parameter) => parameter.name);
-    const suggestion = findNearestName(name.name, candidates);
+    const suggestion = findNearestName(name.name, candidates) ?? soleCandidate?.name;
     context.reportUnknownName('unknown-argument', name, suggestion, { command });
   }
-  // An argument that was not bound is most likely the missing one under a wrong name.
-  const missing = [...unbound].filter((parameter) => parameter.default === undefined);
   if (missing.length > 0 && bindings.length === call.arguments.length) {
     const argument = missing.map(({ name }) => abbreviateText(name)).join(', ');
     context.report('missing-argument', call.callee, { command, argument });

@@ -1,12 +1,7 @@
 import { COMMAND_ALIASES } from '../catalog/aliases';
 import { COMMANDS, CONTROL_COMMAND_NAMES } from '../catalog/commands';
-import {
-  findCommand,
-  findOwn,
-  findPeripheral,
-  isMethodName,
-  listMethodNames,
-} from '../catalog/lookup';
+import { findCommand, findOwn, findPeripheral } from '../catalog/lookup';
+import { METHOD_NAMES } from '../catalog/methodNames';
 import type { Signature } from '../catalog/types';
 import { findNearestName } from '../findNearestName';
 import type { Identifier } from '../parser/ast';
@@ -14,7 +9,7 @@ import { bindArguments, checkArgument, type Binding, type TypedCall } from './ar
 import type { CheckContext } from './context';
 import { checkDashboardCall } from './dashboard';
 import { expectType } from './expectType';
-import { describeType, type StaticType } from './scope';
+import { describePeripheral, describeType, type StaticType } from './scope';
 
 /** The type of a call's result, or `null` if the call gives no value. */
 export type ResultType = StaticType | null;
@@ -24,20 +19,27 @@ export function checkCall(context: CheckContext, call: TypedCall): ResultType {
   const { callee } = call;
   const scriptFunction = context.functions.get(callee.name);
   const command = findCommand(callee.name);
+  context.calledNames.add(callee.name);
   if (scriptFunction) {
     bindArguments(context, call, scriptFunction.parameters);
   } else if (CONTROL_COMMAND_NAMES.includes(callee.name)) {
     context.reportName('misplaced-command/control', callee);
   } else if (command) {
-    context.calledCommands.add(callee.name);
     return checkSignature(context, call, command);
   } else if (findPeripheral(callee.name)) {
     context.reportName('misplaced-command/peripheral', callee);
   } else if (!context.suppressedNames.has(callee.name)) {
-    const suggestion = suggestCommand(callee, context.functions.keys());
-    context.reportUnknownName('unknown-command', callee, suggestion);
+    reportUnknownCommand(context, callee);
   }
   return 'any';
+}
+
+function reportUnknownCommand(context: CheckContext, callee: Identifier): void {
+  if (METHOD_NAMES.has(callee.name))
+    return context.reportName('unknown-command/without-peripheral', callee);
+  const suggestion = suggestCommand(callee, context.functions.keys());
+  if (suggestion) context.calledNames.add(suggestion);
+  context.reportUnknownName('unknown-command', callee, suggestion);
 }
 
 /** Checks the call after `control name =`. */
@@ -66,16 +68,15 @@ export function checkMethodCall(
   if (methods) {
     const method = findOwn(methods, callee.name);
     if (method) return checkSignature(context, call, method);
-    const names = Object.keys(methods);
-    const parameters = { peripheral: targetType, available: names.join(', ') };
-    const suggestion = findNearestName(callee.name, names);
+    const parameters = describePeripheral(targetType);
+    const suggestion = findNearestName(callee.name, Object.keys(methods));
     context.reportUnknownName('unknown-command/method', callee, suggestion, parameters);
   } else if (targetType !== 'any') {
     const suggestion = suggestCommand(callee);
     const parameters = { actualType: describeType(targetType), ...(suggestion && { suggestion }) };
     context.reportName('unknown-command/not-a-peripheral', callee, parameters);
-  } else if (!isMethodName(callee.name)) {
-    const suggestion = findNearestName(callee.name, listMethodNames());
+  } else if (!METHOD_NAMES.has(callee.name)) {
+    const suggestion = findNearestName(callee.name, METHOD_NAMES);
     context.reportUnknownName('unknown-command', callee, suggestion);
   }
   return 'any';
@@ -89,7 +90,9 @@ function suggestCommand({ name }: Identifier, functionNames: Iterable<string> = 
 function checkSignature(context: CheckContext, call: TypedCall, signature: Signature): ResultType {
   const findingCount = context.findings.length;
   const bindings = bindArguments(context, call, signature.parameters);
-  for (const binding of bindings) checkArgument(context, binding);
+  // An omitted argument shifts the others to the wrong parameters, whose types mean nothing.
+  const isShifted = context.findings[findingCount]?.key === 'missing-argument';
+  if (!isShifted) for (const binding of bindings) checkArgument(context, binding);
   const isValid = context.findings.length === findingCount;
   if (isValid) checkDashboardCall(context, call.callee.name, bindings);
 

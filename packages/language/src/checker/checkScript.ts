@@ -2,6 +2,7 @@ import type { Chip } from '@tinwire/protocol';
 import { MAX_SCRIPT_BYTES } from '@tinwire/protocol/limits';
 import type { Identifier } from '../parser/ast';
 import { ParseError } from '../parser/parseError';
+import { checkWithRepairedBlocks } from './blockRepairs';
 import { CheckContext, DiagnosticLimitError, MAX_DIAGNOSTIC_COUNT } from './context';
 import { createDiagnostic, type Diagnostic, type Finding } from './diagnostic';
 import { parseTolerantly } from './parseTolerantly';
@@ -21,7 +22,8 @@ export function checkScript(text: string, chip: Chip): Diagnostic[] {
     return [createDiagnostic(SIZE_FINDING, { line: 1, column: 1 })];
   }
   const source = new SourceText(text);
-  const findings = collectFindings(source, chip).sort((a, b) => a.range.start - b.range.start);
+  const findings = checkWithRepairedBlocks(source, (version) => collectFindings(version, chip));
+  findings.sort((a, b) => a.range.start - b.range.start);
   const firstOmitted = findings[MAX_DIAGNOSTIC_COUNT];
   if (firstOmitted) {
     findings.splice(MAX_DIAGNOSTIC_COUNT, Infinity, {

@@ -3,22 +3,33 @@ import { formatLiteral } from '../catalog/formatLiteral';
 import { findOwn } from '../catalog/lookup';
 import { PERIPHERALS } from '../catalog/peripherals';
 import type {
+  BusKind,
   BusParameter,
   ChipResource,
   ParameterDefinition,
   PeripheralDefinition,
 } from '../catalog/types';
 import { findNearestName } from '../findNearestName';
-import type { Identifier, PeripheralDeclaration } from '../parser/ast';
+import type { CallExpression, Identifier, PeripheralDeclaration } from '../parser/ast';
 import { abbreviateText } from '../parser/parseError';
 import { bindArguments, checkArgument, type Binding, type TypedArgument } from './arguments';
 import { CHIP_PROFILES } from './chips';
 import type { CheckContext } from './context';
+import { createReplacement } from './diagnostic';
 import { resolveVariable } from './names';
 import { checkPins } from './pins';
 import { isPeripheralType } from './scope';
 
 type ConfigBinding = Binding<ParameterDefinition>;
+
+/** Excludes labels such as `D4`, whose GPIO number differs between boards. */
+const GPIO_NAME_PATTERN = /^(?:gp)?io_?(\d+)$/i;
+
+const BUS_DECLARATIONS: Readonly<Record<BusKind, string>> = {
+  i2c: 'bus = i2c(sda: …, scl: …)',
+  spi: 'bus = spi(sck: …, mosi: …, miso: …)',
+  uart: 'bus = uart(rx: …, tx: …)',
+};
 
 /** What the lines above have declared. */
 interface ConfigState {
@@ -75,6 +86,11 @@ function checkOptions(
   { name, call }: PeripheralDeclaration,
   definition: PeripheralDefinition,
 ): void {
+  const missingBus = findMissingBus(context, call, definition);
+  if (missingBus) {
+    const declaration = BUS_DECLARATIONS[missingBus];
+    return context.reportName('missing-argument/bus', call.callee, { declaration });
+  }
   const findingCount = context.findings.length;
   const typedArguments = call.arguments.map(({ name, value }): TypedArgument => {
     const type = value.kind === 'literal' && value.type !== 'null' ? value.type : 'any';
@@ -93,6 +109,23 @@ function checkOptions(
   claimAddress(context, state, name, definition, given);
 }
 
+/** The bus that a part needs, if none is declared above and no argument of `call` names one. */
+function findMissingBus(
+  context: CheckContext,
+  call: CallExpression,
+  { parameters }: PeripheralDefinition,
+): BusKind | undefined {
+  const [parameter] = parameters;
+  if (parameter?.type !== 'bus') return undefined;
+  const hasBusName = call.arguments.some(
+    ({ value }) =>
+      value.kind === 'identifier' &&
+      (value.name !== parameter.bus || context.globalLines.has(value.name)),
+  );
+  const hasBus = [...context.scope.variables.values()].some(({ type }) => type === parameter.bus);
+  return hasBusName || hasBus ? undefined : parameter.bus;
+}
+
 function isNull({ node }: TypedArgument): boolean {
   return node.kind === 'literal' && node.value === null;
 }
@@ -102,7 +135,9 @@ function checkOption(context: CheckContext, state: ConfigState, binding: ConfigB
   if (isNull(argument) && parameter.default === null) return;
   if (parameter.type === 'bus') return checkBus(context, state, parameter, argument);
   if (argument.node.kind !== 'literal' || isNull(argument)) {
-    return context.report('config-not-literal', argument.node, { argument: parameter.name });
+    const pin = GPIO_NAME_PATTERN.exec(context.source.getText(argument.node))?.[1];
+    const fix = pin ? createReplacement(argument.node, pin) : undefined;
+    return context.report('config-not-literal', argument.node, { argument: parameter.name }, fix);
   }
   const { name } = parameter;
   checkArgument(context, {

@@ -27,7 +27,10 @@ export class CheckContext {
   readonly functions = new Map<string, FunctionStatement>();
   /** The line of each top-level `let` and `control`, including those that are not yet in scope. */
   readonly globalLines = new Map<string, number>();
-  readonly calledCommands = new Set<string>();
+  /** The line of the latest `let` of each name, whether or not its block has ended. */
+  readonly letLines = new Map<string, number>();
+  /** The commands and functions that the script calls, or means to. */
+  readonly calledNames = new Set<string>();
   readonly dashboardKeys = new Set<string>();
   scope = new Scope('block');
 

@@ -8,6 +8,9 @@ const WARNING_CODES = [
   'psram-pin',
   'no-pull-pin',
   'shadowed-name',
+  'uncalled-function',
+  'blocked-handlers',
+  'xor-as-power',
 ] as const;
 
 /** Selects a message. It is a code, or `code/reason` where one code has several causes. */
@@ -23,19 +26,20 @@ export type DiagnosticKey =
   | 'duplicate-argument'
   | 'unknown-peripheral'
   | 'unknown-command'
-  | `unknown-command/${'method' | 'not-a-peripheral'}`
+  | `unknown-command/${'method' | 'not-a-peripheral' | 'without-peripheral' | 'pin-function'}`
   | 'unknown-name'
-  | `unknown-name/${'assigned' | 'declared-later' | 'not-called' | 'field'}`
+  | `unknown-name/${'assigned' | 'declared-later' | 'out-of-scope' | 'not-called' | 'field' | 'peripheral'}`
   | 'unknown-event'
   | 'unknown-argument'
   | 'unknown-argument/surplus'
   | 'missing-argument'
-  | 'missing-argument/bus-pin'
+  | `missing-argument/${'bus' | 'bus-pin'}`
   | 'missing-duration-unit'
   | 'missing-location'
   | `misplaced-command/${'peripheral' | 'control' | 'not-a-control'}`
   | 'type-mismatch'
-  | `type-mismatch/${'operands' | 'duration' | 'no-value' | 'bus' | 'control' | 'peripheral' | 'peripheral-assigned'}`
+  | `type-mismatch/${'operands' | 'duration' | 'no-value' | 'bus' | 'control'}`
+  | `type-mismatch/${'peripheral' | 'peripheral-assigned' | 'peripheral-as-value'}`
   | `invalid-value/${'too-small' | 'too-large' | 'not-integer' | 'not-allowed' | 'length' | 'empty-range'}`
   | 'invalid-pin'
   | 'reserved-pin'

@@ -2,7 +2,7 @@ import type { ValueType } from '../catalog/types';
 import type { Expression } from '../parser/ast';
 import type { CheckContext } from './context';
 import { createReplacement, type SourceRange } from './diagnostic';
-import { describeType, type StaticType } from './scope';
+import { describePeripheral, describeType, isPeripheralType, type StaticType } from './scope';
 
 /** From this number on, a missing unit is taken for milliseconds, as in Arduino's `delay(500)`. */
 const MIN_MILLISECOND_COUNT = 100;
@@ -33,6 +33,8 @@ export function expectType(
     reportMissingUnit(context, value);
   } else if (type === 'duration' && expectedTypes.includes('number')) {
     context.report('type-mismatch/duration', node);
+  } else if (isPeripheralType(type)) {
+    context.report('type-mismatch/peripheral-as-value', node, describePeripheral(type));
   } else {
     const parameters = { expectedType: expectedTypes.join('|'), actualType: describeType(type) };
     const converted = node.kind === 'literal' && convertLiteral(node.value, expectedTypes[0]);
@@ -55,6 +57,7 @@ function convertLiteral(value: unknown, type: ValueType | undefined): string | n
   if (type === 'bool' && /^(1|true|on)$/.test(text)) return 'true';
   if (type === 'bool' && /^(0|false|off)$/.test(text)) return 'false';
   if (type === 'number' && /^-?\d+(\.\d+)?$/.test(text)) return text;
+  if (type === 'duration' && /^\d+(ms|s|min|h)$/.test(text)) return text;
   if (type === 'time' && /^([01]?\d|2[0-3]):[0-5]\d$/.test(text)) return text;
   if (type === 'time' && /^([01]?\d|2[0-3])$/.test(text)) return `${text.padStart(2, '0')}:00`;
   return type === 'string' ? `"${text}"` : null;

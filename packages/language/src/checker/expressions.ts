@@ -1,4 +1,5 @@
 import { findPeripheral } from '../catalog/lookup';
+import { METHOD_NAMES } from '../catalog/methodNames';
 import type { ValueType } from '../catalog/types';
 import { findNearestName } from '../findNearestName';
 import type {
@@ -14,9 +15,10 @@ import type { TypedCall } from './arguments';
 import { checkCall, checkMethodCall, type ResultType } from './calls';
 import type { CheckContext } from './context';
 import { expectType, type TypedValue } from './expectType';
+import { reportForeignCall } from './foreignCalls';
 import { resolveVariable } from './names';
 import { checkOperation } from './operators';
-import { describeType, type StaticType } from './scope';
+import { describePeripheral, type StaticType } from './scope';
 
 const POSITION_FIELDS = ['lat', 'lon'];
 
@@ -70,12 +72,16 @@ export function checkInvocation(
   context: CheckContext,
   call: CallExpression | MethodCallExpression,
 ): ResultType {
+  if (reportForeignCall(context, call)) return 'any';
   if (call.kind === 'call') return checkCall(context, checkArgumentValues(context, call));
   const { target } = call;
-  const targetType = checkExpression(context, target);
+  const usage = METHOD_NAMES.has(call.callee.name) ? 'peripheral' : 'read';
+  const targetType =
+    target.kind === 'identifier'
+      ? resolveVariable(context, target, usage)?.type
+      : checkExpression(context, target);
   const typedCall = checkArgumentValues(context, call);
-  const isTargetUnknown = target.kind === 'identifier' && !context.scope.findVariable(target.name);
-  return isTargetUnknown ? 'any' : checkMethodCall(context, targetType, typedCall);
+  return targetType ? checkMethodCall(context, targetType, typedCall) : 'any';
 }
 
 export function checkArgumentValues(
@@ -114,12 +120,20 @@ function checkField(context: CheckContext, { target, field }: FieldExpression): 
   if (type === 'map' || type === 'any') return 'any';
   if (type === 'position' && POSITION_FIELDS.includes(field.name)) return 'number';
 
-  const method = findNearestName(field.name, Object.keys(findPeripheral(type)?.methods ?? {}));
-  const coordinate = type === 'position' ? findNearestName(field.name, POSITION_FIELDS) : undefined;
-  const suggestion = method ? `${method}()` : coordinate;
-  context.reportUnknownName('unknown-name/field', field, suggestion, {
-    actualType: describeType(type),
-  });
+  const methods = findPeripheral(type)?.methods;
+  if (methods) {
+    const method = findNearestName(field.name, Object.keys(methods));
+    context.reportUnknownName(
+      'type-mismatch/peripheral-as-value',
+      field,
+      method && `${method}()`,
+      describePeripheral(type),
+    );
+  } else {
+    const coordinate =
+      type === 'position' ? findNearestName(field.name, POSITION_FIELDS) : undefined;
+    context.reportUnknownName('unknown-name/field', field, coordinate, { actualType: type });
+  }
   return 'any';
 }
 

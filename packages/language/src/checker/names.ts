@@ -5,14 +5,25 @@ import type { CheckContext } from './context';
 import { createInsertion } from './diagnostic';
 import type { Variable } from './scope';
 
-/** What other languages call Tin's constants. */
-const CONSTANT_ALIASES = { high: 'true', low: 'false', off: 'false', none: 'null', nil: 'null' };
+/** What other languages and prose call Tin's constants. */
+const CONSTANT_ALIASES = {
+  high: 'true',
+  low: 'false',
+  off: 'false',
+  none: 'null',
+  nil: 'null',
+  second: '1s',
+  pi: '3.14159',
+};
+
+/** `peripheral` is a read before a method or an event. */
+type Usage = 'read' | 'assign' | 'peripheral';
 
 /** Finds the variable that `identifier` reads or assigns. An unknown name is reported once. */
 export function resolveVariable(
   context: CheckContext,
   identifier: Identifier,
-  usage: 'read' | 'assign' = 'read',
+  usage: Usage = 'read',
 ): Variable | undefined {
   const variable = context.scope.findVariable(identifier.name);
   if (!variable && !context.suppressedNames.has(identifier.name)) {
@@ -22,11 +33,7 @@ export function resolveVariable(
   return variable;
 }
 
-function reportUnknownVariable(
-  context: CheckContext,
-  identifier: Identifier,
-  usage: 'read' | 'assign',
-): void {
+function reportUnknownVariable(context: CheckContext, identifier: Identifier, usage: Usage): void {
   const { name, start, end } = identifier;
   const declarationLine = context.globalLines.get(name);
   if (declarationLine !== undefined) {
@@ -40,15 +47,20 @@ function reportUnknownVariable(
       createInsertion(end, '()'),
     );
   }
+  const localLine = context.letLines.get(name);
+  if (localLine !== undefined) {
+    return context.reportName('unknown-name/out-of-scope', identifier, {
+      declarationLine: localLine,
+    });
+  }
   const alias = usage === 'read' ? findOwn(CONSTANT_ALIASES, name) : undefined;
   const suggestion = alias ?? findNearestName(name, context.scope.listNames());
-  if (usage === 'assign' && suggestion === undefined) {
-    return context.reportName(
-      'unknown-name/assigned',
-      identifier,
-      {},
-      createInsertion(start, 'let '),
-    );
+  if (suggestion === undefined && usage === 'assign') {
+    const fix = createInsertion(start, 'let ');
+    return context.reportName('unknown-name/assigned', identifier, {}, fix);
+  }
+  if (suggestion === undefined && usage === 'peripheral') {
+    return context.reportName('unknown-name/peripheral', identifier);
   }
   const constant = findNearestName(name, ['true', 'false', 'null']);
   context.reportUnknownName('unknown-name', identifier, suggestion ?? constant);

@@ -1,7 +1,7 @@
 import type { Operation } from '../parser/ast';
 import type { CheckContext } from './context';
 import { expectType, type TypedValue } from './expectType';
-import { describeType, type StaticType } from './scope';
+import { describePeripheral, isPeripheralType, type StaticType } from './scope';
 
 const NUMERIC_TYPES: readonly StaticType[] = ['number', 'duration', 'any'];
 const ORDERED_TYPES: readonly StaticType[] = [...NUMERIC_TYPES, 'string', 'time'];
@@ -13,14 +13,29 @@ export function checkOperation(
   operation: Operation,
   right: TypedValue,
 ): StaticType {
+  if (isMeantAsPower(context, left, operation)) context.report('xor-as-power', operation);
   const resultType = inferResultType(context, left, operation, right);
   if (resultType) return resultType;
-  context.report('type-mismatch/operands', operation, {
-    operator: operation.operator,
-    leftType: describeType(left.type),
-    rightType: describeType(right.type),
-  });
+  const part = [left, right].find(({ type }) => isPeripheralType(type));
+  if (part) {
+    context.report('type-mismatch/peripheral-as-value', part.node, describePeripheral(part.type));
+  } else {
+    const parameters = { operator: operation.operator, leftType: left.type, rightType: right.type };
+    context.report('type-mismatch/operands', operation, parameters);
+  }
   return 'any';
+}
+
+/** `x ^ 2` and `10 ^ n` read as powers. A mask written as `0x02` or `0b10` does not. */
+function isMeantAsPower(
+  { source }: CheckContext,
+  left: TypedValue,
+  { operator, operand }: Operation,
+) {
+  if (operator !== '^') return false;
+  return (
+    ['2', '3'].includes(source.getText(operand)) || ['2', '10'].includes(source.getText(left.node))
+  );
 }
 
 /** Returns `null` when the operator does not apply to the two types. */

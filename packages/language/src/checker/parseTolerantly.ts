@@ -1,4 +1,5 @@
 import { listTokens } from '../lexer/listTokens';
+import type { Token } from '../lexer/token';
 import type { Statement } from '../parser/ast';
 import { parseScript } from '../parser/parseScript';
 import { DiagnosticLimitError, MAX_DIAGNOSTIC_COUNT } from './context';
@@ -17,8 +18,12 @@ interface ParsedScript {
 export function parseTolerantly(source: SourceText): ParsedScript {
   const findings: Finding[] = [];
   const skippedNames = new Set<string>();
+  const keywordsUsedAsNames = new Set<Token['value']>();
   const statements = parseScript(source.text, (error, skipped) => {
-    findings.push(describeParseError(source, error));
+    const { reason, span } = error;
+    if (reason === 'keyword-as-name') keywordsUsedAsNames.add(span.value);
+    const isConsequence = reason === 'unexpected-token' && keywordsUsedAsNames.has(span.value);
+    if (!isConsequence) findings.push(describeParseError(source, error));
     if (findings.length > MAX_DIAGNOSTIC_COUNT) throw new DiagnosticLimitError(findings);
     for (const { kind, value } of listTokens(source.getText(skipped))) {
       if (kind === 'name') skippedNames.add(String(value));

@@ -12,9 +12,11 @@ import { checkControlCall } from './calls';
 import { checkConfig } from './config';
 import type { CheckContext } from './context';
 import { checkDashboardKey } from './dashboard';
+import { createReplacement } from './diagnostic';
 import { checkArgumentValues, expectExpression } from './expressions';
 import { resolveVariable } from './names';
 import { checkBlock, checkOption, checkStatement } from './statements';
+import { checkUnreachableCode } from './unreachableCode';
 
 /** Checks the top level in order, then the functions and handlers, which see every global. */
 export function checkProgram(context: CheckContext, statements: readonly Statement[]): void {
@@ -44,6 +46,7 @@ export function checkProgram(context: CheckContext, statements: readonly Stateme
   for (const statement of statements) {
     if (statement.kind === 'handler') checkTrigger(context, statement);
   }
+  checkUnreachableCode(context, statements);
 }
 
 function checkConfigPosition(
@@ -90,7 +93,7 @@ function checkTrigger(context: CheckContext, { trigger, start }: HandlerStatemen
       return expectExpression(context, trigger.time, 'time');
     case 'sunrise':
     case 'sunset':
-      if (context.calledCommands.has('set_location')) return;
+      if (context.calledNames.has('set_location')) return;
       if (context.suppressedNames.has('set_location')) return;
       return context.report('missing-location', { start, end: context.source.findLine(start).end });
     case 'change': {
@@ -104,10 +107,16 @@ function checkTrigger(context: CheckContext, { trigger, start }: HandlerStatemen
 }
 
 function checkEvent(context: CheckContext, peripheral: Identifier, event: Identifier): void {
-  const variable = resolveVariable(context, peripheral);
+  const variable = resolveVariable(context, peripheral, 'peripheral');
   if (!variable) return;
-  if (variable.kind !== 'peripheral')
+  if (variable.kind === 'control') {
+    const range = { start: peripheral.start, end: event.end };
+    const fix = createReplacement(range, `change ${peripheral.text}`);
+    return context.report('syntax-error/invalid-trigger', range, {}, fix);
+  }
+  if (variable.kind !== 'peripheral') {
     return context.reportName('type-mismatch/peripheral', peripheral);
+  }
   const definition = findPeripheral(variable.type);
   if (!definition || definition.events?.includes(event.name)) return;
   const events = definition.events ?? [];

@@ -21,6 +21,12 @@ export function describeType(type: StaticType): ValueType | 'peripheral' {
   return isPeripheralType(type) ? 'peripheral' : type;
 }
 
+/** The parameters of a message that lists the methods of a peripheral. */
+export function describePeripheral(type: StaticType) {
+  const methodNames = Object.keys(findPeripheral(type)?.methods ?? {});
+  return { peripheral: type, available: methodNames.join(', ') };
+}
+
 /** The variables of one block. */
 export class Scope {
   readonly variables = new Map<string, Variable>();

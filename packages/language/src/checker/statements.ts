@@ -95,11 +95,18 @@ function checkLet(context: CheckContext, { name, value, start }: LetStatement): 
     return context.declareVariable(name, 'any', 'control');
   }
   const outer = context.scope.findVariable(name.name);
-  if (outer?.kind === 'control' && !context.scope.variables.has(name.name)) {
+  const hidesGlobal = outer?.declaration.line === context.globalLines.get(name.name);
+  if (
+    outer &&
+    hidesGlobal &&
+    outer.kind !== 'peripheral' &&
+    !context.scope.variables.has(name.name)
+  ) {
     const fix = createReplacement({ start, end: name.start }, '');
     context.reportName('shadowed-name', name, { firstLine: outer.declaration.line }, fix);
   }
   context.declareVariable(name, checkExpression(context, value));
+  context.letLines.set(name.name, name.line);
 }
 
 function checkAssignment(context: CheckContext, { target, value }: AssignmentStatement): void {

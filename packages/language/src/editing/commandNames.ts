@@ -1,4 +1,5 @@
-import { findCommand, findPeripheral, isMethodName } from '../catalog/lookup';
+import { findCommand, findPeripheral } from '../catalog/lookup';
+import { METHOD_NAMES } from '../catalog/methodNames';
 import { foldName } from '../lexer/characters';
 import { listTokens } from '../lexer/listTokens';
 import { isToken } from '../lexer/token';
@@ -25,5 +26,5 @@ export function listCommandNames(source: string): string[] {
 /** Whether the catalog has a command, a peripheral type or a method of that name. */
 export function isKnownCommand(text: string): boolean {
   const name = foldName(text);
-  return Boolean(findCommand(name) ?? findPeripheral(name)) || isMethodName(name);
+  return Boolean(findCommand(name) ?? findPeripheral(name)) || METHOD_NAMES.has(name);
 }

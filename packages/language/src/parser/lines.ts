@@ -130,6 +130,8 @@ function parseAlert(tokens: TokenStream): AlertStatement {
       message = option;
     }
   }
+  const isStringNext = tokens.current.kind === 'string' || tokens.current.kind === 'stringStart';
+  if (isStringNext && !message) throw tokens.createError('expected-symbol', { expected: ',' });
   tokens.expectLineEnd('invalid-alert');
   const span = tokens.getSpanFrom(firstToken);
   return { kind: 'alert', name, comparison, duration, message, hysteresis, ...span };

@@ -56,9 +56,17 @@ function parseStatement(parser: BlockParser): Statement {
     case 'at':
     case 'on':
       return parseBlockStatement(parser, parseHandlerHeader);
-    default:
-      return parser.parseLine(parseSimpleStatement) ?? parseAfterInvalidLine(parser, firstToken);
+    default: {
+      const isBlockBrace = !parser.isAtTopLevel && parser.tokens.isAt('{');
+      const statement = parser.parseLine(isBlockBrace ? rejectLine : parseSimpleStatement);
+      return statement ?? parseAfterInvalidLine(parser, firstToken);
+    }
   }
+}
+
+/** A `{` that opens a block as in C must not be read as a map that spans the block. */
+function rejectLine(tokens: TokenStream): never {
+  throw tokens.createError('unexpected-token');
 }
 
 function parseBlockStatement(

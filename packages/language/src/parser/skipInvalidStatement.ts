@@ -1,9 +1,11 @@
 import { Lexer } from '../lexer/lexer';
+import { listTokens } from '../lexer/listTokens';
 import {
   isClosingBracket,
   isKeywordIn,
   isLineEnd,
   isOpeningBracket,
+  isToken,
   STATEMENT_KEYWORDS,
   type Token,
 } from '../lexer/token';
@@ -22,20 +24,25 @@ export function skipInvalidStatement(
 ): ParseError {
   const errorToken = tokens.current;
   const openBracket = tokens.openBrackets.at(-1);
-  const statementEnd = openBracket && findStatementEnd(source, firstToken, errorToken);
-  if (openBracket && !statementEnd) {
-    if (errorToken.kind === 'eof') {
-      tokens.seekToLineEnd(errorToken);
-      return new ParseError('unclosed-bracket', openBracket, {}, errorToken.end);
-    }
-    if (errorToken.line > openBracket.line) {
-      // That line was taken for a continuation, but it is the next statement.
-      tokens.seekToLineStart(errorToken);
-      return new ParseError('unclosed-bracket', openBracket, {}, tokens.current.start);
-    }
+  const statementEnd = findStatementEnd(source, firstToken, errorToken);
+  const isAtEof = errorToken.kind === 'eof';
+  if (openBracket && !statementEnd && (isAtEof || errorToken.line > openBracket.line)) {
+    // A later line was taken for a continuation, but it is the next statement.
+    if (isAtEof) tokens.seekToLineEnd(errorToken);
+    else tokens.seekToLineStart(errorToken);
+    const codeEnd = findCodeEnd(source, openBracket.start, tokens.current.start);
+    return new ParseError('unclosed-bracket', openBracket, {}, codeEnd);
   }
   tokens.seekToLineEnd(statementEnd ?? errorToken);
   return error;
+}
+
+/** The end of the last token between `start` and `end` that is no comment or line break. */
+function findCodeEnd(source: string, start: number, end: number): number {
+  const lastToken = listTokens(source.slice(start, end)).findLast(
+    ({ kind }) => kind !== 'comment' && kind !== 'newline',
+  );
+  return start + (lastToken?.end ?? 0);
 }
 
 /** Returns the first line end after `errorToken` at which all brackets are closed, if there is one. */
@@ -46,7 +53,8 @@ function findStatementEnd(source: string, firstToken: Token, errorToken: Token):
   let isAtLineStart = false;
   for (;;) {
     const token = lexer.readToken();
-    if (isOpeningBracket(token)) depth++;
+    const isBlockBrace = depth === 0 && isToken(token, '{') && token.start >= errorToken.start;
+    if (isOpeningBracket(token) && !isBlockBrace) depth++;
     if (isClosingBracket(token)) depth--;
     if (isLineEnd(token) && depth <= 0 && token.start >= errorToken.start) return token;
 

@@ -16,6 +16,12 @@ test.each(entries)('the example of $id runs on a simulated board', async ({ exam
   expect(events.filter(({ type }) => type === 'error')).toEqual([]);
 });
 
+test('each line of an example fits the width of a phone', () => {
+  const lines = entries.flatMap(({ example }) => example.split('\n'));
+
+  expect(lines.filter((line) => line.length > 46)).toEqual([]);
+});
+
 test('each example uses what its entry describes', () => {
   const namedEntries = entries.filter(({ kind }) => kind !== 'syntax');
 

@@ -2,12 +2,16 @@ import { findOwn } from '@tinwire/language';
 import { CHIP_NAMES, type CodedMessage, type Locale } from '@tinwire/protocol';
 import { deviceMessages } from './deviceMessages';
 import { diagnosticMessages } from './diagnostics';
+import { driverFaults } from './driverFaults';
 import { interpolateParameters, type MessageTable } from './messageTable';
 import { phrases, typePhrases } from './phrases';
+import { runtimeErrors } from './runtimeErrors';
 import { serverRefusals } from './serverRefusals';
 
 const TABLES: MessageTable<string> = {
   ...diagnosticMessages,
+  ...runtimeErrors,
+  ...driverFaults,
   ...deviceMessages,
   ...serverRefusals,
 };

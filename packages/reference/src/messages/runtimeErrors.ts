@@ -1,7 +1,7 @@
 import type { RuntimeErrorCode } from '@tinwire/language/board';
 import type { MessageTable } from './messageTable';
 
-export const RUNTIME_ERRORS: MessageTable<RuntimeErrorCode> = {
+export const runtimeErrors: MessageTable<RuntimeErrorCode> = {
   'null-condition': {
     en: 'The condition has no value, perhaps because a sensor or a request failed. Test for that with == null.',
     de: 'Die Bedingung hat keinen Wert, vielleicht weil ein Sensor oder eine Anfrage fehlschlug. Prüfe das mit == null.',

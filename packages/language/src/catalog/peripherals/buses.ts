@@ -52,12 +52,15 @@ end`,
     resources: { spi: 1 },
     related: ['i2c', 'uart', 'max31855'],
     example: `config
-  adc = spi(sck: 12, mosi: 11, miso: 13, cs: 10)
+  adc = spi(
+    sck: 12, mosi: 11, miso: 13, cs: 10
+  )
 end
 
 every 1s
-  let reply = adc.transfer_bytes([0x01, 0x80, 0x00])
-  publish_value("channel0", ((reply[1] & 0x03) << 8) | reply[2])
+  let reply = adc.transfer_bytes([1, 128, 0])
+  let raw = (reply[1] & 3) << 8 | reply[2]
+  publish_value("channel0", raw)
 end`,
   },
   uart: {
@@ -77,7 +80,7 @@ end`,
     resources: { uart: 1 },
     related: ['i2c', 'spi', 'gps'],
     example: `config
-  serial = uart(rx: 18, tx: 17, baud_rate: 115200)
+  serial = uart(rx: 18, tx: 17)
 end
 
 serial.write_text("AT\\n")

@@ -43,12 +43,12 @@ export const DISPLAY_PERIPHERALS = {
 end
 
 screen.draw_rectangle(0, 0, 128, 64)
-screen.draw_text("Hello", x: 34, y: 24, size: 2)`,
+screen.draw_text("Hello", 34, 24, size: 2)`,
   },
   st7789: {
     topic: 'displays',
     parameters: [
-      SPI_BUS,
+      { ...SPI_BUS, requiredPin: 'mosi' },
       { name: 'dc', type: 'pin', role: 'output' },
       { ...CS_PIN, default: null },
       { name: 'reset', type: 'pin', role: 'output', default: null },
@@ -61,11 +61,15 @@ screen.draw_text("Hello", x: 34, y: 24, size: 2)`,
     related: ['spi', 'ssd1306'],
     example: `config
   bus = spi(sck: 12, mosi: 11)
-  screen = st7789(bus: bus, dc: 9, cs: 10, reset: 8)
+  screen = st7789(
+    bus: bus, dc: 9, cs: 10, reset: 8
+  )
 end
 
-screen.draw_text("Hello", x: 60, y: 90, size: 4, color: "orange")
-screen.draw_line(60, 130, 176, 130, color: "#3080FF")`,
+screen.draw_text(
+  "Hello", 60, 90, size: 4, color: "orange"
+)
+screen.draw_line(60, 130, 176, 130, "cyan")`,
   },
   led_strip: {
     topic: 'displays',
@@ -84,6 +88,7 @@ screen.draw_line(60, 130, 176, 130, color: "#3080FF")`,
       draw_pixel: { parameters: [{ name: 'index', type: 'number' }, COLOR], drivesOutput: true },
       set_brightness: SET_BRIGHTNESS,
     },
+    resources: { rmt: 1 },
     related: ['led_matrix', 'pwm'],
     example: `config
   strip = led_strip(pin: 4, pixel_count: 30)
@@ -113,17 +118,18 @@ end`,
       COLOR_ORDER,
     ],
     methods: MATRIX_METHODS,
+    resources: { rmt: 1 },
     related: ['led_strip', 'max7219', 'create_text_input'],
     example: `config
-  sign = led_matrix(pin: 4, width: 32, height: 8)
+  sign = led_matrix(pin: 4, width: 32)
 end
 
-sign.scroll_text("Open today until 18:00", color: "orange")`,
+sign.scroll_text("Open until 6", "orange")`,
   },
   max7219: {
     topic: 'displays',
     parameters: [
-      SPI_BUS,
+      { ...SPI_BUS, requiredPin: 'mosi' },
       CS_PIN,
       { name: 'module_count', ...INTEGER, min: 1, max: 16, default: 4 },
       FLIPPED,
@@ -133,7 +139,7 @@ sign.scroll_text("Open today until 18:00", color: "orange")`,
     related: ['spi', 'led_matrix'],
     example: `config
   bus = spi(sck: 12, mosi: 11)
-  sign = max7219(bus: bus, cs: 10, module_count: 4)
+  sign = max7219(bus: bus, cs: 10)
 end
 
 sign.scroll_text("Welcome home")`,

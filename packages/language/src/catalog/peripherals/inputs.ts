@@ -52,7 +52,8 @@ end`,
 end
 
 every 10s
-  publish_value("water", flow.read_count() / 450, unit: "L")
+  let litres = flow.read_count() / 450
+  publish_value("water", litres, unit: "L")
 end`,
   },
   analog: {
@@ -65,7 +66,8 @@ end`,
 end
 
 every 1s
-  publish_value("knob", knob.read_level(), unit: "%", min: 0, max: 100)
+  let level = knob.read_level()
+  publish_value("knob", level, unit: "%")
 end`,
   },
 } as const satisfies Record<string, PeripheralDefinition>;

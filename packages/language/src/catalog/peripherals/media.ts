@@ -65,8 +65,10 @@ sound.play_tone(523, 600ms)`,
     related: ['button', 'speaker'],
     example: `config
   lens = camera(
-    sda: 4, scl: 5, xclk: 15, pclk: 13, vsync: 6, href: 7,
-    d0: 11, d1: 9, d2: 8, d3: 10, d4: 12, d5: 18, d6: 17, d7: 16
+    sda: 4, scl: 5, xclk: 15, pclk: 13,
+    vsync: 6, href: 7,
+    d0: 11, d1: 9, d2: 8, d3: 10,
+    d4: 12, d5: 18, d6: 17, d7: 16
   )
 end
 

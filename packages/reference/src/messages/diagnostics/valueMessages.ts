@@ -95,11 +95,11 @@ export const valueMessages = {
     pt: 'Isto deve ter de 1 a {max} caracteres.',
   },
   'invalid-value/empty-range': {
-    en: 'max ({max}) must be greater than min ({min}).',
-    de: 'max ({max}) muss größer sein als min ({min}).',
-    es: 'max ({max}) debe ser mayor que min ({min}).',
-    fr: 'max ({max}) doit être supérieur à min ({min}).',
-    pt: 'max ({max}) deve ser maior que min ({min}).',
+    en: 'max ({max}) must be greater than min ({min}). Write both after the value: min: 0, max: 100',
+    de: 'max ({max}) muss größer als min ({min}) sein. Schreibe beide hinter den Wert: min: 0, max: 100',
+    es: 'max ({max}) debe ser mayor que min ({min}). Escribe ambos tras el valor: min: 0, max: 100',
+    fr: 'max ({max}) doit dépasser min ({min}). Écrivez les deux après la valeur : min: 0, max: 100',
+    pt: 'max ({max}) deve ser maior que min ({min}). Escreva os dois depois do valor: min: 0, max: 100',
   },
   'limit-exceeded/size': {
     en: 'The script is larger than {limit} KB.',
@@ -128,5 +128,19 @@ export const valueMessages = {
     es: 'La comprobación se detuvo tras {limit} problemas. Corrígelos para ver el resto.',
     fr: 'La vérification s’est arrêtée après {limit} problèmes. Corrigez-les pour voir la suite.',
     pt: 'A verificação parou após {limit} problemas. Corrija-os para ver o restante.',
+  },
+  'type-mismatch/peripheral-as-value': {
+    en: 'A part is used through its commands, with brackets. {peripheral} has {available}.',
+    de: 'Ein Bauteil nutzt du über seine Befehle, mit Klammern. {peripheral} hat {available}.',
+    es: 'Un componente se usa con sus comandos, con paréntesis. {peripheral} tiene {available}.',
+    fr: 'Un composant s’utilise par ses commandes, avec des parenthèses. {peripheral} a {available}.',
+    pt: 'Um componente é usado pelos seus comandos, com parênteses. {peripheral} tem {available}.',
+  },
+  'xor-as-power': {
+    en: '^ flips bits. For a power, write pow(x, 2). For a bit mask, write the number like 0x02.',
+    de: '^ kippt Bits. Schreibe pow(x, 2) für eine Potenz, und eine Bitmaske wie 0x02.',
+    es: '^ invierte bits. Para una potencia, escribe pow(x, 2). Para una máscara, escribe el número como 0x02.',
+    fr: '^ inverse des bits. Pour une puissance, écrivez pow(x, 2). Pour un masque, écrivez le nombre comme 0x02.',
+    pt: '^ inverte bits. Para uma potência, escreva pow(x, 2). Para uma máscara, escreva o número como 0x02.',
   },
 } satisfies Partial<MessageTable<DiagnosticKey>>;

@@ -143,4 +143,11 @@ export const wiringMessages = {
     fr: 'L’{chip} n’a plus d’unité {resource} libre pour ce composant. Total disponible : {limit}.',
     pt: 'O {chip} não tem mais unidades {resource} para este componente. Total disponível: {limit}.',
   },
+  'missing-argument/bus': {
+    en: '{name} needs a bus. Put “{declaration}” on the line above, and give this part “bus: bus”.',
+    de: '{name} braucht einen Bus. Schreibe „{declaration}“ in die Zeile darüber und gib diesem Bauteil „bus: bus“.',
+    es: '{name} necesita un bus. Pon «{declaration}» en la línea anterior y dale a este componente «bus: bus».',
+    fr: '{name} a besoin d’un bus. Mettez « {declaration} » sur la ligne précédente et donnez « bus: bus » à ce composant.',
+    pt: '{name} precisa de um barramento. Ponha “{declaration}” na linha acima e passe “bus: bus” a este componente.',
+  },
 } satisfies Partial<MessageTable<DiagnosticKey>>;

@@ -155,7 +155,7 @@ export const commands = {
   fetch_json: {
     summary: 'Holt Daten von einer Web-API',
     details:
-      'Das Board fragt selbst an, ohne dein Handy. Eine Anfrage, die scheitert, über 10 Sekunden dauert oder mehr als 16 KB liefert, ergibt `null`. Das Terminal nennt den Grund.',
+      'Das Board fragt selbst an, ohne dein Handy. Eine Anfrage, die scheitert, über 10 Sekunden dauert oder mehr als 16 KB liefert, ergibt `null`. Das Terminal nennt den Grund.',
     terms: 'http https anfrage internet wetter abrufen',
   },
   fetch_text: {

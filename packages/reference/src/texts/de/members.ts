@@ -14,7 +14,7 @@ export const members = {
   read_frequency: 'Impulse pro Sekunde seit der letzten Messung',
   reset_count: 'Setzt den Zähler auf 0 zurück',
   read_voltage: 'Spannung in V',
-  read_level: 'Die Spannung in Prozent von 3,3 V',
+  read_level: 'Die Spannung in Prozent von 3,3 V',
   scan_addresses: 'Listet die Adressen der Bauteile, die antworten',
   write_bytes: 'Sendet eine Liste von Bytes',
   read_bytes: 'Empfängt Bytes als Liste',

@@ -53,7 +53,7 @@ export const parameters = {
   in2: 'Der Pin für rückwärts',
   index: 'Die Position; die erste ist 0',
   inverted: 'Für ein Bauteil, das bei niedrigem Pegel aktiv ist',
-  'button.inverted': 'Für einen Taster nach 3,3 V statt nach Masse',
+  'button.inverted': 'Für einen Taster nach 3,3 V statt nach Masse',
   item: 'Der Wert, der angehängt wird',
   key: 'Der Name, unter dem der Wert abgelegt wird',
   'publish_value.key': 'Der Name der Kachel',

@@ -2,7 +2,7 @@ export const peripherals = {
   output: {
     summary: 'Ein Pin, der ein- und ausschaltet, etwa für eine LED',
     wiring:
-      'Das lange Bein der LED ist der Pluspol. Ein Pin liefert 3,3 V und etwa 20 mA: Schalte Größeres über ein Relais oder einen Transistor.',
+      'Das lange Bein der LED ist der Pluspol. Ein Pin liefert 3,3 V und etwa 20 mA: Schalte Größeres über ein Relais oder einen Transistor.',
     terms: 'ausgang digital gpio blinken licht',
   },
   relay: {
@@ -38,7 +38,7 @@ export const peripherals = {
   input: {
     summary: 'Ein Ein/Aus-Signal, etwa von Bewegungsmelder oder Türkontakt',
     wiring:
-      'Das Signal darf 3,3 V nicht überschreiten. Für einen Kontakt zwischen Pin und Masse ergänze `pull: "up"` und `inverted: true`.',
+      'Das Signal darf 3,3 V nicht überschreiten. Für einen Kontakt zwischen Pin und Masse ergänze `pull: "up"` und `inverted: true`.',
     terms: 'eingang digital gpio reed schwimmer',
   },
   button: {
@@ -49,13 +49,13 @@ export const peripherals = {
   counter: {
     summary: 'Zählt Impulse, etwa von Durchfluss- oder Regenmesser',
     wiring:
-      'Das Signal darf 3,3 V nicht überschreiten. Ein Sensor mit einfachem Kontakt sitzt zwischen Pin und Masse.',
+      'Das Signal darf 3,3 V nicht überschreiten. Ein Sensor mit einfachem Kontakt sitzt zwischen Pin und Masse.',
     terms: 'zähler drehzahl wind wasser',
   },
   analog: {
     summary: 'Misst eine Spannung, etwa von Drehregler oder Bodenfeuchtesensor',
     wiring:
-      'Der Pin verträgt höchstens 3,3 V. Miss höhere Spannungen über einen Teiler aus zwei Widerständen.',
+      'Der Pin verträgt höchstens 3,3 V. Miss höhere Spannungen über einen Teiler aus zwei Widerständen.',
     terms: 'batterie akku ldr poti',
   },
   i2c: {
@@ -84,7 +84,7 @@ export const peripherals = {
   },
   sht3x: {
     summary: 'Genauer Sensor für Temperatur und Luftfeuchtigkeit',
-    wiring: 'Liegt sein ADDR-Pin an 3,3 V, nimm `address: 0x45`.',
+    wiring: 'Liegt sein ADDR-Pin an 3,3 V, nimm `address: 0x45`.',
     terms: 'sht30 sht31 sht35 hygrometer klima feuchte feuchtigkeit',
   },
   aht20: {
@@ -94,7 +94,7 @@ export const peripherals = {
   },
   bh1750: {
     summary: 'Lichtsensor, der in Lux misst',
-    wiring: 'Liegt sein ADDR-Pin an 3,3 V, nimm `address: 0x5C`.',
+    wiring: 'Liegt sein ADDR-Pin an 3,3 V, nimm `address: 0x5C`.',
     terms: 'helligkeit tageslicht',
   },
   scd4x: {
@@ -105,12 +105,12 @@ export const peripherals = {
   ina219: {
     summary: 'Misst Gleichspannung, Strom und Leistung',
     wiring:
-      'Setze ihn in die Plusleitung: VIN+ an die Quelle, VIN− an den Verbraucher, und verbinde die Massen. Er verträgt bis zu 26 V DC, nie Netzspannung.',
+      'Setze ihn in die Plusleitung: VIN+ an die Quelle, VIN− an den Verbraucher, und verbinde die Massen. Er verträgt bis zu 26 V DC, nie Netzspannung.',
     terms: 'batterie solar watt ampere spannung energie',
   },
   mpu6050: {
     summary: 'Erfasst Neigung, Beschleunigung, Drehung und Vibration',
-    wiring: 'Befestige ihn fest am Messobjekt. Liegt sein AD0-Pin an 3,3 V, nimm `address: 0x69`.',
+    wiring: 'Befestige ihn fest am Messobjekt. Liegt sein AD0-Pin an 3,3 V, nimm `address: 0x69`.',
     terms: 'gyroskop imu bewegung',
   },
   max31855: {
@@ -121,19 +121,19 @@ export const peripherals = {
   },
   ds18b20: {
     summary: 'Fühler für Temperatur, auch wasserdicht erhältlich',
-    wiring: 'Setze 4,7 kΩ zwischen DQ und 3,3 V. Mehrere Fühler können sich einen Pin teilen.',
+    wiring: 'Setze 4,7 kΩ zwischen DQ und 3,3 V. Mehrere Fühler können sich einen Pin teilen.',
     terms: 'thermometer temperatursensor gefrierschrank kühlschrank wasser onewire',
   },
   dht22: {
     summary: 'Sensor für Temperatur und Luftfeuchtigkeit an einem Pin',
     wiring:
-      'Ein loser Sensor braucht 10 kΩ zwischen DATA und 3,3 V; ein Modul hat den Widerstand schon. Er misst höchstens alle 2 Sekunden.',
+      'Ein loser Sensor braucht 10 kΩ zwischen DATA und 3,3 V; ein Modul hat den Widerstand schon. Er misst höchstens alle 2 Sekunden.',
     terms: 'hygrometer klima feuchte feuchtigkeit',
   },
   hcsr04: {
-    summary: 'Ultraschallsensor für Entfernungen bis 4 m',
+    summary: 'Ultraschallsensor für Entfernungen bis 4 m',
     wiring:
-      'ECHO liefert 5 V, zu viel für das Board. Schließe es über 1 kΩ an und setze 2 kΩ vom Pin des Boards nach Masse.',
+      'ECHO liefert 5 V, zu viel für das Board. Schließe es über 1 kΩ an und setze 2 kΩ vom Pin des Boards nach Masse.',
     terms: 'abstand sonar füllstand hindernis',
   },
   gps: {
@@ -157,7 +157,7 @@ export const peripherals = {
   led_strip: {
     summary: 'Ein Streifen oder Ring aus farbigen WS2812-LEDs',
     wiring:
-      'Schließe das Ende mit DIN an. Jede LED zieht bis zu 60 mA, deshalb braucht ein langer Streifen ein eigenes 5-V-Netzteil, dessen Masse mit dem Board verbunden ist.',
+      'Schließe das Ende mit DIN an. Jede LED zieht bis zu 60 mA, deshalb braucht ein langer Streifen ein eigenes 5-V-Netzteil, dessen Masse mit dem Board verbunden ist.',
     terms: 'rgb licht lichterkette farbe',
   },
   led_matrix: {

@@ -141,7 +141,7 @@ export const commands = {
   fetch_json: {
     summary: 'Gets data from a web API',
     details:
-      'The board asks by itself, without your phone. A request that fails, takes over 10 seconds or returns over 16 KB gives `null`, and the terminal says why.',
+      'The board asks by itself, without your phone. A request that fails, takes over 10 seconds or returns over 16 KB gives `null`, and the terminal says why.',
     terms: 'http https request internet weather download',
   },
   fetch_text: {

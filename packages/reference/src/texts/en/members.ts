@@ -14,7 +14,7 @@ export const members = {
   read_frequency: 'Pulses a second since the last reading',
   reset_count: 'Sets the count back to 0',
   read_voltage: 'Voltage in V',
-  read_level: 'The voltage as a percentage of 3.3 V',
+  read_level: 'The voltage as a percentage of 3.3 V',
   scan_addresses: 'Lists the addresses of the parts that answer',
   write_bytes: 'Sends a list of bytes',
   read_bytes: 'Receives bytes as a list',

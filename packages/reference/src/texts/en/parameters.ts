@@ -53,7 +53,7 @@ export const parameters = {
   in2: 'The pin that drives it backwards',
   index: 'Which one; the first is 0',
   inverted: 'For a part that is active while its pin is low',
-  'button.inverted': 'For a button that goes to 3.3 V instead of ground',
+  'button.inverted': 'For a button that goes to 3.3 V instead of ground',
   item: 'The value to add',
   key: 'The name under which the value is kept',
   'publish_value.key': 'The name of the tile',

@@ -2,13 +2,13 @@ export const peripherals = {
   output: {
     summary: 'A pin that switches on and off, such as for an LED',
     wiring:
-      'The LED’s long leg is its + side. A pin gives 3.3 V and about 20 mA: switch anything larger through a relay or a transistor.',
+      'The LED’s long leg is its + side. A pin gives 3.3 V and about 20 mA: switch anything larger through a relay or a transistor.',
     terms: 'digital gpio blink light',
   },
   relay: {
     summary: 'Switches a pump, a heater, a fan or a lamp',
     wiring:
-      'Use a relay module that accepts a 3.3 V signal. If it is on when it should be off, add `inverted: true`. Leave mains wiring to an electrician.',
+      'Use a relay module that accepts a 3.3 V signal. If it is on when it should be off, add `inverted: true`. Leave mains wiring to an electrician.',
     terms: 'valve solenoid mosfet light',
   },
   pwm: {
@@ -20,7 +20,7 @@ export const peripherals = {
   servo: {
     summary: 'A servo motor that turns to an angle',
     wiring:
-      'The signal wire is orange or yellow, + is red and − is brown or black. A large servo needs its own 5 V supply, with its ground joined to the board’s.',
+      'The signal wire is orange or yellow, + is red and − is brown or black. A large servo needs its own 5 V supply, with its ground joined to the board’s.',
     terms: 'sg90 mg996 arm',
   },
   buzzer: {
@@ -38,7 +38,7 @@ export const peripherals = {
   input: {
     summary: 'An on/off signal, such as a motion sensor or a door contact',
     wiring:
-      'The signal must not exceed 3.3 V. For a contact between the pin and ground, add `pull: "up"` and `inverted: true`.',
+      'The signal must not exceed 3.3 V. For a contact between the pin and ground, add `pull: "up"` and `inverted: true`.',
     terms: 'digital gpio reed float',
   },
   button: {
@@ -49,13 +49,13 @@ export const peripherals = {
   counter: {
     summary: 'Counts pulses, as from a flow meter or a rain gauge',
     wiring:
-      'The signal must not exceed 3.3 V. A sensor with a plain contact goes between the pin and ground.',
+      'The signal must not exceed 3.3 V. A sensor with a plain contact goes between the pin and ground.',
     terms: 'rpm wind anemometer water',
   },
   analog: {
     summary: 'Measures a voltage, as from a knob or a soil moisture probe',
     wiring:
-      'The pin takes at most 3.3 V. Measure a higher voltage through a divider of two resistors.',
+      'The pin takes at most 3.3 V. Measure a higher voltage through a divider of two resistors.',
     terms: 'battery ldr',
   },
   i2c: {
@@ -73,7 +73,7 @@ export const peripherals = {
   uart: {
     summary: 'A serial link to another device',
     wiring:
-      'The wires cross: one side’s TX goes to the other’s RX. Both sides must use 3.3 V signals and the same baud rate.',
+      'The wires cross: one side’s TX goes to the other’s RX. Both sides must use 3.3 V signals and the same baud rate.',
     terms: 'rx tx baud modem',
   },
   bme280: {
@@ -84,7 +84,7 @@ export const peripherals = {
   },
   sht3x: {
     summary: 'Precise temperature and humidity sensor',
-    wiring: 'With its ADDR pin on 3.3 V, use `address: 0x45`.',
+    wiring: 'With its ADDR pin on 3.3 V, use `address: 0x45`.',
     terms: 'sht30 sht31 sht35 hygrometer climate',
   },
   aht20: {
@@ -94,7 +94,7 @@ export const peripherals = {
   },
   bh1750: {
     summary: 'Light sensor that measures in lux',
-    wiring: 'With its ADDR pin on 3.3 V, use `address: 0x5C`.',
+    wiring: 'With its ADDR pin on 3.3 V, use `address: 0x5C`.',
     terms: 'brightness daylight',
   },
   scd4x: {
@@ -105,12 +105,12 @@ export const peripherals = {
   ina219: {
     summary: 'Measures DC voltage, current and power',
     wiring:
-      'Put it in the load’s + wire: VIN+ to the supply and VIN− to the load, and join the grounds. It takes up to 26 V DC, never mains.',
+      'Put it in the load’s + wire: VIN+ to the supply and VIN− to the load, and join the grounds. It takes up to 26 V DC, never mains.',
     terms: 'battery solar watt ampere energy',
   },
   mpu6050: {
     summary: 'Senses tilt, acceleration, rotation and vibration',
-    wiring: 'Fix it firmly to what it measures. With its AD0 pin on 3.3 V, use `address: 0x69`.',
+    wiring: 'Fix it firmly to what it measures. With its AD0 pin on 3.3 V, use `address: 0x69`.',
     terms: 'accelerometer gyroscope imu motion',
   },
   max31855: {
@@ -121,19 +121,19 @@ export const peripherals = {
   },
   ds18b20: {
     summary: 'Temperature probe, also sold waterproof',
-    wiring: 'Add a 4.7 kΩ resistor between DQ and 3.3 V. Several probes can share one pin.',
+    wiring: 'Add a 4.7 kΩ resistor between DQ and 3.3 V. Several probes can share one pin.',
     terms: 'thermometer freezer fridge water onewire dallas',
   },
   dht22: {
     summary: 'Temperature and humidity sensor on one pin',
     wiring:
-      'A bare sensor needs a 10 kΩ resistor between DATA and 3.3 V; a module has it already. It measures every 2 seconds at most.',
+      'A bare sensor needs a 10 kΩ resistor between DATA and 3.3 V; a module has it already. It measures every 2 seconds at most.',
     terms: 'hygrometer climate',
   },
   hcsr04: {
-    summary: 'Ultrasonic distance sensor, up to 4 m',
+    summary: 'Ultrasonic distance sensor, up to 4 m',
     wiring:
-      'ECHO gives 5 V, too much for the board. Connect it through 1 kΩ, and add 2 kΩ from the board’s pin to ground.',
+      'ECHO gives 5 V, too much for the board. Connect it through 1 kΩ, and add 2 kΩ from the board’s pin to ground.',
     terms: 'sonar range tank level obstacle',
   },
   gps: {
@@ -157,13 +157,13 @@ export const peripherals = {
   led_strip: {
     summary: 'A strip or ring of WS2812 colour LEDs',
     wiring:
-      'Connect the end marked DIN. Each LED draws up to 60 mA, so a long strip needs its own 5 V supply, with its ground joined to the board’s.',
+      'Connect the end marked DIN. Each LED draws up to 60 mA, so a long strip needs its own 5 V supply, with its ground joined to the board’s.',
     terms: 'rgb light color',
   },
   led_matrix: {
     summary: 'A panel of WS2812 colour LEDs, for scrolling text',
     wiring:
-      'A panel can draw several amperes, so give it its own 5 V supply, with its ground joined to the board’s. If the picture is scrambled, try another `layout`.',
+      'A panel can draw several amperes, so give it its own 5 V supply, with its ground joined to the board’s. If the picture is scrambled, try another `layout`.',
     terms: 'sign marquee rgb',
   },
   max7219: {

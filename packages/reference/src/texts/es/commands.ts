@@ -146,7 +146,7 @@ export const commands = {
   fetch_json: {
     summary: 'Obtiene datos de una API web',
     details:
-      'La placa consulta por sí misma, sin tu teléfono. Una petición que falla, tarda más de 10 segundos o devuelve más de 16 KB da `null`, y la terminal explica por qué.',
+      'La placa consulta por sí misma, sin tu teléfono. Una petición que falla, tarda más de 10 segundos o devuelve más de 16 KB da `null`, y la terminal explica por qué.',
     terms: 'http https petición internet clima descargar',
   },
   fetch_text: {

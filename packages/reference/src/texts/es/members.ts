@@ -14,7 +14,7 @@ export const members = {
   read_frequency: 'Pulsos por segundo desde la última lectura',
   reset_count: 'Pone la cuenta a 0',
   read_voltage: 'Tensión en V',
-  read_level: 'La tensión como porcentaje de 3,3 V',
+  read_level: 'La tensión como porcentaje de 3,3 V',
   scan_addresses: 'Lista las direcciones de los componentes que responden',
   write_bytes: 'Envía una lista de bytes',
   read_bytes: 'Recibe bytes como una lista',

@@ -53,7 +53,7 @@ export const parameters = {
   in2: 'El pin de marcha atrás',
   index: 'La posición; la primera es 0',
   inverted: 'Para un componente activo con el pin a nivel bajo',
-  'button.inverted': 'Para un pulsador conectado a 3,3 V en vez de a masa',
+  'button.inverted': 'Para un pulsador conectado a 3,3 V en vez de a masa',
   item: 'El valor que se añade',
   key: 'El nombre con el que se guarda el valor',
   'publish_value.key': 'El nombre de la tarjeta',

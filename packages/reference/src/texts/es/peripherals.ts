@@ -2,13 +2,13 @@ export const peripherals = {
   output: {
     summary: 'Un pin que se enciende y se apaga, por ejemplo para un LED',
     wiring:
-      'La pata larga del LED es el polo +. Un pin da 3,3 V y unos 20 mA: para cargas mayores usa un relé o un transistor.',
+      'La pata larga del LED es el polo +. Un pin da 3,3 V y unos 20 mA: para cargas mayores usa un relé o un transistor.',
     terms: 'salida digital gpio parpadear luz',
   },
   relay: {
     summary: 'Conmuta una bomba, un calefactor, un ventilador o una lámpara',
     wiring:
-      'Usa un módulo de relé que acepte señal de 3,3 V. Si está encendido cuando debería estar apagado, añade `inverted: true`. Deja el cableado de red a un electricista.',
+      'Usa un módulo de relé que acepte señal de 3,3 V. Si está encendido cuando debería estar apagado, añade `inverted: true`. Deja el cableado de red a un electricista.',
     terms: 'relé válvula mosfet luz',
   },
   pwm: {
@@ -20,7 +20,7 @@ export const peripherals = {
   servo: {
     summary: 'Un servomotor que gira hasta un ángulo',
     wiring:
-      'El cable de señal es naranja o amarillo, + es rojo y − es marrón o negro. Un servo grande necesita su propia fuente de 5 V, con la masa unida a la de la placa.',
+      'El cable de señal es naranja o amarillo, + es rojo y − es marrón o negro. Un servo grande necesita su propia fuente de 5 V, con la masa unida a la de la placa.',
     terms: 'sg90 mg996 brazo',
   },
   buzzer: {
@@ -38,7 +38,7 @@ export const peripherals = {
   input: {
     summary: 'Una señal de sí o no, como un sensor de movimiento o de puerta',
     wiring:
-      'La señal no debe superar 3,3 V. Para un contacto entre el pin y masa, añade `pull: "up"` e `inverted: true`.',
+      'La señal no debe superar 3,3 V. Para un contacto entre el pin y masa, añade `pull: "up"` e `inverted: true`.',
     terms: 'entrada digital gpio reed flotador',
   },
   button: {
@@ -48,13 +48,13 @@ export const peripherals = {
   },
   counter: {
     summary: 'Cuenta pulsos, como los de un caudalímetro o un pluviómetro',
-    wiring: 'La señal no debe superar 3,3 V. Un sensor de contacto simple va entre el pin y masa.',
+    wiring: 'La señal no debe superar 3,3 V. Un sensor de contacto simple va entre el pin y masa.',
     terms: 'contador rpm viento agua lluvia',
   },
   analog: {
     summary: 'Mide una tensión, como la de un potenciómetro o una sonda de suelo',
     wiring:
-      'El pin admite como mucho 3,3 V. Mide tensiones mayores con un divisor de dos resistencias.',
+      'El pin admite como mucho 3,3 V. Mide tensiones mayores con un divisor de dos resistencias.',
     terms: 'analógico batería voltaje ldr humedad',
   },
   i2c: {
@@ -72,7 +72,7 @@ export const peripherals = {
   uart: {
     summary: 'Un enlace serie con otro dispositivo',
     wiring:
-      'Los cables se cruzan: el TX de un lado va al RX del otro. Ambos deben usar señales de 3,3 V y la misma velocidad.',
+      'Los cables se cruzan: el TX de un lado va al RX del otro. Ambos deben usar señales de 3,3 V y la misma velocidad.',
     terms: 'rx tx baudios módem',
   },
   bme280: {
@@ -83,7 +83,7 @@ export const peripherals = {
   },
   sht3x: {
     summary: 'Sensor preciso de temperatura y humedad',
-    wiring: 'Con su pin ADDR a 3,3 V, usa `address: 0x45`.',
+    wiring: 'Con su pin ADDR a 3,3 V, usa `address: 0x45`.',
     terms: 'sht30 sht31 sht35 higrómetro clima',
   },
   aht20: {
@@ -93,7 +93,7 @@ export const peripherals = {
   },
   bh1750: {
     summary: 'Sensor de luz que mide en lux',
-    wiring: 'Con su pin ADDR a 3,3 V, usa `address: 0x5C`.',
+    wiring: 'Con su pin ADDR a 3,3 V, usa `address: 0x5C`.',
     terms: 'luminosidad',
   },
   scd4x: {
@@ -104,12 +104,12 @@ export const peripherals = {
   ina219: {
     summary: 'Mide tensión, corriente y potencia en CC',
     wiring:
-      'Ponlo en el cable + de la carga: VIN+ a la fuente y VIN− a la carga, y une las masas. Admite hasta 26 V de CC, nunca tensión de red.',
+      'Ponlo en el cable + de la carga: VIN+ a la fuente y VIN− a la carga, y une las masas. Admite hasta 26 V de CC, nunca tensión de red.',
     terms: 'batería solar vatio amperio energía',
   },
   mpu6050: {
     summary: 'Detecta inclinación, aceleración, giro y vibración',
-    wiring: 'Fíjalo bien a lo que mide. Con su pin AD0 a 3,3 V, usa `address: 0x69`.',
+    wiring: 'Fíjalo bien a lo que mide. Con su pin AD0 a 3,3 V, usa `address: 0x69`.',
     terms: 'acelerómetro giroscopio imu movimiento',
   },
   max31855: {
@@ -121,19 +121,19 @@ export const peripherals = {
   ds18b20: {
     summary: 'Sonda de temperatura, también sumergible',
     wiring:
-      'Añade una resistencia de 4,7 kΩ entre DQ y 3,3 V. Varias sondas pueden compartir un pin.',
+      'Añade una resistencia de 4,7 kΩ entre DQ y 3,3 V. Varias sondas pueden compartir un pin.',
     terms: 'termómetro congelador nevera agua onewire',
   },
   dht22: {
     summary: 'Sensor de temperatura y humedad de un solo pin',
     wiring:
-      'Un sensor suelto necesita 10 kΩ entre DATA y 3,3 V; un módulo ya trae la resistencia. Mide como mucho cada 2 segundos.',
+      'Un sensor suelto necesita 10 kΩ entre DATA y 3,3 V; un módulo ya trae la resistencia. Mide como mucho cada 2 segundos.',
     terms: 'higrómetro clima',
   },
   hcsr04: {
-    summary: 'Sensor ultrasónico de distancia, hasta 4 m',
+    summary: 'Sensor ultrasónico de distancia, hasta 4 m',
     wiring:
-      'ECHO da 5 V, demasiado para la placa. Conéctalo a través de 1 kΩ y añade 2 kΩ del pin de la placa a masa.',
+      'ECHO da 5 V, demasiado para la placa. Conéctalo a través de 1 kΩ y añade 2 kΩ del pin de la placa a masa.',
     terms: 'sonar depósito nivel obstáculo',
   },
   gps: {
@@ -157,13 +157,13 @@ export const peripherals = {
   led_strip: {
     summary: 'Una tira o un anillo de LED de colores WS2812',
     wiring:
-      'Conecta el extremo marcado DIN. Cada LED consume hasta 60 mA, así que una tira larga necesita su propia fuente de 5 V, con la masa unida a la de la placa.',
+      'Conecta el extremo marcado DIN. Cada LED consume hasta 60 mA, así que una tira larga necesita su propia fuente de 5 V, con la masa unida a la de la placa.',
     terms: 'rgb luz',
   },
   led_matrix: {
     summary: 'Un panel de LED de colores WS2812, para texto en movimiento',
     wiring:
-      'Un panel puede consumir varios amperios: dale su propia fuente de 5 V, con la masa unida a la de la placa. Si la imagen sale desordenada, prueba otro `layout`.',
+      'Un panel puede consumir varios amperios: dale su propia fuente de 5 V, con la masa unida a la de la placa. Si la imagen sale desordenada, prueba otro `layout`.',
     terms: 'matriz letrero rgb',
   },
   max7219: {

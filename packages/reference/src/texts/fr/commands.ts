@@ -148,7 +148,7 @@ export const commands = {
   fetch_json: {
     summary: 'Récupère des données d’une API web',
     details:
-      'La carte interroge le service sans votre téléphone. Une requête qui échoue, dépasse 10 secondes ou renvoie plus de 16 Ko donne `null`, et le terminal dit pourquoi.',
+      'La carte interroge le service sans votre téléphone. Une requête qui échoue, dépasse 10 secondes ou renvoie plus de 16 Ko donne `null`, et le terminal dit pourquoi.',
     terms: 'http https requête internet météo télécharger',
   },
   fetch_text: {

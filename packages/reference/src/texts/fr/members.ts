@@ -14,7 +14,7 @@ export const members = {
   read_frequency: 'Impulsions par seconde depuis la dernière mesure',
   reset_count: 'Remet le compte à 0',
   read_voltage: 'Tension en V',
-  read_level: 'La tension en pourcentage de 3,3 V',
+  read_level: 'La tension en pourcentage de 3,3 V',
   scan_addresses: 'Liste les adresses des composants qui répondent',
   write_bytes: 'Envoie une liste d’octets',
   read_bytes: 'Reçoit des octets sous forme de liste',

@@ -53,7 +53,7 @@ export const parameters = {
   in2: 'La broche de marche arrière',
   index: 'La position ; la première est 0',
   inverted: 'Pour un composant actif à l’état bas',
-  'button.inverted': 'Pour un bouton relié au 3,3 V plutôt qu’à la masse',
+  'button.inverted': 'Pour un bouton relié au 3,3 V plutôt qu’à la masse',
   item: 'La valeur à ajouter',
   key: 'Le nom sous lequel la valeur est gardée',
   'publish_value.key': 'Le nom de la tuile',

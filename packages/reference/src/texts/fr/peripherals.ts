@@ -2,13 +2,13 @@ export const peripherals = {
   output: {
     summary: 'Une broche qui s’allume et s’éteint, par exemple pour une LED',
     wiring:
-      'La patte longue de la LED est le +. Une broche fournit 3,3 V et environ 20 mA : au-delà, passez par un relais ou un transistor.',
+      'La patte longue de la LED est le +. Une broche fournit 3,3 V et environ 20 mA : au-delà, passez par un relais ou un transistor.',
     terms: 'sortie numérique gpio clignoter lumière',
   },
   relay: {
     summary: 'Commute une pompe, un chauffage, un ventilateur ou une lampe',
     wiring:
-      'Prenez un module relais qui accepte un signal de 3,3 V. S’il est allumé quand il devrait être éteint, ajoutez `inverted: true`. Confiez le câblage secteur à un électricien.',
+      'Prenez un module relais qui accepte un signal de 3,3 V. S’il est allumé quand il devrait être éteint, ajoutez `inverted: true`. Confiez le câblage secteur à un électricien.',
     terms: 'relais vanne mosfet lumière',
   },
   pwm: {
@@ -20,7 +20,7 @@ export const peripherals = {
   servo: {
     summary: 'Un servomoteur qui tourne jusqu’à un angle',
     wiring:
-      'Le fil de signal est orange ou jaune, le + rouge et le − marron ou noir. Un gros servo demande sa propre alimentation 5 V, avec la masse reliée à celle de la carte.',
+      'Le fil de signal est orange ou jaune, le + rouge et le − marron ou noir. Un gros servo demande sa propre alimentation 5 V, avec la masse reliée à celle de la carte.',
     terms: 'sg90 mg996 bras',
   },
   buzzer: {
@@ -38,7 +38,7 @@ export const peripherals = {
   input: {
     summary: 'Un signal tout ou rien, comme un détecteur de mouvement ou de porte',
     wiring:
-      'Le signal ne doit pas dépasser 3,3 V. Pour un contact entre la broche et la masse, ajoutez `pull: "up"` et `inverted: true`.',
+      'Le signal ne doit pas dépasser 3,3 V. Pour un contact entre la broche et la masse, ajoutez `pull: "up"` et `inverted: true`.',
     terms: 'entrée numérique gpio reed flotteur',
   },
   button: {
@@ -49,13 +49,13 @@ export const peripherals = {
   counter: {
     summary: 'Compte des impulsions, comme celles d’un débitmètre ou d’un pluviomètre',
     wiring:
-      'Le signal ne doit pas dépasser 3,3 V. Un capteur à simple contact se place entre la broche et la masse.',
+      'Le signal ne doit pas dépasser 3,3 V. Un capteur à simple contact se place entre la broche et la masse.',
     terms: 'compteur tours vent eau pluie',
   },
   analog: {
     summary: 'Mesure une tension, comme celle d’un potentiomètre ou d’une sonde de sol',
     wiring:
-      'La broche accepte au plus 3,3 V. Mesurez une tension plus élevée avec un pont de deux résistances.',
+      'La broche accepte au plus 3,3 V. Mesurez une tension plus élevée avec un pont de deux résistances.',
     terms: 'analogique batterie ldr humidité',
   },
   i2c: {
@@ -73,7 +73,7 @@ export const peripherals = {
   uart: {
     summary: 'Une liaison série avec un autre appareil',
     wiring:
-      'Les fils se croisent : le TX d’un côté va au RX de l’autre. Les deux doivent utiliser des signaux de 3,3 V et le même débit.',
+      'Les fils se croisent : le TX d’un côté va au RX de l’autre. Les deux doivent utiliser des signaux de 3,3 V et le même débit.',
     terms: 'rx tx bauds modem',
   },
   bme280: {
@@ -84,7 +84,7 @@ export const peripherals = {
   },
   sht3x: {
     summary: 'Capteur précis de température et d’humidité',
-    wiring: 'Si sa broche ADDR est au 3,3 V, utilisez `address: 0x45`.',
+    wiring: 'Si sa broche ADDR est au 3,3 V, utilisez `address: 0x45`.',
     terms: 'sht30 sht31 sht35 hygromètre climat',
   },
   aht20: {
@@ -94,7 +94,7 @@ export const peripherals = {
   },
   bh1750: {
     summary: 'Capteur de lumière qui mesure en lux',
-    wiring: 'Si sa broche ADDR est au 3,3 V, utilisez `address: 0x5C`.',
+    wiring: 'Si sa broche ADDR est au 3,3 V, utilisez `address: 0x5C`.',
     terms: 'luminosité',
   },
   scd4x: {
@@ -105,13 +105,13 @@ export const peripherals = {
   ina219: {
     summary: 'Mesure tension, courant et puissance en continu',
     wiring:
-      'Placez-le sur le fil + : VIN+ à l’alimentation, VIN− à la charge, et reliez les masses. Il accepte jusqu’à 26 V continus, jamais le secteur.',
+      'Placez-le sur le fil + : VIN+ à l’alimentation, VIN− à la charge, et reliez les masses. Il accepte jusqu’à 26 V continus, jamais le secteur.',
     terms: 'batterie solaire watt ampère énergie',
   },
   mpu6050: {
     summary: 'Détecte inclinaison, accélération, rotation et vibration',
     wiring:
-      'Fixez-le solidement à ce qu’il mesure. Si sa broche AD0 est au 3,3 V, utilisez `address: 0x69`.',
+      'Fixez-le solidement à ce qu’il mesure. Si sa broche AD0 est au 3,3 V, utilisez `address: 0x69`.',
     terms: 'accéléromètre gyroscope imu mouvement',
   },
   max31855: {
@@ -123,19 +123,19 @@ export const peripherals = {
   ds18b20: {
     summary: 'Sonde de température, aussi en version étanche',
     wiring:
-      'Ajoutez une résistance de 4,7 kΩ entre DQ et le 3,3 V. Plusieurs sondes peuvent partager une broche.',
+      'Ajoutez une résistance de 4,7 kΩ entre DQ et le 3,3 V. Plusieurs sondes peuvent partager une broche.',
     terms: 'thermomètre congélateur frigo eau onewire',
   },
   dht22: {
     summary: 'Capteur de température et d’humidité sur une broche',
     wiring:
-      'Un capteur nu demande 10 kΩ entre DATA et le 3,3 V ; un module intègre déjà la résistance. Il mesure au plus toutes les 2 secondes.',
+      'Un capteur nu demande 10 kΩ entre DATA et le 3,3 V ; un module intègre déjà la résistance. Il mesure au plus toutes les 2 secondes.',
     terms: 'hygromètre climat',
   },
   hcsr04: {
-    summary: 'Capteur de distance à ultrasons, jusqu’à 4 m',
+    summary: 'Capteur de distance à ultrasons, jusqu’à 4 m',
     wiring:
-      'ECHO fournit 5 V, trop pour la carte. Reliez-le par 1 kΩ et ajoutez 2 kΩ entre la broche de la carte et la masse.',
+      'ECHO fournit 5 V, trop pour la carte. Reliez-le par 1 kΩ et ajoutez 2 kΩ entre la broche de la carte et la masse.',
     terms: 'sonar cuve niveau obstacle',
   },
   gps: {
@@ -159,13 +159,13 @@ export const peripherals = {
   led_strip: {
     summary: 'Un ruban ou un anneau de LED couleur WS2812',
     wiring:
-      'Branchez l’extrémité marquée DIN. Chaque LED consomme jusqu’à 60 mA : un long ruban demande sa propre alimentation 5 V, avec la masse reliée à celle de la carte.',
+      'Branchez l’extrémité marquée DIN. Chaque LED consomme jusqu’à 60 mA : un long ruban demande sa propre alimentation 5 V, avec la masse reliée à celle de la carte.',
     terms: 'rvb rgb lumière guirlande',
   },
   led_matrix: {
     summary: 'Un panneau de LED couleur WS2812, pour du texte défilant',
     wiring:
-      'Un panneau peut consommer plusieurs ampères : donnez-lui sa propre alimentation 5 V, avec la masse reliée à celle de la carte. Si l’image est brouillée, essayez un autre `layout`.',
+      'Un panneau peut consommer plusieurs ampères : donnez-lui sa propre alimentation 5 V, avec la masse reliée à celle de la carte. Si l’image est brouillée, essayez un autre `layout`.',
     terms: 'matrice enseigne rgb',
   },
   max7219: {

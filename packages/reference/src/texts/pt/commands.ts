@@ -141,7 +141,7 @@ export const commands = {
   fetch_json: {
     summary: 'Obtém dados de uma API web',
     details:
-      'A placa consulta sozinha, sem o seu celular. Uma requisição que falha, leva mais de 10 segundos ou devolve mais de 16 KB dá `null`, e o terminal diz o motivo.',
+      'A placa consulta sozinha, sem o seu celular. Uma requisição que falha, leva mais de 10 segundos ou devolve mais de 16 KB dá `null`, e o terminal diz o motivo.',
     terms: 'http https requisição internet clima baixar',
   },
   fetch_text: {

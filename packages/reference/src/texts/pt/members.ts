@@ -14,7 +14,7 @@ export const members = {
   read_frequency: 'Pulsos por segundo desde a última leitura',
   reset_count: 'Zera a contagem',
   read_voltage: 'Tensão em V',
-  read_level: 'A tensão como porcentagem de 3,3 V',
+  read_level: 'A tensão como porcentagem de 3,3 V',
   scan_addresses: 'Lista os endereços dos componentes que respondem',
   write_bytes: 'Envia uma lista de bytes',
   read_bytes: 'Recebe bytes como uma lista',

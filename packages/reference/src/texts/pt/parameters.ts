@@ -53,7 +53,7 @@ export const parameters = {
   in2: 'O pino que gira para trás',
   index: 'A posição; a primeira é 0',
   inverted: 'Para um componente ativo com o pino em nível baixo',
-  'button.inverted': 'Para um botão ligado a 3,3 V em vez do terra',
+  'button.inverted': 'Para um botão ligado a 3,3 V em vez do terra',
   item: 'O valor a adicionar',
   key: 'O nome com que o valor é guardado',
   'publish_value.key': 'O nome do cartão',

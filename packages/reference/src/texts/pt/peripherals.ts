@@ -2,13 +2,13 @@ export const peripherals = {
   output: {
     summary: 'Um pino que liga e desliga, por exemplo para um LED',
     wiring:
-      'A perna longa do LED é o polo +. Um pino fornece 3,3 V e cerca de 20 mA: para cargas maiores, use um relé ou um transistor.',
+      'A perna longa do LED é o polo +. Um pino fornece 3,3 V e cerca de 20 mA: para cargas maiores, use um relé ou um transistor.',
     terms: 'saída digital gpio piscar luz',
   },
   relay: {
     summary: 'Aciona uma bomba, um aquecedor, um ventilador ou uma lâmpada',
     wiring:
-      'Use um módulo de relé que aceite sinal de 3,3 V. Se ele liga quando deveria desligar, acrescente `inverted: true`. Deixe a fiação da rede elétrica para um eletricista.',
+      'Use um módulo de relé que aceite sinal de 3,3 V. Se ele liga quando deveria desligar, acrescente `inverted: true`. Deixe a fiação da rede elétrica para um eletricista.',
     terms: 'relé válvula mosfet luz',
   },
   pwm: {
@@ -20,7 +20,7 @@ export const peripherals = {
   servo: {
     summary: 'Um servomotor que gira até um ângulo',
     wiring:
-      'O fio de sinal é laranja ou amarelo, + é vermelho e − é marrom ou preto. Um servo grande precisa de fonte própria de 5 V, com o terra ligado ao da placa.',
+      'O fio de sinal é laranja ou amarelo, + é vermelho e − é marrom ou preto. Um servo grande precisa de fonte própria de 5 V, com o terra ligado ao da placa.',
     terms: 'sg90 mg996 braço',
   },
   buzzer: {
@@ -37,7 +37,7 @@ export const peripherals = {
   input: {
     summary: 'Um sinal liga/desliga, como um sensor de movimento ou de porta',
     wiring:
-      'O sinal não pode passar de 3,3 V. Para um contato entre o pino e o terra, acrescente `pull: "up"` e `inverted: true`.',
+      'O sinal não pode passar de 3,3 V. Para um contato entre o pino e o terra, acrescente `pull: "up"` e `inverted: true`.',
     terms: 'entrada digital gpio reed boia',
   },
   button: {
@@ -48,13 +48,13 @@ export const peripherals = {
   counter: {
     summary: 'Conta pulsos, como os de um medidor de vazão ou de chuva',
     wiring:
-      'O sinal não pode passar de 3,3 V. Um sensor de contato simples vai entre o pino e o terra.',
+      'O sinal não pode passar de 3,3 V. Um sensor de contato simples vai entre o pino e o terra.',
     terms: 'contador rpm vento água',
   },
   analog: {
     summary: 'Mede uma tensão, como a de um potenciômetro ou de uma sonda de solo',
     wiring:
-      'O pino aceita no máximo 3,3 V. Meça tensões maiores com um divisor de dois resistores.',
+      'O pino aceita no máximo 3,3 V. Meça tensões maiores com um divisor de dois resistores.',
     terms: 'analógico bateria voltagem ldr umidade',
   },
   i2c: {
@@ -72,7 +72,7 @@ export const peripherals = {
   uart: {
     summary: 'Uma ligação serial com outro dispositivo',
     wiring:
-      'Os fios se cruzam: o TX de um lado vai ao RX do outro. Os dois devem usar sinais de 3,3 V e a mesma velocidade.',
+      'Os fios se cruzam: o TX de um lado vai ao RX do outro. Os dois devem usar sinais de 3,3 V e a mesma velocidade.',
     terms: 'rx tx baud modem',
   },
   bme280: {
@@ -83,7 +83,7 @@ export const peripherals = {
   },
   sht3x: {
     summary: 'Sensor preciso de temperatura e umidade',
-    wiring: 'Com o pino ADDR em 3,3 V, use `address: 0x45`.',
+    wiring: 'Com o pino ADDR em 3,3 V, use `address: 0x45`.',
     terms: 'sht30 sht31 sht35 higrômetro clima',
   },
   aht20: {
@@ -93,7 +93,7 @@ export const peripherals = {
   },
   bh1750: {
     summary: 'Sensor de luz que mede em lux',
-    wiring: 'Com o pino ADDR em 3,3 V, use `address: 0x5C`.',
+    wiring: 'Com o pino ADDR em 3,3 V, use `address: 0x5C`.',
     terms: 'luminosidade',
   },
   scd4x: {
@@ -104,12 +104,12 @@ export const peripherals = {
   ina219: {
     summary: 'Mede tensão, corrente e potência em CC',
     wiring:
-      'Coloque-o no fio + da carga: VIN+ na fonte e VIN− na carga, e una os terras. Aceita até 26 V CC, nunca a rede elétrica.',
+      'Coloque-o no fio + da carga: VIN+ na fonte e VIN− na carga, e una os terras. Aceita até 26 V CC, nunca a rede elétrica.',
     terms: 'bateria solar watt ampere energia',
   },
   mpu6050: {
     summary: 'Detecta inclinação, aceleração, rotação e vibração',
-    wiring: 'Prenda-o bem ao que ele mede. Com o pino AD0 em 3,3 V, use `address: 0x69`.',
+    wiring: 'Prenda-o bem ao que ele mede. Com o pino AD0 em 3,3 V, use `address: 0x69`.',
     terms: 'acelerômetro giroscópio imu movimento',
   },
   max31855: {
@@ -120,19 +120,19 @@ export const peripherals = {
   ds18b20: {
     summary: 'Sonda de temperatura, também à prova d’água',
     wiring:
-      'Coloque um resistor de 4,7 kΩ entre DQ e 3,3 V. Várias sondas podem compartilhar um pino.',
+      'Coloque um resistor de 4,7 kΩ entre DQ e 3,3 V. Várias sondas podem compartilhar um pino.',
     terms: 'termômetro freezer geladeira onewire',
   },
   dht22: {
     summary: 'Sensor de temperatura e umidade de um só pino',
     wiring:
-      'Um sensor avulso precisa de 10 kΩ entre DATA e 3,3 V; um módulo já traz o resistor. Mede no máximo a cada 2 segundos.',
+      'Um sensor avulso precisa de 10 kΩ entre DATA e 3,3 V; um módulo já traz o resistor. Mede no máximo a cada 2 segundos.',
     terms: 'higrômetro clima',
   },
   hcsr04: {
-    summary: 'Sensor ultrassônico de distância, até 4 m',
+    summary: 'Sensor ultrassônico de distância, até 4 m',
     wiring:
-      'ECHO fornece 5 V, demais para a placa. Ligue-o por 1 kΩ e coloque 2 kΩ do pino da placa ao terra.',
+      'ECHO fornece 5 V, demais para a placa. Ligue-o por 1 kΩ e coloque 2 kΩ do pino da placa ao terra.',
     terms: 'sonar tanque nível obstáculo',
   },
   gps: {
@@ -155,13 +155,13 @@ export const peripherals = {
   led_strip: {
     summary: 'Uma fita ou um anel de LEDs coloridos WS2812',
     wiring:
-      'Ligue a ponta marcada DIN. Cada LED consome até 60 mA, então uma fita longa precisa de fonte própria de 5 V, com o terra ligado ao da placa.',
+      'Ligue a ponta marcada DIN. Cada LED consome até 60 mA, então uma fita longa precisa de fonte própria de 5 V, com o terra ligado ao da placa.',
     terms: 'rgb luz cor',
   },
   led_matrix: {
     summary: 'Um painel de LEDs coloridos WS2812, para texto rolante',
     wiring:
-      'Um painel pode consumir vários amperes: dê a ele uma fonte própria de 5 V, com o terra ligado ao da placa. Se a imagem sair embaralhada, tente outro `layout`.',
+      'Um painel pode consumir vários amperes: dê a ele uma fonte própria de 5 V, com o terra ligado ao da placa. Se a imagem sair embaralhada, tente outro `layout`.',
     terms: 'matriz letreiro rgb',
   },
   max7219: {
