@@ -4,7 +4,11 @@ import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
-const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
+/** In any encoding, this many bytes hold more text than the checker accepts. */
+const MAX_READ_BYTES = 4 * MAX_SCRIPT_BYTES;
+
+/** Keyed by byte order mark. Notepad and PowerShell write UTF-16. */
+const UTF16_ENCODINGS: Readonly<Record<string, string>> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
 const READ_FAILURES: Readonly<Record<string, string>> = {
   ENOENT: 'does not exist',
@@ -12,27 +16,24 @@ const READ_FAILURES: Readonly<Record<string, string>> = {
   EACCES: 'is not readable: permission denied',
 };
 
-/**
- * Throws an error that names `path` and why it cannot be a script. It reads only one byte past the
- * size limit, which is enough for the checker to refuse the text.
- */
+/** Throws an error that names `path` and why it cannot be a script. */
 export async function readScriptFile(path: string): Promise<string> {
-  const bytes = await readLeadingBytes(path, MAX_SCRIPT_BYTES + 1);
-  const isTruncated = bytes.length > MAX_SCRIPT_BYTES;
-  if (UTF16_BYTE_ORDER_MARKS.includes(bytes.toString('hex', 0, 2))) {
-    throw new Error(`${path} is encoded as UTF-16; save it as UTF-8`);
+  const bytes = await readLeadingBytes(path);
+  const encoding = UTF16_ENCODINGS[bytes.toString('hex', 0, 2)] ?? 'utf-8';
+  const text = new TextDecoder(encoding).decode(bytes);
+  if (text.includes('\0')) throw new Error(`${path} is a binary file, not a script`);
+  const isComplete = bytes.length < MAX_READ_BYTES;
+  if (encoding === 'utf-8' && isComplete && !isUtf8(bytes)) {
+    throw new Error(`${path} must be saved as UTF-8`);
   }
-  if (bytes.includes(0)) throw new Error(`${path} is a binary file, not a script`);
-  if (!isTruncated && !isUtf8(bytes))
-    throw new Error(`${path} is not valid UTF-8; save it as UTF-8`);
-  return bytes.toString();
+  return text;
 }
 
-async function readLeadingBytes(path: string, byteCount: number): Promise<Buffer> {
-  // npm runs a command in the repository's root, and `INIT_CWD` is the caller's directory.
+async function readLeadingBytes(path: string): Promise<Buffer> {
+  // npm runs a script in the project's root, and puts the caller's directory in INIT_CWD.
   const absolutePath = resolve(process.env.INIT_CWD ?? '', path);
   try {
-    return await buffer(createReadStream(absolutePath, { end: byteCount - 1 }));
+    return await buffer(createReadStream(absolutePath, { end: MAX_READ_BYTES - 1 }));
   } catch (error) {
     const failure = READ_FAILURES[String((error as NodeJS.ErrnoException).code)];
     throw failure ? new Error(`${path} ${failure}`, { cause: error }) : error;
