@@ -59,10 +59,10 @@ test('a send made offline is delivered after a restart of the app', async ({ app
   await app.context().setOffline(true);
   await sendCode(app, SECOND_SCRIPT);
   await getStatus(app, 'Sending when you are back online').waitFor();
-  await app.goto('about:blank');
+  await app.close();
 
   await app.context().setOffline(false);
-  await app.goto('/devices');
+  await (await app.context().newPage()).goto('/devices');
 
   await expect
     .poll(() => fetchScripts(account, device))

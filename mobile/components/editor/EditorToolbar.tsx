@@ -16,13 +16,20 @@ export function EditorToolbar(props: EditorToolbarProps) {
   const { t } = useTranslation('editor');
   return (
     <View style={styles.toolbar}>
-      <Button compact variant="secondary" label={t('actions.check')} onPress={props.onCheck} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('actions.check')}
+        onPress={props.onCheck}
+        style={styles.button}
+      />
       <Button
         compact
         variant="secondary"
         label={t('actions.save')}
         disabled={!props.canSave}
         onPress={props.onSave}
+        style={styles.button}
       />
       <IconButton
         outlined
@@ -51,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm + 2,
   },
-  send: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  send: { flexGrow: 3, paddingHorizontal: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { applyOpacity, createStyles, MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
-import { Chip, Icon, Text, Touchable } from '../ui';
+import { Button, Icon, IconButton, Text, Touchable } from '../ui';
 
 const ICON_SIZE = 20;
 const SEVERITY_ICONS = {
@@ -39,6 +39,14 @@ export function ProblemPanel({ session, startsExpanded }: ProblemPanelProps) {
         <View style={styles.fill}>
           <ProblemRow problem={mainProblem} numberOfLines={2} onGoToLine={goToLine} />
         </View>
+        {mainProblem.fixLabel !== null && (
+          <IconButton
+            icon="color-wand-outline"
+            size={20}
+            label={mainProblem.fixLabel}
+            onPress={() => session.fixProblem(mainProblem)}
+          />
+        )}
         <Touchable {...toggleProps} style={styles.expandButton}>
           {problems.length > 1 && <Text variant="captionStrong">{problems.length}</Text>}
           <Icon name="chevron-up" size={18} color="textSecondary" />
@@ -59,13 +67,14 @@ export function ProblemPanel({ session, startsExpanded }: ProblemPanelProps) {
           <View key={index} style={styles.item}>
             <ProblemRow problem={problem} onGoToLine={goToLine} />
             {problem.fixLabel !== null && (
-              <View style={styles.fix}>
-                <Chip
-                  icon="color-wand-outline"
-                  label={problem.fixLabel}
-                  onPress={() => session.fixProblem(problem)}
-                />
-              </View>
+              <Button
+                compact
+                variant="plain"
+                icon="color-wand-outline"
+                label={problem.fixLabel}
+                onPress={() => session.fixProblem(problem)}
+                style={styles.fix}
+              />
             )}
           </View>
         ))}
@@ -101,8 +110,8 @@ function ProblemRow({ problem, numberOfLines, onGoToLine }: ProblemRowProps) {
 
 const useStyles = createStyles((palette) => ({
   panel: { maxHeight: '38%', borderTopWidth: 1, borderTopColor: palette.border },
-  errorTint: { backgroundColor: applyOpacity(palette.statusError, 0.08) },
-  warningTint: { backgroundColor: applyOpacity(palette.statusWarning, 0.08) },
+  errorTint: { backgroundColor: applyOpacity(palette.statusError, 0.06) },
+  warningTint: { backgroundColor: applyOpacity(palette.statusWarning, 0.06) },
   collapsed: { flexDirection: 'row' },
   fill: { flex: 1 },
   expandButton: {
@@ -132,9 +141,5 @@ const useStyles = createStyles((palette) => ({
     paddingLeft: spacing.lg,
     paddingVertical: 6,
   },
-  fix: {
-    marginTop: -spacing.sm,
-    paddingBottom: 2,
-    paddingLeft: spacing.lg + ICON_SIZE + spacing.sm,
-  },
+  fix: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginLeft: ICON_SIZE + spacing.md },
 }));

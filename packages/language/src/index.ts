@@ -14,6 +14,6 @@ export type { Completion } from './editing/completionOptions';
 export { getArgumentHint, type ArgumentHint } from './editing/getArgumentHint';
 export { getCompletions, type CompletionList } from './editing/getCompletions';
 export { highlightLine, type HighlightSpan } from './editing/highlightLine';
-export { BLOCK_KEYWORDS, KEYWORDS, type Keyword } from './lexer/token';
+export { BLOCK_KEYWORDS, KEYWORDS, TOP_LEVEL_KEYWORDS, type Keyword } from './lexer/token';
 export type * from './parser/ast';
 export { parseScript } from './parser/parseScript';

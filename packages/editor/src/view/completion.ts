@@ -8,6 +8,7 @@ import {
 } from '@codemirror/autocomplete';
 import type { EditorState } from '@codemirror/state';
 import { getArgumentHint, getCompletions, type Completion } from '@tinwire/language';
+import { createExcerpt } from './excerpt';
 import type { Hint } from './messages';
 
 const WORD_PATTERN = /^[\p{L}\d_]+$/u;
@@ -23,32 +24,34 @@ function numberFields(template: string): string {
 }
 
 function createOption(completion: Completion): HintedOption {
-  const { label, kind, detail, unit, referenceName, argumentName } = completion;
+  const { label, detail, unit, referenceName, argumentName } = completion;
   const isCall = detail.startsWith('(');
   const displayLabel = isCall ? label + detail : label;
   return {
     label,
     displayLabel,
     detail: isCall ? unit : detail,
-    boost: kind === 'variable' || kind === 'argument' || kind === 'keyword' ? 1 : 0,
     apply: snippet(numberFields(completion.snippet)),
     hint: { name: displayLabel, referenceName, argumentName },
   };
 }
 
 export function listCompletions({ state, pos, explicit }: CompletionContext) {
-  const list = getCompletions(state.doc.toString(), pos);
+  const excerpt = createExcerpt(state.doc, pos);
+  const list = getCompletions(excerpt.text, excerpt.offset);
   if (!list) return null;
+  const from = list.from - excerpt.offset + pos;
+  const to = list.to - excerpt.offset + pos;
 
   // The popup closes on a finished word such as `end`, so that Enter starts a new line.
   const isUnfinishedWord = (text: string) =>
     WORD_PATTERN.test(text) && !list.options.some((option) => option.snippet === text);
   const followsDot = state.sliceDoc(pos - 1, pos) === '.';
-  if (!explicit && !followsDot && !isUnfinishedWord(state.sliceDoc(list.from, pos))) return null;
+  if (!explicit && !followsDot && !isUnfinishedWord(state.sliceDoc(from, pos))) return null;
 
   return {
-    from: list.from,
-    to: list.to,
+    from,
+    to,
     options: list.options.map(createOption),
     validFor: isUnfinishedWord,
     // Each displayLabel starts with its label, so the matched ranges carry over.
@@ -60,11 +63,17 @@ export function getHint(state: EditorState): Hint | null {
   const option = selectedCompletion(state) as HintedOption | null;
   if (option) return option.hint;
 
-  const call = getArgumentHint(state.doc.toString(), state.selection.main.head);
+  const { text, offset } = createExcerpt(state.doc, state.selection.main.head);
+  const call = getArgumentHint(text, offset);
   if (!call) return null;
   const { name, parameters, argumentName, referenceName } = call;
   const parameterNames = parameters.map((parameter) => parameter.name);
   return { name, parameterNames, argumentName, referenceName };
 }
 
-export const completion = autocompletion({ override: [listCompletions], icons: false });
+export const completion = autocompletion({
+  override: [listCompletions],
+  icons: false,
+  // Equally good matches keep the catalog's order, in which the most used come first.
+  compareCompletions: () => 0,
+});

@@ -21,6 +21,7 @@ import {
   tooltips,
   ViewPlugin,
 } from '@codemirror/view';
+import { spacing } from '@tinwire/theme';
 import { completion } from './completion';
 import { errorLines } from './errorLines';
 import { highlighting } from './highlighting';
@@ -33,6 +34,11 @@ const LANGUAGE_DATA = {
 
 export function pressTab(view: EditorView): boolean {
   return acceptCompletion(view) || nextSnippetField(view) || indentMore(view);
+}
+
+function getPopupBounds(view: EditorView) {
+  const { top, bottom, left, right } = view.dom.getBoundingClientRect();
+  return { top, bottom: bottom - spacing.sm, left: left + spacing.sm, right: right - spacing.md };
 }
 
 /** The keyboard and the problem list shrink the editor, which can leave the cursor below its edge. */
@@ -53,7 +59,7 @@ export const tinExtensions = [
   highlightActiveLineGutter(),
   history(),
   closeBrackets(),
-  tooltips({ tooltipSpace: (view) => view.dom.getBoundingClientRect() }),
+  tooltips({ tooltipSpace: getPopupBounds }),
   highlighting,
   indentation,
   completion,

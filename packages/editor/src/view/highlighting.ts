@@ -4,11 +4,19 @@ import { highlightLine } from '@tinwire/language';
 
 /** The rest of a longer line stays plain, so that one huge line cannot slow typing down. */
 const MAX_HIGHLIGHTED_LENGTH = 2000;
+const MAX_WRAP_INDENT = 12;
+
+/** The theme starts the wrapped part of a line at `--wrap-indent`. */
+function createWrapIndent(lineText: string): Decoration {
+  const indent = Math.min(lineText.length - lineText.trimStart().length, MAX_WRAP_INDENT);
+  return Decoration.line({ attributes: { style: `--wrap-indent: ${indent + 2}ch` } });
+}
 
 function highlightViewport({ state: { doc }, viewport }: EditorView): DecorationSet {
   const builder = new RangeSetBuilder<Decoration>();
   for (let position = viewport.from; position <= viewport.to;) {
     const line = doc.lineAt(position);
+    builder.add(line.from, line.from, createWrapIndent(line.text));
     for (const { from, to, kind } of highlightLine(line.text.slice(0, MAX_HIGHLIGHTED_LENGTH))) {
       builder.add(line.from + from, line.from + to, Decoration.mark({ class: `tin-${kind}` }));
     }

@@ -11,11 +11,12 @@ import {
   type Palette,
 } from '@tinwire/theme';
 
-const FONT_FAMILY = "'JetBrains Mono', monospace";
+const CODE_FONT_FAMILY = "'JetBrains Mono', monospace";
+const TEXT_FONT_FAMILY = "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif";
 
 /** On a phone, expo-font registers each weight as a family of its own. */
 const BOLD_FONT = {
-  fontFamily: `'JetBrains Mono Bold', ${FONT_FAMILY}`,
+  fontFamily: `'JetBrains Mono Bold', ${CODE_FONT_FAMILY}`,
   fontWeight: '700',
   fontSynthesis: 'none',
 };
@@ -30,9 +31,16 @@ function createTextRules(palette: Palette, fontSize: number) {
       backgroundColor: palette.surface,
     },
     '&.cm-focused': { outline: 'none' },
-    '.cm-scroller': { fontFamily: FONT_FAMILY, lineHeight: '1.6', overscrollBehavior: 'contain' },
+    '.cm-scroller': {
+      fontFamily: CODE_FONT_FAMILY,
+      lineHeight: '1.6',
+      overscrollBehavior: 'contain',
+    },
     '.cm-content': { padding: `${spacing.sm}px 0 ${spacing.xxl}px`, caretColor: palette.accent },
-    '.cm-line': { padding: `0 ${spacing.sm}px 0 ${spacing.xs}px` },
+    '.cm-line': {
+      padding: `0 ${spacing.xs}px 0 calc(${spacing.xs}px + var(--wrap-indent, 0px))`,
+      textIndent: 'calc(-1 * var(--wrap-indent, 0px))',
+    },
     '.cm-content ::selection': { backgroundColor: applyOpacity(palette.accent, 0.25) },
     '.cm-snippetField': { backgroundColor: applyOpacity(palette.accent) },
     '.cm-placeholder': { color: palette.textSecondary },
@@ -82,12 +90,13 @@ function createPopupRules(palette: Palette) {
       borderRadius: `${radius.md}px`,
       backgroundColor: palette.surface,
       boxShadow: '0 8px 24px rgb(0 0 0 / 18%)',
-      fontFamily: 'system-ui, sans-serif',
+      fontFamily: TEXT_FONT_FAMILY,
     },
+    '.cm-tooltip-autocomplete.cm-tooltip-below': { marginTop: `${spacing.xs}px` },
     [list]: {
       minWidth: '260px',
       maxHeight: `${4.5 * MIN_TOUCH_TARGET}px`,
-      fontFamily: FONT_FAMILY,
+      fontFamily: CODE_FONT_FAMILY,
     },
     [`${list} > li`]: {
       display: 'flex',
@@ -105,7 +114,7 @@ function createPopupRules(palette: Palette) {
       marginLeft: 'auto',
       paddingLeft: `${spacing.lg}px`,
       color: palette.textSecondary,
-      fontFamily: 'system-ui, sans-serif',
+      fontFamily: TEXT_FONT_FAMILY,
       fontStyle: 'normal',
     },
   };

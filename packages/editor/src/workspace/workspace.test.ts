@@ -5,6 +5,7 @@ import {
   cancelSend,
   createScript,
   editScript,
+  followRename,
   resolveConflict,
   submitScript,
 } from '../scripts/scriptActions';
@@ -102,6 +103,25 @@ describe('a draft', () => {
     editScript(workspace, entry, 'second');
 
     expect(await fetchEntry()).toMatchObject({ content: 'second', baseRevision: 2 });
+  });
+
+  test('follows its script to a new name', async () => {
+    await typeContent('draft');
+
+    followRename(workspace, MAIN, 'garden.tin');
+
+    expect(workspace.drafts.getValues()).toMatchObject([
+      { filename: 'garden.tin', content: 'draft' },
+    ]);
+  });
+
+  test('is not overwritten by the draft of a script that takes its name', async () => {
+    await typeContent('draft');
+    createScript(workspace, { deviceId: DEVICE_ID, filename: 'garden.tin', content: 'new' });
+
+    followRename(workspace, MAIN, 'garden.tin');
+
+    expect(workspace.drafts.getValues()).toMatchObject([{ content: 'draft' }, { content: 'new' }]);
   });
 
   test('outlives the deletion of its script elsewhere', async () => {

@@ -30,7 +30,7 @@ export function EntryDetails({ entry, onOpen }: EntryDetailsProps) {
         <Section title={t('reference.arguments')}>
           <div className={styles.rows}>
             {entry.args.map(({ name, type, desc, defaultValue, allowedValues }) => (
-              <div key={name}>
+              <div key={name} className={styles.argument}>
                 <Code source={defaultValue === undefined ? name : `${name} = ${defaultValue}`} />
                 <small>{allowedValues === undefined ? type : `${type} · ${allowedValues}`}</small>
                 <Prose text={desc} />

@@ -59,6 +59,20 @@
   }
 }
 
+.argument {
+  grid-template-columns: auto auto;
+  justify-content: space-between;
+  column-gap: var(--spacing-md);
+
+  p {
+    grid-column: span 2;
+  }
+
+  small {
+    text-align: end;
+  }
+}
+
 .details {
   display: grid;
   gap: var(--spacing-md);

@@ -13,6 +13,7 @@
 
   &[data-tone='neutral'] {
     --tone: var(--color-text-secondary);
+    background: var(--color-background);
   }
 
   &[data-tone='success'] {
