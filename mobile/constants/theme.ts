@@ -1,5 +1,6 @@
 import { palettes, type ColorScheme, type Palette } from '@tinwire/theme';
-import { useColorScheme, type StyleSheet } from 'react-native';
+import { Appearance, type StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 export {
   ANIMATION_DURATION_MS,
@@ -10,8 +11,12 @@ export {
   type ColorName,
 } from '@tinwire/theme';
 
+/** One subscription serves every component, so that all of them change in the same render. */
+const useAppearanceStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearanceStore.setState({ colorScheme }));
+
 export function useScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useAppearanceStore(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
 }
 
 export function usePalette(): Palette {

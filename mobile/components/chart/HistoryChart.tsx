@@ -10,7 +10,7 @@ import { findNearestPoint } from '../../lib/history/series';
 import { useChartData } from '../../lib/history/useChartData';
 import { convertToZoom } from '../../lib/history/viewport';
 import { useLayoutSize } from '../../lib/useLayoutSize';
-import { Card, EmptyState } from '../ui';
+import { Card, EmptyState, Text } from '../ui';
 import { ChartFooter } from './ChartFooter';
 import type { HeldPoint } from './ChartHeadline';
 import { ChartStatistics } from './ChartStatistics';
@@ -46,7 +46,7 @@ export function HistoryChart(props: HistoryChartProps) {
   }
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={[styles.card, variable.type === 'bool' && styles.boolCard]}>
         <View
           accessible
           role="img"
@@ -54,6 +54,11 @@ export function HistoryChart(props: HistoryChartProps) {
           onLayout={onLayout}
           style={styles.plot}
         >
+          {!data.extremes && (
+            <Text color="textSecondary" align="center">
+              {t('empty.title')}
+            </Text>
+          )}
           {size && (
             <Plot
               variable={variable}
@@ -73,6 +78,13 @@ export function HistoryChart(props: HistoryChartProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 240, paddingVertical: spacing.md, paddingRight: spacing.md },
-  plot: { flex: 1 },
+  card: {
+    flexGrow: 1,
+    height: 240,
+    maxHeight: 430,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+  },
+  boolCard: { flexGrow: 0 },
+  plot: { flex: 1, justifyContent: 'center' },
 });

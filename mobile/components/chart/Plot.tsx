@@ -17,12 +17,11 @@ import type { Size } from '../../lib/useLayoutSize';
 import { getVariableAppearance } from '../dashboard/variableAppearance';
 import { Text } from '../ui';
 import { SeriesPaths } from './SeriesPaths';
-import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
+import { LABEL_CHARACTER_WIDTH, TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import { useChartGestures } from './useChartGestures';
 
 const VALUE_TICK_COUNT = 5;
 const VALUE_TICK_FRACTION_DIGITS = 8;
-const LABEL_CHARACTER_WIDTH = 6.5;
 const VERTICAL_PADDING = spacing.md;
 
 interface PlotProps {
@@ -44,7 +43,7 @@ function createValueScale(extremes: Pick<Summary, 'min' | 'max'> | null, height:
 }
 
 export function Plot({ variable, data, size, heldPoint, ...handlers }: PlotProps) {
-  const { series, summary, viewport, bounds, drawnRange } = data;
+  const { series, extremes, viewport, bounds, drawnRange } = data;
   const palette = usePalette();
   const { formatNumber } = useFormatters();
   const formatValue = useValueFormatter(variable);
@@ -53,22 +52,22 @@ export function Plot({ variable, data, size, heldPoint, ...handlers }: PlotProps
   const height = size.height - TIME_AXIS_HEIGHT;
 
   const { getY, segments } = useMemo(() => {
-    const scale = createValueScale(isBool ? null : summary, height);
+    const scale = createValueScale(isBool ? null : extremes, height);
     const getRoundedY = (value: number) => Math.round(scale(value) * 10) / 10;
     const plotPoint = ({ ts, min, mean, max }: ChartPoint) => ({
       ts,
-      minY: getRoundedY(min),
+      minY: getRoundedY(isBool ? 0 : min),
       meanY: getRoundedY(isBool ? Math.round(mean) : mean),
       maxY: getRoundedY(max),
     });
     return { getY: scale, segments: series.map((segment) => segment.map(plotPoint)) };
-  }, [series, summary, isBool, height]);
+  }, [series, extremes, isBool, height]);
 
   const valueTicks = isBool
     ? [0, 1].map((value) => ({ y: getY(value), label: formatValue(value === 1) }))
     : getY.ticks(VALUE_TICK_COUNT).map((value) => ({
         y: getY(value),
-        label: summary ? formatNumber(value, VALUE_TICK_FRACTION_DIGITS) : '',
+        label: extremes ? formatNumber(value, VALUE_TICK_FRACTION_DIGITS) : '',
       }));
   const labelWidth =
     LABEL_CHARACTER_WIDTH * Math.max(3, ...valueTicks.map(({ label }) => label.length));

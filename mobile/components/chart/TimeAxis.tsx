@@ -1,18 +1,20 @@
-import { scaleTime } from 'd3-scale';
 import { startOfDay } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { spacing } from '../../constants/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { useFormatters } from '../../lib/format/useFormatters';
 import { getPlotX } from '../../lib/history/chartPaths';
 import type { TimeRange } from '../../lib/history/period';
+import { listTimeTicks } from '../../lib/history/timeTicks';
 import { Text } from '../ui';
 
 export const TIME_AXIS_HEIGHT = 20;
+export const LABEL_CHARACTER_WIDTH = 6.5;
 
 const LABEL_WIDTH = 80;
-const MIN_LABEL_DISTANCE = 50;
+const WIDEST_TIME = new Date(2000, 0, 1, 22, 22, 22).getTime();
 /** A label that is closer to an end of the axis would leave the card. */
 const EDGE_MARGIN = 8;
 
@@ -24,12 +26,20 @@ interface TimeAxisProps {
   width: number;
 }
 
+function isWholeMinute(ts: number): boolean {
+  return ts % millisecondsInMinute === 0;
+}
+
 export function TimeAxis({ viewport, drawnRange, animatedViewport, width }: TimeAxisProps) {
   const { formatMonthDay, formatTime, formatTimeWithSeconds } = useFormatters();
-  const drawnWidth =
-    getPlotX(drawnRange.endTs, viewport, width) - getPlotX(drawnRange.startTs, viewport, width);
-  const ticks = listTicks(drawnRange, drawnWidth / MIN_LABEL_DISTANCE);
-  const hasSeconds = ticks.some((ts) => ts % millisecondsInMinute !== 0);
+  const msPerPoint = (viewport.endTs - viewport.startTs) / width;
+  const listTicks = (formatLabel: (ts: number) => string) => {
+    const labelWidth = formatLabel(WIDEST_TIME).length * LABEL_CHARACTER_WIDTH;
+    return listTimeTicks(drawnRange, (labelWidth + spacing.lg) * msPerPoint);
+  };
+  const fineTicks = listTicks(formatTimeWithSeconds);
+  const hasSeconds = !fineTicks.every(isWholeMinute);
+  const ticks = hasSeconds ? fineTicks : listTicks(formatTime).filter(isWholeMinute);
 
   function formatTick(ts: number): string {
     if (startOfDay(ts).getTime() === ts) return formatMonthDay(ts);
@@ -49,18 +59,6 @@ export function TimeAxis({ viewport, drawnRange, animatedViewport, width }: Time
       ))}
     </View>
   );
-}
-
-/** Round local times that divide `range` into at most `maxIntervalCount` intervals. */
-function listTicks({ startTs, endTs }: TimeRange, maxIntervalCount: number): number[] {
-  const scale = scaleTime().domain([startTs, endTs]);
-  const minIntervalMs = (endTs - startTs) / maxIntervalCount;
-  // d3 takes the count as a hint, and may return twice as many ticks.
-  for (let count = maxIntervalCount; count > 0; count--) {
-    const ticks = scale.ticks(count).map(Number);
-    if (ticks.every((ts, index) => ts - (ticks[index - 1] ?? 0) >= minIntervalMs)) return ticks;
-  }
-  return [];
 }
 
 interface TickLabelProps extends Pick<TimeAxisProps, 'animatedViewport' | 'width'> {

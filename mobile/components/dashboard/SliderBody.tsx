@@ -21,6 +21,8 @@ export function SliderBody({ state }: TileBodyProps) {
   const formatValue = useValueFormatter(variable);
   // While a finger is down, its position overrides every incoming value.
   const [dragPosition, setDragPosition] = useState<number | null>(null);
+  // A slider that is disabled during a drag never reports the release.
+  if (!canWrite && dragPosition !== null) setDragPosition(null);
 
   const range = getSliderRange(tile);
   const scale = scaleLinear([range.min, range.max], [0, MAX_POSITION]).clamp(true);
@@ -70,22 +72,23 @@ export function SliderBody({ state }: TileBodyProps) {
         onAccessibilityAction={stepValue}
         style={styles.track}
       >
-        <Slider
-          aria-hidden
-          tapToSeek
-          maximumValue={MAX_POSITION}
-          step={1}
-          value={position}
-          disabled={!canWrite}
-          onSlidingStart={setDragPosition}
-          onValueChange={moveThumb}
-          onSlidingComplete={releaseThumb}
-          minimumTrackTintColor={color}
-          maximumTrackTintColor={applyOpacity(color, 0.25)}
-          thumbTintColor={color}
-          thumbSize={THUMB_SIZE}
-          style={styles.slider}
-        />
+        <View aria-hidden>
+          <Slider
+            tapToSeek
+            maximumValue={MAX_POSITION}
+            step={1}
+            value={position}
+            disabled={!canWrite}
+            onSlidingStart={setDragPosition}
+            onValueChange={moveThumb}
+            onSlidingComplete={releaseThumb}
+            minimumTrackTintColor={color}
+            maximumTrackTintColor={applyOpacity(color, 0.25)}
+            thumbTintColor={color}
+            thumbSize={THUMB_SIZE}
+            style={styles.slider}
+          />
+        </View>
       </View>
     </View>
   );

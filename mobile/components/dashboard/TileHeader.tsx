@@ -39,7 +39,6 @@ export function TileHeader({ state, isNarrow }: TileHeaderProps) {
           aria-hidden
           variant="label"
           color={state.isMuted ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={1}
           style={styles.title}
         >
           {label}
@@ -75,7 +74,7 @@ function Age({ state: { variable, reading, isStale } }: { state: TileState }) {
   });
 
   return (
-    <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.age}>
+    <Text variant="footnote" color="textSecondary" style={styles.age}>
       {text}
     </Text>
   );

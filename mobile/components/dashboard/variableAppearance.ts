@@ -11,6 +11,7 @@ interface Appearance {
 const QUANTITY_RULES: (Appearance & { key?: RegExp; unit?: RegExp })[] = [
   { unit: /^(°[CF]|K)$/, key: /temp/i, icon: 'thermometer-outline', color: 'accent' },
   { key: /batt|akku/i, icon: 'battery-half-outline', color: 'statusSuccess' },
+  { key: /rain/i, icon: 'rainy-outline', color: 'chartBlue' },
   { key: /soil|moist/i, icon: 'leaf-outline', color: 'statusSuccess' },
   { unit: /^(%RH|m?l)$/i, key: /humid|water/i, icon: 'water-outline', color: 'chartBlue' },
   { unit: /^(lx|lux|lm)$/i, key: /bright/i, icon: 'sunny-outline', color: 'statusWarning' },

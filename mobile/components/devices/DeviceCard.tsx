@@ -55,10 +55,15 @@ const styles = StyleSheet.create({
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
     columnGap: spacing.lg + spacing.xs,
     rowGap: spacing.xs,
   },
   // A fixed basis keeps the row from wrapping differently as the text changes.
-  lastSeen: { flexGrow: 1, flexBasis: 76, paddingBottom: 2, fontVariant: ['tabular-nums'] },
+  lastSeen: {
+    alignSelf: 'flex-end',
+    flexGrow: 1,
+    flexBasis: 76,
+    paddingBottom: 2,
+    fontVariant: ['tabular-nums'],
+  },
 });

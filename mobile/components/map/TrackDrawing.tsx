@@ -12,7 +12,7 @@ import { useLayoutSize, type Size } from '../../lib/useLayoutSize';
 import { Text } from '../ui';
 import { MARKER_SIZE, PositionMarker } from './PositionMarker';
 
-const MIN_GRID_SPACING = 32;
+const MIN_GRID_SPACING = 22;
 const MAX_ZOOM = 64;
 
 /** The track on a grid with a scale, north up. It needs no map service. */

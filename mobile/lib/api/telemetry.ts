@@ -3,7 +3,7 @@ import type { Api } from '@tinwire/client';
 import { lightFormat } from 'date-fns';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { getServerTime } from '../clock';
-import type { RangeHistory } from '../history/buckets';
+import { coarsenHistory, type RangeHistory } from '../history/buckets';
 import { resolvePeriod, type Period, type TimeRange } from '../history/period';
 import { useServices } from '../services/services';
 import type { VariableAddress } from '../stores/readings';
@@ -14,6 +14,9 @@ import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
 // The socket delivers new values. A refetch drops the oldest and adds those that arrived late.
 export const HISTORY_REFETCH_INTERVAL_MS = millisecondsInMinute;
 export const TRACK_REFETCH_INTERVAL_MS = 5 * millisecondsInMinute;
+
+/** The recent history is saved for offline use, and a sparkline needs at most 200 buckets. */
+const RECENT_COARSENING_FACTOR = 5;
 
 export const LAST_DAY: Period = { durationMs: millisecondsInDay, endTs: null };
 
@@ -64,12 +67,13 @@ export function useRecentHistory(variable: VariableAddress) {
     queryKey: getTelemetryKey(variable, 'recent'),
     async queryFn({ signal }) {
       const range = resolvePeriod(LAST_DAY, getServerTime());
-      const history = await fetchHistory(api, variable, range, signal);
+      let history = await fetchHistory(api, variable, range, signal);
       const startTs = history.buckets[0]?.ts ?? range.endTs - millisecondsInMinute;
       const filledMs = range.endTs - startTs;
-      return filledMs > 0 && filledMs < LAST_DAY.durationMs / 2
-        ? fetchHistory(api, variable, { ...range, startTs }, signal)
-        : history;
+      if (filledMs > 0 && filledMs < LAST_DAY.durationMs / 2) {
+        history = await fetchHistory(api, variable, { ...range, startTs }, signal);
+      }
+      return coarsenHistory(history, RECENT_COARSENING_FACTOR);
     },
     staleTime: 0,
     refetchInterval: HISTORY_REFETCH_INTERVAL_MS,

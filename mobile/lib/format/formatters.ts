@@ -83,8 +83,11 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     return `${formatDay(ts)} ${timeFormat.format(ts)}`;
   }
 
-  /** Names the day once if both ends share it. */
+  /** Names the day once if both ends share it, and omits the times of a range of several days. */
   function formatTimeRange(startTs: number, endTs: number): string {
+    if (endTs - startTs > 2 * millisecondsInDay) {
+      return `${monthDayFormat.format(startTs)} – ${monthDayFormat.format(endTs)}`;
+    }
     const end = isSameDay(startTs, endTs) ? timeFormat.format(endTs) : formatDateTime(endTs);
     return `${formatDateTime(startTs)} – ${end}`;
   }

@@ -27,6 +27,17 @@ export function summarizeRange({ buckets, bucketMs }: History, range: TimeRange)
   return overlapping.length > 0 ? overlapping.reduce(mergeSummaries) : null;
 }
 
+/** Merges `bucket` into the last of `buckets` if it falls within it, and appends it otherwise. */
+function pushBucket(buckets: Bucket[], bucket: Bucket, bucketMs: number): void {
+  const ts = bucket.ts - (bucket.ts % bucketMs);
+  const lastBucket = buckets.at(-1);
+  if (lastBucket?.ts === ts) {
+    buckets[buckets.length - 1] = { ...mergeSummaries(lastBucket, bucket), ts };
+  } else {
+    buckets.push({ ...bucket, ts });
+  }
+}
+
 /** Extends `history` by those of `readings` that are newer than its end. */
 export function appendReadings(history: RangeHistory, readings: readonly Reading[]): RangeHistory {
   const buckets = [...history.buckets];
@@ -35,16 +46,18 @@ export function appendReadings(history: RangeHistory, readings: readonly Reading
     const value = Number(reading.value);
     if (reading.ts <= endTs || Number.isNaN(value)) continue;
     endTs = reading.ts;
-    const ts = endTs - (endTs % history.bucketMs);
-    const bucket = { ts, min: value, mean: value, max: value, count: 1 };
-    const lastBucket = buckets.at(-1);
-    if (lastBucket?.ts === ts) {
-      buckets[buckets.length - 1] = { ts, ...mergeSummaries(lastBucket, bucket) };
-    } else {
-      buckets.push(bucket);
-    }
+    const bucket = { ts: endTs, min: value, mean: value, max: value, count: 1 };
+    pushBucket(buckets, bucket, history.bucketMs);
   }
   return { ...history, buckets, endTs };
+}
+
+/** Makes the buckets `factor` times as wide. */
+export function coarsenHistory(history: RangeHistory, factor: number): RangeHistory {
+  const bucketMs = history.bucketMs * factor;
+  const buckets: Bucket[] = [];
+  for (const bucket of history.buckets) pushBucket(buckets, bucket, bucketMs);
+  return { ...history, bucketMs, buckets };
 }
 
 /** A mean with no more fraction digits than the values that it comes from, or one if they are close. */

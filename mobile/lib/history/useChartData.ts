@@ -32,12 +32,15 @@ export function useChartData(variable: Variable, overview: RangeHistory, zoom: P
     }
 
     const resolutionMs = (viewport.endTs - viewport.startTs) / VISIBLE_POINT_COUNT;
+    const summary = summarizeRange(history, viewport);
     return {
       bounds,
       viewport,
       drawnRange,
       series: buildSeries(history, { resolutionMs, staleAfterMs }),
-      summary: summarizeRange(history, viewport),
+      summary,
+      // A line can cross a viewport that lies between two values.
+      extremes: summary ?? summarizeRange(history, drawnRange),
     };
   }, [overview, detail, readings, zoom, staleAfterMs]);
 

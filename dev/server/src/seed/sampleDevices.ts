@@ -3,6 +3,7 @@ import {
   DAY_MS,
   FREEZER_HISTORY,
   GREENHOUSE_HISTORY,
+  HEAT_PEAK_AGE_MS,
   HOUR_MS,
   MINUTE_MS,
   SIGN_HISTORY,
@@ -46,7 +47,7 @@ export const SAMPLE_DEVICES: SampleDevice[] = [
     history: GREENHOUSE_HISTORY,
     alerts: [
       {
-        ageMs: 6 * HOUR_MS,
+        ageMs: HEAT_PEAK_AGE_MS,
         kind: 'limit',
         key: 'temp',
         value: 30.2,
@@ -54,7 +55,7 @@ export const SAMPLE_DEVICES: SampleDevice[] = [
         message: 'Too hot: 30.2 °C',
       },
       {
-        ageMs: 31 * HOUR_MS,
+        ageMs: HEAT_PEAK_AGE_MS + DAY_MS,
         kind: 'limit',
         key: 'temp',
         value: 30.4,

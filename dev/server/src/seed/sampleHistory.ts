@@ -4,8 +4,26 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const RIDE_DURATION_MS = 80 * MINUTE_MS;
+const RIDE_DURATION_MS = 64 * MINUTE_MS;
 const RIDE_PERIOD_MS = 12 * HOUR_MS;
+const WARMEST_HOUR = 14;
+/** The simulated sensors know no time of day, so the history eases into their readings. */
+const EASING_DURATION_MS = 3 * HOUR_MS;
+
+/** The corners of a ride through the streets, in kilometres east and north of home. */
+// prettier-ignore
+const RIDE_CORNERS: [number, number][] = [
+  [0, 0], [0.9, 0.15], [1, -0.6], [2.3, -0.4], [2.9, -1.1], [4.2, -0.9], [4.05, 0.1], [5, 0.3],
+  [4.8, 1.5], [3.7, 1.3], [3.2, 2], [2.1, 1.8], [2.2, 1.1], [1.1, 0.9], [1, 1.5], [-0.2, 1.3],
+];
+
+function getAgeOfWarmestHour(): number {
+  const ageMs = Date.now() - new Date().setHours(WARMEST_HOUR, 0, 0, 0);
+  return ageMs < EASING_DURATION_MS ? ageMs + DAY_MS : ageMs;
+}
+
+/** The age of the latest hot afternoon in the greenhouse. */
+export const HEAT_PEAK_AGE_MS = getAgeOfWarmestHour();
 
 /** A variable's value `ageMs` ago. At age 0 it is close to what the simulated sensor reads. */
 export type History = Record<string, (ageMs: number) => VariableValue>;
@@ -26,7 +44,15 @@ function computeRipple(ageMs: number): number {
 
 /** Day and night with changing weather, from -1 to 1. */
 function computeWeather(ageMs: number): number {
-  return 0.75 * computeWave(ageMs, DAY_MS) + 0.25 * computeWave(ageMs, 8.3 * DAY_MS);
+  const computeCycle = (periodMs: number) =>
+    computeWave(ageMs - HEAT_PEAK_AGE_MS + periodMs / 4, periodMs);
+  const easing = Math.min(1, ageMs / EASING_DURATION_MS);
+  return (
+    easing *
+    (0.55 * computeCycle(DAY_MS) +
+      0.25 * computeCycle(8.3 * DAY_MS) +
+      0.1 * computeCycle(19 * DAY_MS))
+  );
 }
 
 function roundToTenths(value: number): number {
@@ -34,7 +60,7 @@ function roundToTenths(value: number): number {
 }
 
 export const GREENHOUSE_HISTORY: History = {
-  temp: (ageMs) => roundToTenths(23.5 + 7.5 * computeWeather(ageMs) + computeRipple(ageMs)),
+  temp: (ageMs) => roundToTenths(23.5 + 7.5 * computeWeather(ageMs) + 0.6 * computeRipple(ageMs)),
   humidity: (ageMs) => Math.round(58 - 16 * computeWeather(ageMs) + 4 * computeRipple(ageMs)),
   lights: (ageMs) => ageMs % DAY_MS < 14 * HOUR_MS,
   fan_speed: (ageMs) => (computeWeather(ageMs) > 0.6 ? 85 : 60),
@@ -50,14 +76,16 @@ export const FREEZER_HISTORY: History = {
   },
 };
 
-/** Each ride is a loop that ends where it starts. */
+/** Each ride is a loop that ends where it starts. Every second one leads west instead of east. */
 function computeRidePosition(ageMs: number): Position {
-  const angle = 2 * Math.PI * Math.min(1, (ageMs % RIDE_PERIOD_MS) / RIDE_DURATION_MS);
-  const heading = 2.4 * Math.floor(ageMs / RIDE_PERIOD_MS) + 0.3 * angle;
-  const distance = Math.sin(angle / 2) * (1 + 0.12 * Math.sin(5 * angle));
+  const progress = (RIDE_CORNERS.length * (ageMs % RIDE_PERIOD_MS)) / RIDE_DURATION_MS;
+  const [fromEast, fromNorth] = RIDE_CORNERS[Math.floor(progress)] ?? [0, 0];
+  const [toEast, toNorth] = RIDE_CORNERS[Math.ceil(progress)] ?? [0, 0];
+  const scale = Math.floor(ageMs / RIDE_PERIOD_MS) % 2 === 0 ? 1 : -0.7;
+  const interpolate = (from: number, to: number) => scale * (from + (to - from) * (progress % 1));
   return {
-    lat: 52.52 + 0.05 * distance * Math.cos(heading),
-    lon: 13.405 + 0.08 * distance * Math.sin(heading),
+    lat: 52.52 + interpolate(fromNorth, toNorth) / 111,
+    lon: 13.405 + interpolate(fromEast, toEast) / 68,
   };
 }
 

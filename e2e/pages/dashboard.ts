@@ -1,0 +1,95 @@
+import type { Locator, Page } from '@playwright/test';
+import type { DevServer } from '@tinwire/dev-server';
+import type { VariableDeclaration, VariableValue } from '@tinwire/protocol';
+import { importHistory } from '@tinwire/server';
+import type { Account } from '../support/account';
+
+const LONG_PRESS_DURATION_MS = 900;
+
+interface TestVariable extends Partial<VariableDeclaration> {
+  key: string;
+  value?: VariableValue;
+  ageMs?: number;
+}
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** An online board that sends only what the test tells it to, after the given first values. */
+export async function connectTestBoard(
+  account: Account,
+  variables: TestVariable[],
+  name = 'Workbench',
+) {
+  const device = await account.createDevice({ name });
+  const board = await device.connect();
+  board.send({ type: 'script_status', state: 'running', path: 'main.tin' });
+  await board.declareVariables(...variables.map(({ value, ageMs, ...declaration }) => declaration));
+  await board.publishPoints(
+    ...variables.flatMap(({ key, value, ageMs = 0 }) =>
+      value === undefined ? [] : { key, value, ts: Date.now() - ageMs },
+    ),
+  );
+  return { device, board };
+}
+
+/** Stores `values`, oldest first and `intervalMs` apart, so that the last is one interval old. */
+export function storeHistory(
+  server: DevServer,
+  { deviceId, key, intervalMs }: { deviceId: string; key: string; intervalMs: number },
+  values: VariableValue[],
+): Promise<void> {
+  const startTs = Date.now() - values.length * intervalMs;
+  const points = values.map((value, index) => ({ value, ts: startTs + index * intervalMs }));
+  return importHistory(server.context.database, deviceId, key, points);
+}
+
+export function getTile(page: Page, name: string): Locator {
+  return page.getByRole('group', { name, exact: true });
+}
+
+/** `fractionX` and `fractionY` run from 0 at the top left of `locator` to 1. */
+export async function getPoint(locator: Locator, fractionX = 0.5, fractionY = 0.5): Promise<Point> {
+  // Hovering waits until the element has stopped moving.
+  await locator.hover();
+  const box = await locator.boundingBox();
+  if (!box) throw new Error('locator has no bounding box');
+  return { x: box.x + fractionX * box.width, y: box.y + fractionY * box.height };
+}
+
+/** Presses at `point` and leaves the pointer down. */
+export async function startLongPress(page: Page, { x, y }: Point): Promise<void> {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+}
+
+/** Drags across `locator` between two fractions of its width, and leaves the pointer down. */
+export async function startDrag(locator: Locator, fromX: number, toX: number): Promise<void> {
+  const { mouse } = locator.page();
+  const start = await getPoint(locator, fromX);
+  const end = await getPoint(locator, toX);
+  await mouse.move(start.x, start.y);
+  await mouse.down();
+  await mouse.move(end.x, end.y, { steps: 10 });
+}
+
+export async function openTileOptions(page: Page, name: string): Promise<Locator> {
+  await startLongPress(page, await getPoint(getTile(page, name), 0.5, 0.2));
+  await page.mouse.up();
+  return page.getByRole('dialog', { name });
+}
+
+export async function swipeCard(page: Page, name: string): Promise<void> {
+  await startDrag(page.getByRole('button', { name }), 0.9, 0.3);
+  await page.mouse.up();
+}
+
+/** The preview itself still loads, as the app on a phone does. */
+export async function startInAirplaneMode(page: Page, server: DevServer, path: string) {
+  await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
+  await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: false })");
+  await page.goto(path);
+}
