@@ -1,3 +1,5 @@
+const { transform } = require('jest-expo/jest-preset');
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -10,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'github-slugger',
   'd3-',
   'internmap',
+  'esptool-js',
+  '@noble',
 ];
 
 module.exports = {
@@ -17,6 +21,8 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./testing/setup.js'],
+  // d3-scale is published as .mjs, which the preset leaves untransformed.
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',

@@ -60,7 +60,7 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
     {
       number: 2,
       status: device ? 'active' : 'pending',
-      title: t('handOver.follow'),
+      title: t(mode === 'wifi' ? 'handOver.chooseWifi' : 'handOver.follow'),
       detail: device ? t('handOver.found', { name: device.name }) : accountHint,
       isBusy: device !== undefined,
     },

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { spacing } from '../../constants/theme';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { ANIMATION_DURATION_MS, spacing } from '../../constants/theme';
 import { OfflineBanner, Screen, Text } from '../ui';
 import { Hero } from './Hero';
 
@@ -31,23 +32,26 @@ export function SetupLayout({ header, scene, title, message, footer, children }:
         contentContainerStyle={styles.content}
       >
         {!isKeyboardVisible && <Hero scene={scene} />}
-        <View aria-live="polite" style={styles.headline}>
-          <Text role="heading" variant="title" align="center" style={styles.title}>
-            {title}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        </View>
-        {children}
+        <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.body}>
+          <View aria-live="polite" style={styles.headline}>
+            <Text role="heading" variant="title" align="center" style={styles.title}>
+              {title}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          </View>
+          {children}
+        </Animated.View>
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  body: { gap: spacing.lg },
   headline: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   title: { fontSize: 24, lineHeight: 30 },
   footer: {

@@ -22,9 +22,6 @@ const TIP_ICONS: Record<TipName, IconName> = {
 };
 
 export function TipList({ tips }: Pick<SetupView, 'tips'>) {
-  if (tips.length === 0) {
-    return null;
-  }
   return (
     <ListGroup>
       {tips.map(({ name, title, message }) => (

@@ -49,26 +49,37 @@ export function UsbSetup(props: UsbSetupProps) {
     />
   ));
   return (
-    <SetupLayout header={header} scene={scene} title={title} message={message} footer={buttons}>
+    <SetupLayout
+      header={header}
+      scene={scene}
+      title={title}
+      message={message}
+      footer={buttons.length > 0 && buttons}
+    >
       <SetupPanel view={view} />
     </SetupLayout>
   );
 }
 
 function SetupPanel({ view }: { view: SetupView }) {
-  const { panel, job, steps, tips, wifiForm } = view;
+  const { panel, mode, job, steps, tips, wifiForm } = view;
   switch (panel) {
     case 'steps':
       return <StepList steps={steps} />;
-    case 'failure':
+    case 'remedies':
       return (
         <>
+          <StepList steps={steps.filter(({ status }) => status === 'failed')} />
           <TipList tips={tips} />
-          <StepList steps={steps} />
         </>
       );
     case 'review':
-      return <BoardReview view={view} />;
+      return (
+        <>
+          <BoardReview view={view} />
+          {mode === 'guide' && <TipList tips={tips} />}
+        </>
+      );
     case 'wifi':
       return wifiForm.hasSelection ? (
         <CredentialsForm form={wifiForm} isJoining={job.phase === 'joining'} />

@@ -35,7 +35,7 @@ export function FlashPage({ flasher }: { flasher: Flasher }) {
           <h2>{view.title}</h2>
           <p>{view.message}</p>
         </hgroup>
-        {panel === 'failure' && <TipList tips={view.tips} />}
+        {panel === 'remedies' && <TipList tips={view.tips} />}
         {panel === 'review' && <BoardReview view={view} />}
         {panel === 'wifi' && wifiForm.hasSelection && (
           <CredentialsForm form={wifiForm} isJoining={job.phase === 'joining'} />
@@ -47,7 +47,7 @@ export function FlashPage({ flasher }: { flasher: Flasher }) {
       </form>
       <div className={styles.side}>
         <StepList steps={view.steps} />
-        {panel !== 'failure' && job.state !== 'done' && (
+        {job.state !== 'failed' && job.state !== 'done' && (
           <details>
             <summary>{t('help')}</summary>
             <TipList tips={view.tips} />

@@ -10,10 +10,6 @@
   > * + * {
     border-top: var(--border);
   }
-
-  &:empty {
-    display: none;
-  }
 }
 
 .row {

@@ -31,7 +31,8 @@ function listWifiActions(
   t: TFunction<'flash'>,
 ): Action[] {
   if (form.hasSelection) {
-    const label = t(job.phase === 'joining' ? 'wifi.joining' : 'wifi.join');
+    const idleLabel = t(job.wifiError ? 'actions.retry' : 'wifi.join');
+    const label = job.phase === 'joining' ? t('wifi.joining') : idleLabel;
     return [{ label, run: form.submit, isPrimary: true, isBusy: job.phase !== 'choosingNetwork' }];
   }
   if (job.phase === 'scanning') return [];

@@ -13,8 +13,9 @@ interface DescriptionOptions {
 }
 
 /** What stands under the headline. */
-function getPanel({ state, phase }: FlashJob) {
-  if (state === 'failed') return 'failure';
+function getPanel(job: FlashJob) {
+  const { state, phase } = job;
+  if (state === 'failed') return listTipNames(job).length > 0 ? 'remedies' : 'steps';
   if (phase === 'reviewing') return 'review';
   const isWifiPhase = phase === 'scanning' || phase === 'choosingNetwork' || phase === 'joining';
   return isWifiPhase ? 'wifi' : 'steps';

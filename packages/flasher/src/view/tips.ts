@@ -8,7 +8,7 @@ export type TipName = keyof typeof en.tips;
 const TIPS_BY_STEP: Record<StepName, TipName[]> = {
   connect: ['dataCable', 'usbSupport', 'permission'],
   detect: ['holdBoot', 'removeWiring', 'supportedChips'],
-  flash: ['stayConnected', 'power', 'flashAgain'],
+  flash: ['stayConnected', 'flashAgain'],
   wifi: ['band', 'password', 'signInPage'],
   online: ['moveCloser', 'signInPage', 'power'],
   name: ['anyCharger'],

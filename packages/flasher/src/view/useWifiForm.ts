@@ -21,6 +21,11 @@ export function useWifiForm({ setup, job }: SetupSession) {
   const ssidError = validateSsid(ssid);
   const passwordError = validatePassword(password, network?.isSecured ?? false);
 
+  function changeSsid(text: string) {
+    setTypedSsid(text);
+    setup.dismissWifiError();
+  }
+
   function changePassword(text: string) {
     setPassword(text);
     setup.dismissWifiError();
@@ -53,7 +58,7 @@ export function useWifiForm({ setup, job }: SetupSession) {
 
   const ssidField = {
     value: typedSsid,
-    onChangeText: setTypedSsid,
+    onChangeText: changeSsid,
     error: describeError(ssidError),
     hint: describeSpaces(typedSsid),
   };
