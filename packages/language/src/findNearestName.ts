@@ -1,12 +1,18 @@
 /** Longer words are not compared, which bounds the quadratic cost of the edit distance. */
 const MAX_COMPARED_LENGTH = 40;
+/** Without this bound, checking a script with many names and many typos would be quadratic. */
+const MAX_CANDIDATE_COUNT = 200;
 const MAX_EDIT_DISTANCE = 3;
 const CHARACTERS_PER_EDIT = 3;
 
 /** Returns the candidate that `name` is most likely a misspelling or an abbreviation of. */
 export function findNearestName(name: string, candidates: Iterable<string>): string | undefined {
   if (name.length > MAX_COMPARED_LENGTH) return undefined;
-  const names = [...candidates];
+  const names: string[] = [];
+  for (const candidate of candidates) {
+    if (names.length === MAX_CANDIDATE_COUNT) break;
+    names.push(candidate);
+  }
   let nearest: string | undefined;
   let maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.floor(name.length / CHARACTERS_PER_EDIT));
   for (const candidate of names) {

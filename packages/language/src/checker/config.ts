@@ -122,8 +122,9 @@ function findMissingBus(
       value.kind === 'identifier' &&
       (value.name !== parameter.bus || context.globalLines.has(value.name)),
   );
+  if (hasBusName) return undefined;
   const hasBus = [...context.scope.variables.values()].some(({ type }) => type === parameter.bus);
-  return hasBusName || hasBus ? undefined : parameter.bus;
+  return hasBus ? undefined : parameter.bus;
 }
 
 function isNull({ node }: TypedArgument): boolean {

@@ -19,12 +19,13 @@ export function parseTolerantly(source: SourceText): ParsedScript {
   const findings: Finding[] = [];
   const skippedNames = new Set<string>();
   const keywordsUsedAsNames = new Set<Token['value']>();
+  let errorCount = 0;
   const statements = parseScript(source.text, (error, skipped) => {
     const { reason, span } = error;
     if (reason === 'keyword-as-name') keywordsUsedAsNames.add(span.value);
     const isConsequence = reason === 'unexpected-token' && keywordsUsedAsNames.has(span.value);
     if (!isConsequence) findings.push(describeParseError(source, error));
-    if (findings.length > MAX_DIAGNOSTIC_COUNT) throw new DiagnosticLimitError(findings);
+    if (++errorCount > MAX_DIAGNOSTIC_COUNT) throw new DiagnosticLimitError(findings);
     for (const { kind, value } of listTokens(source.getText(skipped))) {
       if (kind === 'name') skippedNames.add(String(value));
     }

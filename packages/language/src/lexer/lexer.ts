@@ -30,6 +30,7 @@ const TYPOGRAPHIC_SYMBOLS: Readonly<Record<string, string>> = {
  * the index. No token spans lines, so lexing can start at any line.
  */
 export class Lexer {
+  private readonly lineBreakPattern = /\r\n?|\n/g;
   private lineText = '';
   private lineNumber = 0;
   private lineStart = 0;
@@ -68,13 +69,10 @@ export class Lexer {
   }
 
   private loadLine(start: number, lineNumber: number): void {
-    const lineFeed = this.source.indexOf('\n', start);
-    const text = this.source.slice(start, lineFeed < 0 ? undefined : lineFeed);
-    const carriageReturn = text.indexOf('\r');
-    const isCrlf = lineFeed >= 0 && carriageReturn === text.length - 1;
-    if (carriageReturn >= 0 && !isCrlf) this.nextLineStart = start + carriageReturn + 1;
-    else this.nextLineStart = lineFeed < 0 ? null : lineFeed + 1;
-    this.lineText = carriageReturn < 0 ? text : text.slice(0, carriageReturn);
+    this.lineBreakPattern.lastIndex = start;
+    const lineBreak = this.lineBreakPattern.exec(this.source);
+    this.nextLineStart = lineBreak && this.lineBreakPattern.lastIndex;
+    this.lineText = this.source.slice(start, lineBreak?.index);
     this.lineNumber = lineNumber;
     this.lineStart = start;
     this.index = 0;

@@ -53,6 +53,7 @@ const getIndex = cacheByLocale((locale) => {
   const index = new MiniSearch({
     fields: ['id', 'summary', 'terms'],
     tokenize: (text) => listSignificantWords(text, locale),
+    processTerm: (word) => word,
     searchOptions: { prefix: true, boost: { id: 2 } },
   });
   for (const { id, summary, terms = '' } of getReferenceEntries(locale)) {
