@@ -84,7 +84,9 @@ test('a pinch fetches finer data', async ({ app, account, server }) => {
     await route.fulfill({ response });
   });
 
-  await pinchOpen(app, await getPoint(chart));
+  const center = await getPoint(chart);
+  await pinchOpen(app, center);
+  await pinchOpen(app, center);
 
   await expect.poll(() => Math.min(...bucketWidthsMs)).toBeLessThan(2 * MINUTE_MS);
   await app.unrouteAll({ behavior: 'ignoreErrors' });

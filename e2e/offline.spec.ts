@@ -14,8 +14,11 @@ async function fillCache(app, account) {
   const { board } = await connectTestBoard(account, [TEMP]);
   await app.goto('/devices');
   await pollStorage(app).toContain('variableKey');
-  await board.publishPoints({ key: 'temp', value: 23.75, ts: Date.now() });
-  await pollStorage(app).toContain('23.75');
+  // The app's socket may still be connecting, so the board repeats the value.
+  await expect(async () => {
+    await board.publishPoints({ key: 'temp', value: 23.75, ts: Date.now() });
+    expect(await app.evaluate("localStorage['tinwire.readings']")).toContain('23.75');
+  }).toPass();
 }
 
 async function signOut(app) {

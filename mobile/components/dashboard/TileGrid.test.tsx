@@ -75,7 +75,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  screen.unmount();
   jest.advanceTimersByTime(30_000);
   endSession('requested');
 });

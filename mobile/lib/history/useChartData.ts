@@ -26,7 +26,7 @@ export function useChartData(variable: Variable, overview: RangeHistory, zoom: P
     const drawnRange = resolvePeriod(addPanMargin(zoom ?? wholePeriod), bounds.endTs);
 
     let history = liveOverview;
-    if (detail && detail.startTs <= viewport.startTs) {
+    if (detail && detail.bucketMs < overview.bucketMs && detail.startTs <= viewport.startTs) {
       if (detail.isLive) history = appendReadings(detail, readings);
       else if (detail.endTs >= viewport.endTs) history = detail;
     }
