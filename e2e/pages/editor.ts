@@ -37,6 +37,7 @@ export async function replaceCode(page: Page, content: string): Promise<void> {
 }
 
 export async function expectCode(page: Page, expectedContent: string): Promise<void> {
+  await getCode(page).waitFor();
   const lines = getCode(page).locator('.cm-line');
   await expect.poll(async () => (await lines.allTextContents()).join('\n')).toBe(expectedContent);
 }

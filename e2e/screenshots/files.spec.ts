@@ -59,7 +59,7 @@ test('viewer', async ({ app, account }) => {
   }
 });
 
-test('uploads', async ({ app, account }) => {
+test('uploads', async ({ app, account, server }) => {
   const device = await openFiles(app, account);
   await uploadFile(app, 'log.csv', LOG);
   await app.getByRole('alert').waitFor();
@@ -67,6 +67,8 @@ test('uploads', async ({ app, account }) => {
 
   await app.route('**/files/content?*', () => {});
   await getButton(app, 'Replace').click();
+  const progress = { deviceId: device.id, path: 'log.csv', sentBytes: 39, sizeBytes: LOG.length };
+  server.context.appSockets.publish(account.id, { type: 'upload', ...progress });
   await captureScreen(app, 'files-uploading');
   await getButton(app, 'Cancel').click();
 

@@ -1,9 +1,11 @@
-import { DIFF_MARKERS, useDiffRows, type DiffRow } from '@tinwire/editor';
+import { DIFF_MARKERS, getWrapIndent, useDiffRows, type DiffRow } from '@tinwire/editor';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { applyOpacity, createStyles, spacing } from '../../constants/theme';
 import { CodeText } from '../code/CodeText';
 import { Badge, Button, Card, Text } from '../ui';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const MARKER_COLORS = {
   added: 'statusSuccess',
@@ -59,15 +61,17 @@ function Row({ row }: { row: DiffRow }) {
       </Text>
     );
   }
+  // The indent goes with the marker, so that the wrapped part of a line keeps it.
+  const indent = getWrapIndent(row.text);
   return (
     <View accessible style={[styles.row, styles[row.kind]]}>
       <Text variant="code" color="textSecondary" style={[styles.code, styles.lineNumber]}>
         {row.lineNumber}
       </Text>
       <Text variant="code" color={MARKER_COLORS[row.kind]} style={styles.code}>
-        {DIFF_MARKERS[row.kind]}
+        {DIFF_MARKERS[row.kind].padEnd(1 + indent, NO_BREAK_SPACE)}
       </Text>
-      <CodeText code={row.text} style={[styles.code, styles.text]} />
+      <CodeText code={row.text.slice(indent)} style={[styles.code, styles.text]} />
     </View>
   );
 }

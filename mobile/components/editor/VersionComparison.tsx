@@ -33,11 +33,16 @@ function Comparison({ entry, version }: { entry: ScriptEntry; version: ScriptVer
   return (
     <ComparisonLayout
       buttons={
-        <Button
-          label={t('versions.restore')}
-          disabled={hasEqualContent(version, entry)}
-          onPress={restoreVersion}
-        />
+        <>
+          <Button
+            label={t('versions.restore')}
+            disabled={hasEqualContent(version, entry)}
+            onPress={restoreVersion}
+          />{' '}
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('versions.restoreHint')}
+          </Text>
+        </>
       }
     >
       <Text role="heading" variant="title">
@@ -49,9 +54,6 @@ function Comparison({ entry, version }: { entry: ScriptEntry; version: ScriptVer
         newText={version.content}
         newLabel={t('versions.versionLabel')}
       />
-      <Text variant="caption" color="textSecondary">
-        {t('versions.restoreHint')}
-      </Text>
     </ComparisonLayout>
   );
 }

@@ -22,6 +22,7 @@ export { formatTerminalLine } from './terminal/formatTerminalLine';
 export { SUGGESTED_COMMANDS, useTerminal, type Terminal } from './terminal/useTerminal';
 export { DIFF_MARKERS, type DiffRow } from './text/diffRows';
 export { useDiffRows } from './text/useDiffRows';
+export { getWrapIndent } from './text/wrapIndent';
 export {
   clearWorkspace,
   getWorkspace,

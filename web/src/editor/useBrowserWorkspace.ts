@@ -25,7 +25,7 @@ export function useBrowserWorkspace(): boolean {
   // Tabs share the stored drafts, so each must see the others' edits instead of overwriting them.
   useEffect(() => {
     if (!isOpen) return;
-    const loadEntry = ({ key }: StorageEvent) => void (key && getWorkspace().loadEntry(key));
+    const loadEntry = ({ key }: StorageEvent) => void (key && getWorkspace().reloadEntry(key));
     addEventListener('storage', loadEntry);
     return () => removeEventListener('storage', loadEntry);
   }, [isOpen]);

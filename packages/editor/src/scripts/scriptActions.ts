@@ -38,6 +38,10 @@ export function createCopy(
 
 export function editScript(workspace: Workspace, entry: ScriptEntry, content: string): void {
   const draft = toDraft({ ...entry, content: normalizeLineBreaks(content) });
+  // A view also reports text that it was given. Storing that again could undo another tab's edit.
+  const currentScript = workspace.drafts.getDraft(entry) ?? entry.savedScript;
+  if (currentScript && hasEqualContent(draft, currentScript)) return;
+
   const matchesServer = entry.savedScript && hasEqualContent(draft, entry.savedScript);
   // A queued submission is about to change the server's text.
   if (matchesServer && entry.submissions.length === 0) workspace.drafts.deleteDraft(draft);

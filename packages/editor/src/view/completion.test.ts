@@ -1,16 +1,20 @@
 import { CompletionContext } from '@codemirror/autocomplete';
 import { EditorState } from '@codemirror/state';
 import { expect, test } from 'vitest';
-import { listCompletions } from './completion';
+import { completion, listCompletions } from './completion';
+
+function createState(doc) {
+  return EditorState.create({ doc, selection: { anchor: doc.length }, extensions: completion });
+}
 
 function completeAtEnd(doc) {
-  return listCompletions(new CompletionContext(EditorState.create({ doc }), doc.length, false));
+  return listCompletions(new CompletionContext(createState(doc), doc.length, false));
 }
 
 function acceptOption(doc, label) {
   const { from, to, options } = completeAtEnd(doc);
   const editor = {
-    state: EditorState.create({ doc }),
+    state: createState(doc),
     dispatch: (transaction) => (editor.state = transaction.state),
   };
   const option = options.find((other) => other.label === label);

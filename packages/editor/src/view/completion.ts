@@ -8,7 +8,7 @@ import {
 } from '@codemirror/autocomplete';
 import type { EditorState } from '@codemirror/state';
 import { getArgumentHint, getCompletions, type Completion } from '@tinwire/language';
-import { createExcerpt } from './excerpt';
+import { excerptField, getExcerpt } from './excerpt';
 import type { Hint } from './messages';
 
 const WORD_PATTERN = /^[\p{L}\d_]+$/u;
@@ -37,7 +37,7 @@ function createOption(completion: Completion): HintedOption {
 }
 
 export function listCompletions({ state, pos, explicit }: CompletionContext) {
-  const excerpt = createExcerpt(state.doc, pos);
+  const excerpt = getExcerpt(state);
   const list = getCompletions(excerpt.text, excerpt.offset);
   if (!list) return null;
   const from = list.from - excerpt.offset + pos;
@@ -63,7 +63,7 @@ export function getHint(state: EditorState): Hint | null {
   const option = selectedCompletion(state) as HintedOption | null;
   if (option) return option.hint;
 
-  const { text, offset } = createExcerpt(state.doc, state.selection.main.head);
+  const { text, offset } = getExcerpt(state);
   const call = getArgumentHint(text, offset);
   if (!call) return null;
   const { name, parameters, argumentName, referenceName } = call;
@@ -71,9 +71,12 @@ export function getHint(state: EditorState): Hint | null {
   return { name, parameterNames, argumentName, referenceName };
 }
 
-export const completion = autocompletion({
-  override: [listCompletions],
-  icons: false,
-  // Equally good matches keep the catalog's order, in which the most used come first.
-  compareCompletions: () => 0,
-});
+export const completion = [
+  excerptField,
+  autocompletion({
+    override: [listCompletions],
+    icons: false,
+    // Equally good matches keep the catalog's order, in which the most used come first.
+    compareCompletions: () => 0,
+  }),
+];

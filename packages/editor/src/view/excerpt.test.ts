@@ -1,7 +1,7 @@
-import { Text } from '@codemirror/state';
+import { EditorState } from '@codemirror/state';
 import { getArgumentHint, getCompletions } from '@tinwire/language';
 import { expect, test } from 'vitest';
-import { createExcerpt } from './excerpt';
+import { excerptField, getExcerpt } from './excerpt';
 
 const SCRIPT = `# Wiring
 config
@@ -25,12 +25,15 @@ function report(value, label)
 end
 print(count)`;
 
-const doc = Text.of(SCRIPT.split('\n'));
+function createState(anchor, doc = SCRIPT) {
+  return EditorState.create({ doc, selection: { anchor }, extensions: excerptField });
+}
+
 const positions = Array.from({ length: SCRIPT.length + 1 }, (_, position) => position);
 
 test('an excerpt has the completions of the whole script at every position', () => {
   for (const position of positions) {
-    const { text, offset } = createExcerpt(doc, position);
+    const { text, offset } = getExcerpt(createState(position));
 
     expect(getCompletions(text, offset)?.options).toEqual(
       getCompletions(SCRIPT, position)?.options,
@@ -40,12 +43,24 @@ test('an excerpt has the completions of the whole script at every position', () 
 
 test('an excerpt has the argument hint of the whole script at every position', () => {
   for (const position of positions) {
-    const { text, offset } = createExcerpt(doc, position);
+    const { text, offset } = getExcerpt(createState(position));
 
     expect(getArgumentHint(text, offset)).toEqual(getArgumentHint(SCRIPT, position));
   }
 });
 
 test('an excerpt leaves out the handlers that do not hold the cursor', () => {
-  expect(createExcerpt(doc, SCRIPT.length).text).not.toContain('read_temperature');
+  expect(getExcerpt(createState(SCRIPT.length)).text).not.toContain('read_temperature');
+});
+
+test.each([
+  ['typing', { changes: { from: SCRIPT.length, insert: ' # sum' } }],
+  ['a line break', { changes: { from: SCRIPT.length, insert: '\nlet sum = 0' } }],
+  ['an edit on another line', { changes: { from: SCRIPT.indexOf('count'), insert: 'dis' } }],
+  ['a move to another line', { selection: { anchor: SCRIPT.indexOf('if temp') } }],
+])('an excerpt is up to date after %s', (_description, change) => {
+  const { state } = createState(SCRIPT.length).update(change);
+
+  const newState = createState(state.selection.main.head, state.doc.toString());
+  expect(getExcerpt(state)).toEqual(getExcerpt(newState));
 });

@@ -1,4 +1,4 @@
-import type { Text } from '@codemirror/state';
+import { StateField, type EditorState, type Transaction } from '@codemirror/state';
 import { BLOCK_KEYWORDS, TOP_LEVEL_KEYWORDS } from '@tinwire/language';
 
 const STRUCTURE_KEYWORDS = [...BLOCK_KEYWORDS, ...TOP_LEVEL_KEYWORDS, 'let', 'end'];
@@ -34,23 +34,58 @@ function getDeclaration({ keyword, head }: Section): string {
   return keyword === 'let' || keyword === 'control' ? `${head}\n` : '';
 }
 
-/**
- * The part of a script that completions and hints at `position` depend on: the config block, the
- * statement at the cursor, and the names that the others declare. Reading every token of the
- * largest script would take longer than a frame. `offset` is the cursor's offset in the excerpt.
- */
-export function createExcerpt(doc: Text, position: number) {
-  const source = doc.toString();
+/** The excerpt's text before and after the cursor's line. */
+function readSurroundings(state: EditorState) {
+  const source = state.doc.toString();
+  const line = getCursorLine(state);
   const sections = listSections(source);
-  const cursorSection = sections.findLast(({ from }) => from <= position);
-  let text = '';
-  let offset = 0;
+  let before = '';
+  let after = '';
   sections.forEach((section, index) => {
-    if (section === cursorSection) offset = text.length + position - section.from;
-    const isKept = section === cursorSection || section.keyword === 'config';
-    text += isKept
-      ? source.slice(section.from, sections[index + 1]?.from)
-      : getDeclaration(section);
+    const { from, keyword } = section;
+    const to = sections[index + 1]?.from ?? Infinity;
+    if (from <= line.from && line.from < to) {
+      before += source.slice(from, line.from);
+      after += source.slice(line.to, to);
+      return;
+    }
+    const text = keyword === 'config' ? source.slice(from, to) : getDeclaration(section);
+    if (to <= line.from) before += text;
+    else after += text;
   });
-  return { text, offset };
+  return { before, after };
+}
+
+function getCursorLine({ doc, selection }: EditorState) {
+  return doc.lineAt(selection.main.head);
+}
+
+function staysOnCursorLine({ startState, state, changes }: Transaction): boolean {
+  const { number, from, to } = getCursorLine(startState);
+  let isWithinLine =
+    getCursorLine(state).number === number && state.doc.lines === startState.doc.lines;
+  changes.iterChangedRanges((changeFrom, changeTo) => {
+    if (changeFrom < from || changeTo > to) isWithinLine = false;
+  });
+  return isWithinLine;
+}
+
+export const excerptField = StateField.define({
+  create: readSurroundings,
+  update: (surroundings, transaction) =>
+    staysOnCursorLine(transaction) ? surroundings : readSurroundings(transaction.state),
+});
+
+/**
+ * The part of a script that completions and hints depend on: the config block, the statement at the
+ * cursor, and the names that the others declare. Reading every token of the largest script would
+ * take longer than a frame. `offset` is the cursor's offset in the excerpt.
+ */
+export function getExcerpt(state: EditorState) {
+  const { before, after } = state.field(excerptField);
+  const line = getCursorLine(state);
+  return {
+    text: before + line.text + after,
+    offset: before.length + state.selection.main.head - line.from,
+  };
 }

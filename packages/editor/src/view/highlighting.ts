@@ -1,15 +1,16 @@
 import { RangeSetBuilder } from '@codemirror/state';
 import { Decoration, ViewPlugin, type DecorationSet, type EditorView } from '@codemirror/view';
 import { highlightLine } from '@tinwire/language';
+import { getWrapIndent } from '../text/wrapIndent';
 
 /** The rest of a longer line stays plain, so that one huge line cannot slow typing down. */
 const MAX_HIGHLIGHTED_LENGTH = 2000;
-const MAX_WRAP_INDENT = 12;
 
 /** The theme starts the wrapped part of a line at `--wrap-indent`. */
 function createWrapIndent(lineText: string): Decoration {
-  const indent = Math.min(lineText.length - lineText.trimStart().length, MAX_WRAP_INDENT);
-  return Decoration.line({ attributes: { style: `--wrap-indent: ${indent + 2}ch` } });
+  return Decoration.line({
+    attributes: { style: `--wrap-indent: ${getWrapIndent(lineText) + 2}ch` },
+  });
 }
 
 function highlightViewport({ state: { doc }, viewport }: EditorView): DecorationSet {

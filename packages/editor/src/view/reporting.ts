@@ -4,7 +4,7 @@ import { EditorView, ViewPlugin } from '@codemirror/view';
 import { getHint } from './completion';
 import type { ViewListeners, ViewState } from './messages';
 
-/** A hint scans the whole script, so it waits for a gap between keystrokes. */
+/** A report renders the controls around the view, so it waits for a gap between keystrokes. */
 const STATE_REPORT_DELAY_MS = 80;
 
 function getViewState(state: EditorState): ViewState {

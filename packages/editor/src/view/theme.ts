@@ -43,7 +43,7 @@ function createTextRules(palette: Palette, fontSize: number) {
     },
     '.cm-content ::selection': { backgroundColor: applyOpacity(palette.accent, 0.25) },
     '.cm-snippetField': { backgroundColor: applyOpacity(palette.accent) },
-    '.cm-placeholder': { color: palette.textSecondary },
+    '.cm-placeholder': { color: palette.textSecondary, textIndent: '0' },
     '.cm-gutters': {
       border: 'none',
       color: palette.textSecondary,
@@ -106,7 +106,7 @@ function createPopupRules(palette: Palette) {
     },
     [`${list} > li[aria-selected]`]: {
       color: palette.textPrimary,
-      backgroundColor: applyOpacity(palette.accent, 0.15),
+      backgroundColor: applyOpacity(palette.accent),
     },
     '@media (pointer: coarse)': { [`${list} > li`]: { minHeight: `${MIN_TOUCH_TARGET}px` } },
     '.cm-completionMatchedText': { ...BOLD_FONT, textDecoration: 'none' },

@@ -105,6 +105,15 @@ describe('a draft', () => {
     expect(await fetchEntry()).toMatchObject({ content: 'second', baseRevision: 2 });
   });
 
+  test('is not stored again when its text is unchanged', async () => {
+    await typeContent('draft');
+    const setItem = vi.spyOn(storage, 'setItem');
+
+    await typeContent('draft');
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
   test('follows its script to a new name', async () => {
     await typeContent('draft');
 

@@ -46,11 +46,15 @@ export class Workspace {
   async load(): Promise<void> {
     const storageKeys = await this.options.storage.getAllKeys();
     // One unreadable entry must not lock the user out of the others.
-    await Promise.allSettled(storageKeys.map((storageKey) => this.loadEntry(storageKey)));
+    await Promise.allSettled(
+      this.listMaps().flatMap((map) => storageKeys.map((storageKey) => map.loadEntry(storageKey))),
+    );
   }
 
-  async loadEntry(storageKey: string): Promise<void> {
-    await Promise.all(this.listMaps().map((map) => map.loadEntry(storageKey)));
+  /** Reads an entry that another browser tab changed. Each tab keeps its own open script. */
+  async reloadEntry(storageKey: string): Promise<void> {
+    const sharedMaps = [this.drafts, this.submissions, this.commandHistories];
+    await Promise.all(sharedMaps.map((map) => map.loadEntry(storageKey)));
   }
 
   clear(): void {

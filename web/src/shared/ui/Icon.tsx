@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styles from './Icon.module.css';
 
 interface IconProps {
@@ -6,7 +7,8 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon, size = 18 }: IconProps) {
+/** Memoized, because each render would make the browser parse and paint the markup again. */
+export const Icon = memo(function Icon({ icon, size = 18 }: IconProps) {
   const markup = icon.slice(icon.indexOf('<svg'));
   return (
     <span
@@ -16,4 +18,4 @@ export function Icon({ icon, size = 18 }: IconProps) {
       dangerouslySetInnerHTML={{ __html: markup }}
     />
   );
-}
+});
