@@ -147,3 +147,21 @@ test('a variable that the script no longer publishes can be removed', async ({ a
 
   await expect(app.getByRole('group')).toHaveText([/Humidity/]);
 });
+
+test('a tile that appears behind another section takes its place in the grid', async ({
+  app,
+  account,
+}) => {
+  const { device, board } = await connectTestBoard(account, [TEMP]);
+  await app.goto(device.path);
+  await getTile(app, 'Temp').waitFor();
+  await app.getByRole('tab', { name: 'Terminal' }).click();
+  await board.declareVariables({ key: 'temp' }, { key: 'humidity' });
+  await app.getByText('Humidity').waitFor({ state: 'attached' });
+
+  await app.getByRole('tab', { name: 'Dashboard' }).click();
+
+  await expect
+    .poll(() => getTile(app, 'Humidity').boundingBox())
+    .toMatchObject({ x: 201, width: 173 });
+});

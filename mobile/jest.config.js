@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- this file is CommonJS
 const { transform } = require('jest-expo/jest-preset');
 
 const TRANSFORMED_PACKAGES = [

@@ -28,8 +28,10 @@ export function ChartView({ variable }: { variable: Variable }) {
   const [zoom, setZoom] = useState<Period | null>(null);
   const [heldPoint, setHeldPoint] = useState<HeldPoint>();
   const period = { durationMs: rangeMs ?? millisecondsInDay, endTs: null };
-  const historyQuery = useHistory(variable, period);
-  if (rangeMs === null && historyQuery.data) setRangeMs(fitRange(historyQuery.data));
+  const historyQuery = useHistory(variable, period.durationMs);
+  if (rangeMs === null && historyQuery.data && !historyQuery.isPlaceholderData) {
+    chooseRange(fitRange(historyQuery.data));
+  }
 
   function chooseRange(newRangeMs: number): void {
     setRangeMs(newRangeMs);

@@ -22,7 +22,7 @@ export function useTileState(tile: VariableTile, activity: DeviceActivity) {
   const command = useControlCommand(variable);
   const isPending = command?.status === 'pending';
   const isStale = useIsStale(variable, reading) && activity !== 'unreachable' && !isPending;
-  const isMuted = isStale || activity === 'unreachable' || !variable.declared;
+  const isMuted = isStale || activity !== 'active' || !variable.declared;
   const { icon, color } = getVariableAppearance(variable);
   const value = isPending ? command.value : reading?.value;
 

@@ -58,6 +58,7 @@ export function Sheet(props: SheetProps) {
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      overDragResistanceFactor={0}
       topInset={top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}

@@ -8,7 +8,6 @@ export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { Dot } from './Dot';
 export { EmptyState } from './EmptyState';
-export { ErrorState } from './ErrorState';
 export { FLOATING_BUTTON_CLEARANCE, FloatingActionButton } from './FloatingActionButton';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

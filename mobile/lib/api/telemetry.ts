@@ -1,7 +1,15 @@
-import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { Api } from '@tinwire/client';
 import { lightFormat } from 'date-fns';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { useMemo } from 'react';
 import { getServerTime } from '../clock';
 import { coarsenHistory, type RangeHistory } from '../history/buckets';
 import { resolvePeriod, type Period, type TimeRange } from '../history/period';
@@ -37,15 +45,10 @@ async function fetchHistory(
   return { ...range, ...(await api.request('getHistory', createRequest(variable, range, signal))) };
 }
 
-/** Fetches nothing without a `period`. With `keepsPrevious`, old data stays while new data loads. */
-export function useHistory(
-  variable: VariableAddress,
-  period: Period | null,
-  { keepsPrevious = false } = {},
-) {
+function useHistoryOptions(variable: VariableAddress, period: Period | null) {
   const { api } = useClient();
   const isLive = period?.endTs === null;
-  return useQuery({
+  return queryOptions({
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: getTelemetryKey(variable, 'history', period),
     queryFn: period
@@ -56,8 +59,23 @@ export function useHistory(
       : skipToken,
     staleTime: 0,
     refetchInterval: isLive && HISTORY_REFETCH_INTERVAL_MS,
-    placeholderData: keepsPrevious ? keepPreviousData : undefined,
   });
+}
+
+/** The last `durationMs`. While the last day loads, and offline, a chart tile's data stands in. */
+export function useHistory(variable: VariableAddress, durationMs: number) {
+  const queryClient = useQueryClient();
+  const placeholderData = useMemo(() => {
+    const recent = queryClient.getQueryData<RangeHistory>(getTelemetryKey(variable, 'recent'));
+    if (!recent || durationMs !== LAST_DAY.durationMs) return undefined;
+    return { ...recent, startTs: recent.endTs - durationMs, isLive: true };
+  }, [queryClient, variable, durationMs]);
+  return useQuery({ ...useHistoryOptions(variable, { durationMs, endTs: null }), placeholderData });
+}
+
+/** Fetches nothing without a `period`. The data of the previous one stays until the next has loaded. */
+export function useHistoryDetail(variable: VariableAddress, period: Period | null) {
+  return useQuery({ ...useHistoryOptions(variable, period), placeholderData: keepPreviousData });
 }
 
 /** The last day. If values fill less than half of it, only the time since the first, in more detail. */

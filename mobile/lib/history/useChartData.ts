@@ -1,6 +1,6 @@
 import type { Variable } from '@tinwire/protocol';
 import { useMemo } from 'react';
-import { HISTORY_REFETCH_INTERVAL_MS, useHistory } from '../api/telemetry';
+import { HISTORY_REFETCH_INTERVAL_MS, useHistoryDetail } from '../api/telemetry';
 import { appendReadings, summarizeRange, type RangeHistory } from './buckets';
 import { resolvePeriod, type Period } from './period';
 import { buildSeries } from './series';
@@ -15,7 +15,7 @@ export type ChartData = ReturnType<typeof useChartData>;
 export function useChartData(variable: Variable, overview: RangeHistory, zoom: Period | null) {
   const { staleAfterMs } = variable;
   const readings = useLiveReadings(variable, HISTORY_REFETCH_INTERVAL_MS);
-  const detailQuery = useHistory(variable, zoom && addPanMargin(zoom), { keepsPrevious: true });
+  const detailQuery = useHistoryDetail(variable, zoom && addPanMargin(zoom));
   const detail = zoom && detailQuery.data;
 
   const data = useMemo(() => {
