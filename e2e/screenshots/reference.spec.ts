@@ -9,10 +9,12 @@ test('reference list', async ({ app }) => {
   await app.getByRole('radio', { name: 'Sensors' }).click();
   await captureScreen(app, 'reference-topic');
 
-  await app.getByRole('searchbox').fill('temp');
+  await app.getByRole('searchbox').fill('temperature');
+  await app.getByRole('heading', { name: /results/ }).waitFor();
   await captureScreen(app, 'reference-search');
 
   await app.getByRole('searchbox').fill('bluetooth');
+  await app.getByRole('heading', { name: 'No results' }).waitFor();
   await captureScreen(app, 'reference-no-results');
 });
 

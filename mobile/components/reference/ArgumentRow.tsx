@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { fontSize: fontSize.md },
-  type: { flex: 1, minWidth: 64 },
+  type: { flex: 1, minWidth: 40 },
 });

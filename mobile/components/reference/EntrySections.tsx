@@ -33,7 +33,7 @@ export function SyntaxSection({ entry: { syntax, returns } }: SectionProps) {
   const { t } = useTranslation('reference');
   return (
     <ListGroup title={t('sections.syntax')} footer={returns && t('result', { type: returns })}>
-      <CodeText code={syntax} selectable style={styles.cardText} />
+      <CodeText code={syntax} selectable style={styles.syntax} />
     </ListGroup>
   );
 }
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   summaryRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1 },
   cardText: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  syntax: { padding: spacing.md },
   example: { gap: spacing.sm },
   heading: { paddingHorizontal: spacing.xs },
 });

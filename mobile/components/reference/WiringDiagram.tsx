@@ -24,19 +24,19 @@ export function WiringDiagram({ wiring: { partName, wires } }: { wiring: Wiring 
     <View accessible role="img" aria-label={description} style={styles.diagram}>
       <View style={[styles.module, styles.board]}>
         <Label text={CHIP_NAMES.S3} style={styles.boardName} />
-        {wires.map(({ boardPin }) => (
-          <Label key={boardPin} text={boardPin} style={styles.boardPin} />
+        {wires.map(({ boardPin }, index) => (
+          <Label key={index} text={boardPin} style={styles.boardPin} />
         ))}
       </View>
       <View style={styles.wires}>
-        {wires.map((wire) => (
-          <WireLine key={wire.partPin} wire={wire} />
+        {wires.map((wire, index) => (
+          <WireLine key={index} wire={wire} />
         ))}
       </View>
       <View style={[styles.module, styles.part]}>
         <Label text={partName} style={styles.partName} />
-        {wires.map(({ partPin }) => (
-          <Label key={partPin} text={partPin} />
+        {wires.map(({ partPin }, index) => (
+          <Label key={index} text={partPin} />
         ))}
       </View>
     </View>

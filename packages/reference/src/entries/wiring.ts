@@ -8,6 +8,8 @@ interface Pinout {
   readonly pins: Readonly<Record<string, string>>;
   /** Resistors in series, by the label on the part. */
   readonly resistors?: Readonly<Record<string, string>>;
+  /** A further resistor, from the pin of `argument` to a supply pin of the part. */
+  readonly pull?: { argument: string; partPin: string; resistor: string };
 }
 
 const SUPPLY_KINDS: Readonly<Record<string, Wire['kind']>> = {
@@ -48,12 +50,16 @@ const PINOUTS: Readonly<Record<PeripheralType, Pinout>> = {
   ina219: I2C_MODULE,
   mpu6050: I2C_MODULE,
   max31855: { pins: { ...SUPPLY_3V3, SCK: 'sck', SO: 'miso', CS: 'cs' } },
-  ds18b20: { pins: { VDD: '3V3', GND: 'GND', DQ: 'pin' } },
+  ds18b20: {
+    pins: { VDD: '3V3', GND: 'GND', DQ: 'pin' },
+    pull: { argument: 'pin', partPin: 'VDD', resistor: '4.7 kΩ' },
+  },
   dht22: { pins: { ...SUPPLY_3V3, DATA: 'pin' } },
   hcsr04: {
     partName: 'HC-SR04',
     pins: { ...SUPPLY_5V, TRIG: 'trigger', ECHO: 'echo' },
     resistors: { ECHO: '1 kΩ' },
+    pull: { argument: 'echo', partPin: 'GND', resistor: '2 kΩ' },
   },
   gps: { pins: { ...SUPPLY_3V3, TX: 'rx' } },
   ssd1306: I2C_MODULE,
@@ -81,12 +87,17 @@ export function createWiring(
   declarations: readonly PeripheralDeclaration[],
   note: string,
 ): Wiring {
-  const { partName = type.toUpperCase(), pins, resistors } = PINOUTS[type];
-  const wires = Object.entries(pins).map(([partPin, target]): Wire => {
+  function createWire(target: string, partPin: string, resistor?: string): Wire {
     const kind = SUPPLY_KINDS[target] ?? 'signal';
     const boardPin = kind === 'signal' ? `GPIO ${getPinNumber(declarations, target)}` : target;
-    return { kind, boardPin, partPin, resistor: resistors?.[partPin] };
-  });
+    return { kind, boardPin, partPin, resistor };
+  }
+
+  const { partName = type.toUpperCase(), pins, resistors, pull } = PINOUTS[type];
+  const wires = Object.entries(pins).map(([partPin, target]) =>
+    createWire(target, partPin, resistors?.[partPin]),
+  );
+  if (pull) wires.push(createWire(pull.argument, pull.partPin, pull.resistor));
   return { partName, wires, note };
 }
 

@@ -26,7 +26,7 @@ type ParameterName = Extract<Definition, { parameters: unknown }>['parameters'][
 /** Has a text for each `Name`. A key of the form `owner.name` overrides it for one owner. */
 type SharedTexts<Name extends string> = Record<Name, string> & Record<string, string>;
 
-export interface EntryText {
+interface EntryText {
   summary: string;
   /** Backticks enclose code. */
   details?: string;
