@@ -1,4 +1,4 @@
 /** CodeMirror counts each line break as one character, so its offsets apply only to this form. */
 export function normalizeLineBreaks(text: string): string {
-  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+  return text.replace(/\r\n?/g, '\n');
 }
