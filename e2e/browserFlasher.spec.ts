@@ -33,10 +33,10 @@ test('closing the list of ports gets advice for a computer', async ({ app, serve
   await expect(app.getByText('Install its USB driver')).toBeVisible();
 });
 
-test('a browser without Web Serial is told what to use', async ({ app, server }) => {
-  await removeWebSerial(app);
+test('a browser without Web Serial is told so before sign-in', async ({ page, server }) => {
+  await removeWebSerial(page);
 
-  await app.goto(`${server.url}/flash`);
+  await page.goto(`${server.url}/flash`);
 
-  await expect(getHeading(app, 'This browser cannot use USB')).toBeVisible();
+  await expect(getHeading(page, 'This browser cannot use USB')).toBeVisible();
 });

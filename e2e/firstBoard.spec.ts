@@ -90,6 +90,7 @@ test('a set-up that was left halfway resumes from its card', async ({ app }) => 
 
   await pressButton(app, 'Resume set-up');
   await pressButton(app, 'Connect board');
+  await pressButton(app, 'Only set up Wi-Fi');
   await joinDefaultNetwork(app);
 
   await expect(app).toHaveURL('/devices');

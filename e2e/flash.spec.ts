@@ -18,7 +18,8 @@ test('acceptance 2: a known board keeps its name and stays one device', async ({
   app,
   account,
 }) => {
-  const { id, mac } = await account.createDevice({ name: 'Greenhouse' });
+  const { id, mac } = (await account.addBoard({ name: 'Greenhouse' })).device;
+  await account.takeOffline(id);
   await app.goto('/flash');
 
   await connectBoard(app, { mac });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { DEFAULT_ACCESS_POINT } from '@tinwire/simulator';
 import type { UsbBoardOptions } from '@tinwire/simulator/usb';
 
-export function createMac(): string {
+function createMac(): string {
   return randomBytes(6).toString('hex').toUpperCase();
 }
 

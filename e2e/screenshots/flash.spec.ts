@@ -1,4 +1,4 @@
-import { connectBoard, createMac, getHeading, pressButton } from '../pages/boardSetup';
+import { connectBoard, getHeading, pressButton } from '../pages/boardSetup';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -24,13 +24,21 @@ test('known board', async ({ app, account }) => {
   await captureScreen(app, 'flash-keep-network');
 });
 
+test('unfinished board', async ({ app, account }) => {
+  const { id, mac } = await account.createDevice();
+  await app.goto(`/flash?deviceId=${id}`);
+  await connectBoard(app, { mac });
+  await app.getByText('Known board').waitFor();
+  await captureScreen(app, 'flash-resume');
+});
+
 test('Wi-Fi change', async ({ app, account }) => {
   const device = await account.createDevice({ name: 'Greenhouse' });
   await app.goto(`/flash?deviceId=${device.id}&mode=wifi`);
   await getHeading(app, 'Plug in your board').waitFor();
   await captureScreen(app, 'flash-change-wifi');
 
-  await connectBoard(app, { mac: createMac() });
+  await connectBoard(app);
   await getHeading(app, 'This is another board').waitFor();
   await captureScreen(app, 'flash-different-board');
 });

@@ -3,12 +3,13 @@ import type { Device } from '@tinwire/protocol';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useDevices } from '../../lib/api/devices';
 import { useUser } from '../../lib/api/user';
 import { useServices } from '../../lib/services/services';
 import { NameStep } from '../onboarding/NameStep';
-import { Button, QueryState, Screen, showToast, StackHeader } from '../ui';
+import { Button, ListGroup, QueryState, Screen, showToast, StackHeader, Text } from '../ui';
 import { findHandedOverDevice } from './findHandedOverDevice';
 import { SetupLayout } from './SetupLayout';
 import { StepList } from './StepList';
@@ -56,7 +57,7 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
   const email = useUser().data?.email;
   const accountHint = email && t('handOver.account', { email });
   const steps: Step[] = [
-    { number: 1, status: device ? 'done' : 'active', title: t('handOver.open'), detail: url },
+    { number: 1, status: device ? 'done' : 'active', title: t('handOver.open') },
     {
       number: 2,
       status: device ? 'active' : 'pending',
@@ -94,7 +95,16 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
         </>
       }
     >
+      <ListGroup>
+        <Text selectable variant="headline" color="accent" align="center" style={styles.address}>
+          {url}
+        </Text>
+      </ListGroup>
       <StepList steps={steps} />
     </SetupLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { padding: spacing.lg },
+});

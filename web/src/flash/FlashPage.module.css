@@ -44,6 +44,9 @@
 }
 
 .side summary {
+  display: flex;
+  align-items: center;
+  gap: var(--spacing-md);
   padding: var(--spacing-md) var(--spacing-lg);
   color: var(--color-accent);
   font-weight: 600;

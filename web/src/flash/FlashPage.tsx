@@ -1,8 +1,10 @@
 import { useBoardSetup, type Flasher, type SetupView } from '@tinwire/flasher';
+import { helpCircleOutline } from 'ionicons/icons';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { client } from '../shared/client';
 import { Button } from '../shared/ui/Button';
+import { Icon } from '../shared/ui/Icon';
 import { BoardReview } from './BoardReview';
 import { CredentialsForm } from './CredentialsForm';
 import styles from './FlashPage.module.css';
@@ -49,7 +51,10 @@ export function FlashPage({ flasher }: { flasher: Flasher }) {
         <StepList steps={view.steps} />
         {job.state !== 'failed' && job.state !== 'done' && (
           <details>
-            <summary>{t('help')}</summary>
+            <summary>
+              <Icon icon={helpCircleOutline} size={24} />
+              {t('help')}
+            </summary>
             <TipList tips={view.tips} />
           </details>
         )}

@@ -31,6 +31,12 @@ function applyPortSettings(board: UsbBoard, text: string): Promise<void> {
     : board.setBaudRate(settings.baudRate);
 }
 
+async function terminateSocket(socket: WebSocket | undefined): Promise<void> {
+  if (!socket || socket.readyState === socket.CLOSED) return;
+  socket.terminate();
+  await once(socket, 'close');
+}
+
 /** Binary frames are the serial data. Text frames carry the USB ids out, and port settings in. */
 async function attachSocket(socket: WebSocket, board: UsbBoard): Promise<void> {
   await board.open(ROM_BAUD_RATE, {
@@ -52,6 +58,7 @@ async function attachSocket(socket: WebSocket, board: UsbBoard): Promise<void> {
  */
 export async function startUsbBridge(router: Router, host: string | undefined) {
   const boards = new Map<string, UsbBoard>();
+  const socketsByBoard = new Map<UsbBoard, WebSocket>();
 
   function getBoard(options: UsbBoardOptions): UsbBoard {
     const key = JSON.stringify(options);
@@ -62,7 +69,11 @@ export async function startUsbBridge(router: Router, host: string | undefined) {
 
   async function acceptSocket(socket: WebSocket, url = ''): Promise<void> {
     const query = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
-    await attachSocket(socket, getBoard(usbBoardSchema.parse(query)));
+    const board = getBoard(usbBoardSchema.parse(query));
+    // The socket of a retry can arrive before the previous one has finished closing.
+    await terminateSocket(socketsByBoard.get(board));
+    socketsByBoard.set(board, socket);
+    await attachSocket(socket, board);
   }
 
   const server = new WebSocketServer({ host, port: 0 });

@@ -32,6 +32,7 @@ function getScene({ state, phase, error }: FlashJob): SceneName {
 function getHeadlineKey({ phase, error, knownDevice }: FlashJob, mode: SetupMode) {
   if (error) return `errors.${error}` as const;
   if (phase === 'reviewing' && knownDevice?.connectedAt) return 'headlines.reviewingKnown';
+  if (phase === 'reviewing' && knownDevice) return 'headlines.reviewingUnfinished';
   if (phase === 'done' && mode === 'guide') return 'headlines.naming';
   if (phase === 'downloading') return 'headlines.writing';
   if (phase === 'scanning' || phase === 'joining') return 'headlines.choosingNetwork';

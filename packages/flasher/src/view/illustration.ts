@@ -12,12 +12,12 @@ interface Shape {
 
 /** The board looks the same in both colour schemes. */
 const MATERIALS = {
-  board: '#332E2A',
-  boardEdge: '#57504A',
+  board: '#1F1C19',
+  boardEdge: '#6A6056',
   copper: '#E8A273',
   metal: '#CFC8BE',
   plug: '#B3AA9E',
-  plastic: '#141210',
+  plastic: '#453F39',
   unlit: '#6A6056',
   green: '#5CBF7F',
   red: '#F2615A',

@@ -7,14 +7,13 @@ import { decodeUtf8 } from '../utf8';
 const STEP_NAMES = ['connect', 'detect', 'flash', 'wifi', 'online', 'name'] as const;
 export type StepName = (typeof STEP_NAMES)[number];
 
-export const STEPS_BY_PHASE: Record<Phase, StepName> = {
+const STEPS_BY_PHASE: Record<Exclude<Phase, 'restarting'>, StepName> = {
   idle: 'connect',
   connecting: 'connect',
   detecting: 'detect',
   reviewing: 'flash',
   downloading: 'flash',
   writing: 'flash',
-  restarting: 'wifi',
   scanning: 'wifi',
   choosingNetwork: 'wifi',
   joining: 'wifi',
@@ -33,6 +32,12 @@ export interface Step {
   isBusy?: boolean;
 }
 
+/** The restart ends the flash step, or the detection of a board that needs no build. */
+export function getCurrentStepName({ phase, build }: FlashJob): StepName {
+  if (phase === 'restarting') return build ? 'flash' : 'detect';
+  return STEPS_BY_PHASE[phase];
+}
+
 /** A Wi-Fi change gains the flash step when the board turns out to have no firmware. */
 function listStepNames(job: FlashJob, mode: SetupMode): StepName[] {
   return STEP_NAMES.filter((name) => {
@@ -42,7 +47,7 @@ function listStepNames(job: FlashJob, mode: SetupMode): StepName[] {
 }
 
 function getStatus(name: StepName, job: FlashJob): Step['status'] {
-  const currentName = STEPS_BY_PHASE[job.phase];
+  const currentName = getCurrentStepName(job);
   if (name === currentName) return job.state === 'failed' ? 'failed' : 'active';
   return STEP_NAMES.indexOf(name) < STEP_NAMES.indexOf(currentName) ? 'done' : 'pending';
 }

@@ -1,7 +1,7 @@
 import type en from '../../locales/en.json';
 import type { FailureCode } from '../flashError';
 import type { FlashJob } from '../setup/flashJob';
-import { STEPS_BY_PHASE, type StepName } from './steps';
+import { getCurrentStepName, type StepName } from './steps';
 
 export type TipName = keyof typeof en.tips;
 
@@ -29,6 +29,6 @@ const TIPS_BY_FAILURE: Partial<Record<FailureCode, TipName[]>> = {
 };
 
 /** The remedies for a failed job's error, and otherwise for the usual failures of its step. */
-export function listTipNames({ error, phase }: FlashJob): TipName[] {
-  return error ? (TIPS_BY_FAILURE[error] ?? []) : TIPS_BY_STEP[STEPS_BY_PHASE[phase]];
+export function listTipNames(job: FlashJob): TipName[] {
+  return job.error ? (TIPS_BY_FAILURE[job.error] ?? []) : TIPS_BY_STEP[getCurrentStepName(job)];
 }
