@@ -33,9 +33,16 @@ test('output', async ({ app, account }) => {
   await app.mouse.wheel(0, -5000);
   await getButton(app, 'Latest output').waitFor();
   await captureScreen(app, 'terminal-scrolled-up');
-  await getButton(app, 'Latest output').click();
+});
 
+test('board offline since yesterday', async ({ app, account, server }) => {
+  const { device } = await account.addBoard({ name: 'Greenhouse', script: SCRIPT });
   await account.takeOffline(device.id);
+  await server.context.database.execute(
+    'UPDATE terminal_lines SET ts = ts - 86400000 WHERE device_id = $1',
+    [device.id],
+  );
+  await app.goto(`${device.path}/terminal`);
   await app.getByText('The board is offline').waitFor();
   await captureScreen(app, 'terminal-offline');
 });

@@ -1,6 +1,7 @@
 import { useEditorSession, type ScriptEntry, type Scripts } from '@tinwire/editor';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { openAssistant } from '../../lib/assistant/openAssistant';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
 import { describeError } from '../../lib/errors';
@@ -18,6 +19,9 @@ import { ScriptMenu } from './ScriptMenu';
 import { SymbolRow } from './SymbolRow';
 import { useTypingMode } from './useTypingMode';
 
+/** Below this height, the keyboard and the toolbar together would leave only a few lines of code. */
+const SHORT_SCREEN_HEIGHT = 700;
+
 export function ScriptEditor({ scripts, entry }: { scripts: Scripts; entry: ScriptEntry }) {
   const { t } = useTranslation('editor');
   const device = useCurrentDevice();
@@ -30,6 +34,7 @@ export function ScriptEditor({ scripts, entry }: { scripts: Scripts; entry: Scri
     onCancelError: (error) => showToast(describeError(error), 'error'),
   });
   const { isTyping, startTyping, stopTyping } = useTypingMode(session);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 
   useSocketEvent('deploy', ({ scriptId, state }) => {
     if (scriptId !== entry.savedScript?.id) return;
@@ -61,16 +66,18 @@ export function ScriptEditor({ scripts, entry }: { scripts: Scripts; entry: Scri
       }
     >
       {!isTyping && <OfflineBanner message={t('offline')} />}
-      <EditorToolbar
-        canSave={session.canSave}
-        canSend={session.canSend}
-        onCheck={checkScript}
-        onSave={session.saveScript}
-        onAskAssistant={() =>
-          openAssistant({ deviceId: device.id, filename: entry.filename, script: entry.content })
-        }
-        onSend={sendScript}
-      />
+      {!(isTyping && isShortScreen) && (
+        <EditorToolbar
+          canSave={session.canSave}
+          canSend={session.canSend}
+          onCheck={checkScript}
+          onSave={session.saveScript}
+          onAskAssistant={() =>
+            openAssistant({ deviceId: device.id, filename: entry.filename, script: entry.content })
+          }
+          onSend={sendScript}
+        />
+      )}
       <CodeArea session={session} onFocus={startTyping} />
       <ProblemPanel key={String(isTyping)} session={session} startsExpanded={!isTyping} />
       <EditorFooter session={session} isTyping={isTyping} />

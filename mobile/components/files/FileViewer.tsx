@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { createJpegUri, decodeText, getFileKind } from '../../lib/files/fileContent';
+import { createJpegUri, decodeText, getFileKind, splitRows } from '../../lib/files/fileContent';
 import { Card, EmptyState, Text } from '../ui';
 
 interface FileViewerProps {
@@ -45,7 +45,10 @@ function Picture({ path, content }: FileViewerProps) {
 
 function TextLines({ content }: { content: Uint8Array }) {
   const { t } = useTranslation('files');
-  const lines = useMemo(() => decodeText(content)?.split(/\r\n?|\n/), [content]);
+  const lines = useMemo(() => {
+    const text = decodeText(content);
+    return text === null ? null : splitRows(text);
+  }, [content]);
   if (!lines) return <UnreadableFile reason={t('viewer.notText')} />;
   return (
     <Card padded={false} style={styles.page}>

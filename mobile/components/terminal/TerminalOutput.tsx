@@ -1,4 +1,4 @@
-import { formatTerminalLine, type Terminal } from '@tinwire/editor';
+import { formatDayHeading, formatTerminalLine, type Terminal } from '@tinwire/editor';
 import type { TerminalLine } from '@tinwire/protocol';
 import { terminalColors } from '@tinwire/theme';
 import { memo, useEffect, useRef } from 'react';
@@ -46,8 +46,8 @@ export function TerminalOutput({ output }: { output: Terminal['output'] }) {
         onLayout={followOutput}
         contentContainerStyle={styles.lines}
       >
-        {lines.map((line) => (
-          <OutputLine key={line.id} line={line} />
+        {lines.map((line, index) => (
+          <OutputLine key={line.id} line={line} previousTs={lines[index - 1]?.ts} />
         ))}
       </ScrollView>
       {!isFollowing && (
@@ -63,18 +63,32 @@ export function TerminalOutput({ output }: { output: Terminal['output'] }) {
   );
 }
 
-const OutputLine = memo(function OutputLine({ line }: { line: TerminalLine }) {
+interface OutputLineProps {
+  line: TerminalLine;
+  previousTs: number | undefined;
+}
+
+const OutputLine = memo(function OutputLine({ line, previousTs }: OutputLineProps) {
   const { t } = useTranslation('terminal');
-  const { time, text, color } = formatTerminalLine(line, t, useLocale());
+  const locale = useLocale();
+  const { time, text, color } = formatTerminalLine(line, t, locale);
+  const dayHeading = formatDayHeading(line.ts, previousTs, locale);
   return (
-    <View style={styles.line}>
-      <Text variant="code" style={[styles.code, styles.muted]}>
-        {time}
-      </Text>
-      <Text selectable variant="code" style={[styles.code, styles.fill, { color }]}>
-        {text}
-      </Text>
-    </View>
+    <>
+      {dayHeading !== null && (
+        <Text variant="footnote" align="center" style={[styles.muted, styles.dayHeading]}>
+          {dayHeading}
+        </Text>
+      )}
+      <View style={styles.line}>
+        <Text variant="code" style={[styles.code, styles.muted]}>
+          {time}
+        </Text>
+        <Text selectable variant="code" style={[styles.code, styles.fill, { color }]}>
+          {text}
+        </Text>
+      </View>
+    </>
   );
 });
 
@@ -83,6 +97,7 @@ const styles = StyleSheet.create({
   lines: { padding: spacing.md + 2 },
   line: { flexDirection: 'row', gap: spacing.sm + 2 },
   code: { fontSize: 12, lineHeight: 21 },
+  dayHeading: { paddingVertical: spacing.xs },
   muted: { color: terminalColors.timestamp },
   empty: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
   emptyTitle: { color: terminalColors.output },

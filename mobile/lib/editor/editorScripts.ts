@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { showToast } from '../stores/toast';
 
-export function showEditor(deviceId: string): void {
+function showEditor(deviceId: string): void {
   router.navigate(`/devices/${deviceId}/editor`);
 }
 

@@ -31,6 +31,11 @@ export function decodeText(bytes: Uint8Array): string | null {
   }
 }
 
+/** A very long line becomes several rows, because a phone lays out each row as a whole. */
+export function splitRows(text: string): string[] {
+  return text.split(/\r\n?|\n/).flatMap((line) => line.match(/.{1,2000}/gsu) ?? '');
+}
+
 export function createJpegUri(bytes: Uint8Array): string {
   const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
   return `data:image/jpeg;base64,${btoa(binary)}`;

@@ -18,7 +18,7 @@ export { useScripts, type Scripts } from './scripts/useScripts';
 export type { HintDescription } from './session/describeHint';
 export { findMainProblem, type Problem } from './session/problems';
 export { useEditorSession, type EditorSession } from './session/useEditorSession';
-export { formatTerminalLine } from './terminal/formatTerminalLine';
+export { formatDayHeading, formatTerminalLine } from './terminal/formatTerminalLine';
 export { SUGGESTED_COMMANDS, useTerminal, type Terminal } from './terminal/useTerminal';
 export { DIFF_MARKERS, type DiffRow } from './text/diffRows';
 export { useDiffRows } from './text/useDiffRows';

@@ -23,3 +23,10 @@ export function formatTerminalLine(line: TerminalLine, t: TFunction<'terminal'>,
     color: line.isError ? terminalColors.error : DIRECTION_COLORS[line.direction],
   };
 }
+
+/** Lines show only their time, so a line of another day than the one before it gets its date. */
+export function formatDayHeading(ts: number, previousTs: number | undefined, locale: Locale) {
+  const date = new Date(ts);
+  if (date.toDateString() === new Date(previousTs ?? Date.now()).toDateString()) return null;
+  return date.toLocaleDateString(locale, { weekday: 'long', month: 'long', day: 'numeric' });
+}

@@ -14,6 +14,7 @@ import {
 import { EditorState, Prec } from '@codemirror/state';
 import {
   EditorView,
+  gutters,
   highlightActiveLine,
   highlightActiveLineGutter,
   keymap,
@@ -54,6 +55,7 @@ const cursorVisibility = ViewPlugin.define((view) => {
 export const tinExtensions = [
   EditorState.languageData.of(() => [LANGUAGE_DATA]),
   EditorView.lineWrapping,
+  gutters({ fixed: false }),
   lineNumbers(),
   highlightActiveLine(),
   highlightActiveLineGutter(),

@@ -1,6 +1,6 @@
 // On a phone these values cross the bridge to a web view, so all of them are JSON.
 
-export type ProblemMark = {
+type ProblemMark = {
   from: number;
   to: number;
   severity: 'error' | 'warning';

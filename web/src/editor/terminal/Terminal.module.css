@@ -46,6 +46,11 @@
     overflow-anchor: none;
   }
 
+  p {
+    padding: var(--spacing-xs);
+    text-align: center;
+  }
+
   pre {
     display: grid;
     grid-template-columns: auto minmax(0, 1fr);

@@ -1,4 +1,4 @@
-import { formatTerminalLine, type Terminal } from '@tinwire/editor';
+import { formatDayHeading, formatTerminalLine, type Terminal } from '@tinwire/editor';
 import type { TerminalLine } from '@tinwire/protocol';
 import { arrowDown } from 'ionicons/icons';
 import { memo, useLayoutEffect, useRef } from 'react';
@@ -34,8 +34,8 @@ export function TerminalOutput({ output }: { output: Terminal['output'] }) {
           output.handleScroll(log.scrollTop, log.scrollHeight - log.clientHeight)
         }
       >
-        {lines.map((line) => (
-          <OutputLine key={line.id} line={line} />
+        {lines.map((line, index) => (
+          <OutputLine key={line.id} line={line} previousTs={lines[index - 1]?.ts} />
         ))}
       </div>
       {!isFollowing && (
@@ -50,13 +50,23 @@ export function TerminalOutput({ output }: { output: Terminal['output'] }) {
   );
 }
 
-const OutputLine = memo(function OutputLine({ line }: { line: TerminalLine }) {
+interface OutputLineProps {
+  line: TerminalLine;
+  previousTs: number | undefined;
+}
+
+const OutputLine = memo(function OutputLine({ line, previousTs }: OutputLineProps) {
   const { t } = useTranslation('terminal');
-  const { time, text, color } = formatTerminalLine(line, t, useLocale());
+  const locale = useLocale();
+  const { time, text, color } = formatTerminalLine(line, t, locale);
+  const dayHeading = formatDayHeading(line.ts, previousTs, locale);
   return (
-    <pre>
-      <time>{time}</time>
-      <span style={{ color }}>{text}</span>
-    </pre>
+    <>
+      {dayHeading !== null && <p>{dayHeading}</p>}
+      <pre>
+        <time>{time}</time>
+        <span style={{ color }}>{text}</span>
+      </pre>
+    </>
   );
 });
