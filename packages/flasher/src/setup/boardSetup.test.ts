@@ -159,7 +159,7 @@ describe.concurrent('leaving halfway', () => {
     expect(setup.store.getState().device).toMatchObject({ id: device.id, status: 'online' });
   });
 
-  test.for(['reviewing', 'writing', 'choosingNetwork'])(
+  test.for(['downloading', 'writing', 'choosingNetwork'])(
     'in phase %s lets a known board reconnect',
     async (phase, { bench }) => {
       const { connectedAt } = await bench.completeSetup();
