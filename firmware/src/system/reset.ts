@@ -1,0 +1,18 @@
+import type { KeyValueStore, ResetReason } from '@tinwire/device-runtime';
+import { system } from '../bindings';
+
+// XS restarts the chip when it runs out of memory or meets an uncaught exception. The chip reports
+// that as a software reset, so a deliberate one leaves this key behind.
+const REBOOT_KEY = 'isRebooting';
+
+export function reboot(store: KeyValueStore): void {
+  store.set(REBOOT_KEY, 'true');
+  system.restartChip();
+}
+
+export function takeResetReason(store: KeyValueStore): ResetReason {
+  const wasDeliberate = store.get(REBOOT_KEY) !== null;
+  store.remove(REBOOT_KEY);
+  const reason = system.getChipResetReason();
+  return reason === 'software' && !wasDeliberate ? 'crash' : reason;
+}
