@@ -33,13 +33,20 @@ const environmentSchema = z.object({
 export type Config = z.infer<typeof environmentSchema>;
 
 /** Validates the settings. An empty variable counts as unset, and no error quotes a value. */
-export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+export function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
   const entries = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,
   ]);
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(entries));
+  const { data, error } = schema.safeParse(Object.fromEntries(entries));
   if (!error) return data;
   const problems = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   throw new Error(`Invalid settings. ${problems.join('. ')}`);
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(environmentSchema, environment);
 }

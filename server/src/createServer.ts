@@ -4,6 +4,8 @@ import type { Mailer } from './account/mailer';
 import { registerAccountRoutes } from './account/routes';
 import { AlertRecorder } from './alerts/alertRecorder';
 import { registerAlerts } from './alerts/registerAlerts';
+import type { LanguageModel } from './assistant/model/languageModel';
+import { registerAssistantRoutes } from './assistant/routes';
 import { registerAuth } from './auth/registerAuth';
 import { createContext, type ServerSettings } from './context';
 import { registerDeviceRoutes } from './devices/routes';
@@ -34,6 +36,8 @@ export interface ServerDependencies {
   mailer?: Mailer;
   /** A platform without a sender gets no push. Its alerts are still logged. */
   pushSenders?: PushSenders;
+  /** Without one, the assistant answers from the reference. */
+  languageModel?: LanguageModel;
 }
 
 /** Assembles the server on a migrated database. Nothing connects before `listen`. */
@@ -55,6 +59,7 @@ export function createServer(dependencies: ServerDependencies): Server {
   registerAlerts(context, alerts);
   registerPushRoutes(context, pushSenders);
   registerFirmware(context);
+  registerAssistantRoutes(context, dependencies.languageModel);
   context.router.use(createWebRouter(WEB_DIRECTORY));
   return createLifecycle(context);
 }

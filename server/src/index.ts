@@ -1,6 +1,7 @@
 export type { Mailer } from './account/mailer';
 export { createUser, findUserByEmail } from './account/queries';
 export { insertAlert } from './alerts/queries';
+export { loadLanguageModel } from './assistant/model/config';
 export type { ServerContext } from './context';
 export { createServer, type ServerDependencies } from './createServer';
 export type { Database } from './database/database';

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createSmtpMailer } from './account/mailer';
+import { loadLanguageModel } from './assistant/model/config';
 import { parseConfig, type Config } from './config';
 import { createServer, type ServerDependencies } from './createServer';
 import { startMetricsServer } from './metrics/metricsServer';
@@ -27,6 +28,7 @@ function createDependencies(config: Config): ServerDependencies {
     logger,
     mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, mailSender) : undefined,
     pushSenders: loadPushSenders(process.env),
+    languageModel: loadLanguageModel(process.env),
   };
 }
 

@@ -1,3 +1,4 @@
+export { FAULTY_REPLIES, startScriptedModel, type ScriptedModel } from './assistant/scriptedModel';
 export { createSimulatedBuild, writeSimulatedFirmware } from './firmware/simulatedFirmware';
 export { startFakeFcm } from './push/fakeFcm';
 export { seedDevices } from './seed/seedDevices';

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { Mailer } from '@tinwire/server';
+import { loadLanguageModel, type Mailer } from '@tinwire/server';
 import { DEFAULT_ACCESS_POINT } from '@tinwire/simulator';
 import { build } from 'vite';
 import { readDevSettings } from './devSettings';
@@ -31,7 +31,8 @@ const { previewPort, ...settings } = readDevSettings(process.env);
 const { remedy } = await prepareDatabase(settings.databaseUrl);
 if (remedy) exitWithMessage(remedy);
 
-const server = await startDevServer({ ...settings, mailer: consoleMailer }).catch(
+const languageModel = loadLanguageModel(process.env);
+const server = await startDevServer({ ...settings, mailer: consoleMailer, languageModel }).catch(
   (error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     exitWithMessage(`Port ${settings.port} is in use. Stop that program, or set PORT in .env.`);

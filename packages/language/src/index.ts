@@ -6,6 +6,7 @@ export { PERIPHERALS, type PeripheralType } from './catalog/peripherals';
 export type * from './catalog/types';
 export { applyQuickFixes } from './checker/applyQuickFixes';
 export { checkScript } from './checker/checkScript';
+export { CHIP_PROFILES } from './checker/chips';
 export { applyEdits } from './checker/diagnostic';
 export type { Diagnostic, DiagnosticKey, QuickFix, TextEdit } from './checker/diagnostic';
 export { adaptPins } from './editing/adaptPins';

@@ -13,6 +13,8 @@ export const exampleSchema = z.object({
   category: z.string(),
   title: localizedTextSchema,
   summary: localizedTextSchema,
+  /** The words by which the assistant finds the example. */
+  terms: localizedTextSchema,
   source: z.string(),
 });
 export type Example = z.infer<typeof exampleSchema>;

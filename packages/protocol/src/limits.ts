@@ -37,3 +37,6 @@ export const TERMINAL_LINE_COUNT = 500;
 export const MAX_TERMINAL_TEXT_LENGTH = 1_000;
 export const MAX_ALERT_MESSAGE_LENGTH = 256;
 export const MAX_ASSISTANT_TEXT_LENGTH = 4_000;
+export const ASSISTANT_TIMEOUT_MS = 30_000;
+/** The stored history of one user: 50 questions with their answers. */
+export const CHAT_MESSAGE_COUNT = 100;

@@ -1,5 +1,7 @@
+export { adaptExample } from './adaptExample';
+export { cacheByLocale } from './entries/cacheByLocale';
 export { describeReference, findReferenceEntry, getReferenceEntries } from './entries/lookup';
-export { searchReference } from './entries/search';
+export { listAliases, searchReference } from './entries/search';
 export type * from './entries/types';
 export { formatAlert } from './messages/formatAlert';
 export { formatMessage } from './messages/formatMessage';

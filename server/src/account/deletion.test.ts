@@ -52,6 +52,7 @@ async function fillDeviceTables() {
   await board.sendAndWaitForAck(createAlertFrame());
   await board.publishPoints({ key: 'temp', value: 1, ts: Date.now() + DAY_MS });
   await rollUpPoints(server.database);
+  await user.request('POST', '/assistant', { mode: 'fix', text: 'Fix it', deviceId: device.id });
   await server.database.execute(
     "INSERT INTO firmware_updates VALUES ($1, 'done', '1.0.0', '1.1.0', 100, NULL, 0)",
     [device.id],
@@ -90,6 +91,8 @@ test("deleting a board leaves only the account's own rows", async () => {
 });
 
 test('deleting an account leaves no row in any table', async () => {
+  await user.request('POST', '/assistant', { mode: 'explain', text: 'sleep' });
+
   await user.request('DELETE', '/me');
 
   await expect.poll(listFilledTables).toEqual([]);

@@ -1,5 +1,5 @@
-import { adaptPins } from '@tinwire/language';
-import { CHIP_NAMES, type Chip, type Example } from '@tinwire/protocol';
+import type { Chip, Example } from '@tinwire/protocol';
+import { adaptExample } from '@tinwire/reference';
 import { createUniqueFilename } from './filenames';
 
 const BLANK_SCRIPT_NAME = 'script';
@@ -8,9 +8,7 @@ const BLANK_SCRIPT_NAME = 'script';
 export type Template = Example | null;
 
 export function createTemplateContent(template: Template, chip: Chip): string {
-  if (!template) return '';
-  // The opening comment names the chip that the pins are for.
-  return adaptPins(template.source, chip).replace(CHIP_NAMES[template.chip], CHIP_NAMES[chip]);
+  return template ? adaptExample(template, chip) : '';
 }
 
 export function suggestFilename(template: Template, existingFilenames: string[]): string {

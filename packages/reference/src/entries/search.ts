@@ -26,6 +26,10 @@ const ALIASES: Readonly<Record<string, string>> = {
   virtualwrite: 'publish_value',
 };
 
+export function listAliases(id: string): string[] {
+  return Object.keys(ALIASES).filter((alias) => ALIASES[alias] === id);
+}
+
 /** Splits `text` into lower-case words without accents. */
 function splitWords(text: string): string[] {
   const plainText = text
@@ -46,10 +50,6 @@ function listSignificantWords(text: string, locale: Locale): string[] {
 }
 
 const getIndex = cacheByLocale((locale) => {
-  const aliasesById = new Map<string, string>();
-  for (const [alias, id] of Object.entries(ALIASES)) {
-    aliasesById.set(id, `${aliasesById.get(id) ?? ''} ${alias}`);
-  }
   const index = new MiniSearch({
     fields: ['id', 'summary', 'terms'],
     tokenize: (text) => listSignificantWords(text, locale),
@@ -57,7 +57,7 @@ const getIndex = cacheByLocale((locale) => {
     searchOptions: { prefix: true, boost: { id: 2 } },
   });
   for (const { id, summary, terms = '' } of getReferenceEntries(locale)) {
-    index.add({ id, summary, terms: terms + (aliasesById.get(id) ?? '') });
+    index.add({ id, summary, terms: [terms, ...listAliases(id)].join(' ') });
   }
   return index;
 });

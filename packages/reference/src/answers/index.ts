@@ -1,0 +1,2 @@
+export { findPastedScript, isScriptBlock } from './codeBlocks';
+export { listAnswerCommands, verifyAnswer, type Verification } from './verifyAnswer';

@@ -1,0 +1,80 @@
+import type { AssistantTexts } from './en';
+
+export const es: AssistantTexts = {
+  stopWords:
+    'placa esp32 tin pin pines script codigo programa escribe haz crea quiero necesito favor ayuda explica explicame dime funciona significa sirve medir mide leer sensor telefono movil funcionan',
+  entryTerms: {
+    alert: 'alarma alerta notificación temperatura acuario',
+    at: 'atardecer amanecer anochecer lámpara luz',
+    is_time_between: 'temporizador horario lámpara luz mañana',
+    format_time: 'reloj fecha hora',
+    fetch_json: 'api precio bitcoin',
+    save_value: 'recordar conservar reinicio',
+    counter: 'pulsos lluvia',
+    relay: 'relé bomba lámpara luz enchufe seguro',
+    pwm: 'atenuar regular brillo led',
+    servo: 'servo alimentar comedero trampilla',
+    input: 'movimiento presencia intruso',
+    ds18b20: 'temperatura piscina acuario',
+    sht3x: 'humedad moho',
+    bme280: 'estación meteorológica presión',
+    ina219: 'corriente consumo potencia',
+    hcsr04: 'distancia aparcar',
+    ssd1306: 'pantalla oled',
+    buzzer: 'pitido melodía',
+  },
+  labelled: (label, text) => `${label}: ${text}`,
+  atLine: (line, text) => `Línea ${line}: ${text}`,
+  omitted: (count) => `… y ${count} más`,
+  seeAlso: 'Ver también',
+  notInReference: (names) => `La referencia no tiene nada sobre ${names}.`,
+  noScript: 'No hay ningún script que revisar. Pega uno aquí o elige una placa que tenga uno.',
+  write: {
+    closest: (title) => `El ejemplo más parecido es ${title}.`,
+    notTailored: (chip) =>
+      `Está listo para un ${chip}, pero no usa los pines ni los números de tu pregunta.`,
+    deleteParts: 'Borra las líneas de los componentes que no tengas.',
+    unsupported: 'No funciona en tu placa.',
+    noMatch:
+      'Ningún ejemplo se parece a eso. Nombra el componente, como DS18B20, relé o servo, o di qué quieres medir o encender.',
+    adjust: 'Líneas que ajustar',
+    adjustments: {
+      pins: 'los pines que conectaste',
+      alert: 'cuándo avisarte, y el mensaje',
+      location: 'tus coordenadas',
+      url: 'tu dirección web',
+      time: 'la hora',
+      threshold: 'el umbral',
+      range: 'el valor inicial y el rango del deslizador',
+      text: 'el texto',
+    },
+  },
+  explain: {
+    scriptWords: ['script', 'codigo', 'programa', 'esto'],
+    noMatch:
+      'Ninguna entrada de la referencia coincide. Nombra un comando o un componente, como `alert` o `relay`, o pega un script.',
+    closest: 'Esta es la entrada más parecida de la referencia.',
+    optional: 'opcional',
+    arguments: 'Argumentos',
+    result: 'Resultado',
+    members: 'Comandos y eventos',
+    wiring: 'Cableado',
+    walkthrough: 'Esto es lo que hace el script, de arriba abajo.',
+    fromLine: (line) => `Desde la línea ${line}`,
+    ownFunction: 'Llama a una función por su nombre',
+    assignment: 'Da un valor nuevo a la variable',
+    unreadable: 'El script tiene errores que impiden leerlo. Prueba primero con «Corregir».',
+  },
+  fix: {
+    applied: 'Correcciones',
+    remaining: 'Para que lo revises',
+    deviceErrors: 'Últimos avisos de la placa',
+    rewire: 'Un pin ha cambiado. Mueve su cable antes de enviar el script.',
+    tooLong:
+      'El script es demasiado largo para mostrarlo aquí. El editor ofrece cada corrección en su lista de problemas.',
+    noQuickFix: 'La comprobación no tiene una corrección automática para este script.',
+    noErrors: 'La comprobación no encuentra errores en el script.',
+    debuggingAdvice:
+      'No puede saber si el script hace lo que querías. Añade `print(valor)` donde tengas dudas y mira el terminal.',
+  },
+};

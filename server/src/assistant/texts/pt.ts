@@ -1,0 +1,80 @@
+import type { AssistantTexts } from './en';
+
+export const pt: AssistantTexts = {
+  stopWords:
+    'placa esp32 tin pino pinos script codigo programa escreva faca faz fazer crie quero preciso favor ajuda explique explica diga usar uso funciona significa serve cada medir meca ler sensor celular funcionam',
+  entryTerms: {
+    alert: 'alarme alerta notificação temperatura aquário',
+    at: 'sol anoitecer amanhecer lâmpada luz',
+    is_time_between: 'temporizador horário lâmpada luz manhã',
+    format_time: 'relógio data hora',
+    fetch_json: 'api preço cotação bitcoin',
+    save_value: 'lembrar manter reinício',
+    counter: 'pulsos chuva',
+    relay: 'relé bomba lâmpada luz tomada seguro',
+    pwm: 'dimerizar regular brilho led',
+    servo: 'servo alimentar alimentador portinhola',
+    input: 'movimento presença intruso',
+    ds18b20: 'temperatura piscina aquário',
+    sht3x: 'umidade mofo',
+    bme280: 'estação meteorológica pressão',
+    ina219: 'corrente consumo potência',
+    hcsr04: 'distância estacionar',
+    ssd1306: 'tela display oled',
+    buzzer: 'bipe melodia',
+  },
+  labelled: (label, text) => `${label}: ${text}`,
+  atLine: (line, text) => `Linha ${line}: ${text}`,
+  omitted: (count) => `… e mais ${count}`,
+  seeAlso: 'Veja também',
+  notInReference: (names) => `A referência não tem nada sobre ${names}.`,
+  noScript: 'Não há script para analisar. Cole um aqui ou escolha uma placa que tenha um.',
+  write: {
+    closest: (title) => `O exemplo mais próximo é ${title}.`,
+    notTailored: (chip) =>
+      `Ele está pronto para um ${chip}, mas não usa os pinos nem os números da sua pergunta.`,
+    deleteParts: 'Apague as linhas dos componentes que você não tem.',
+    unsupported: 'Ele não roda na sua placa.',
+    noMatch:
+      'Nenhum exemplo se aproxima disso. Cite o componente, como DS18B20, relé ou servo, ou diga o que medir ou ligar.',
+    adjust: 'Linhas para ajustar',
+    adjustments: {
+      pins: 'os pinos que você ligou',
+      alert: 'quando avisar, e a mensagem',
+      location: 'suas coordenadas',
+      url: 'seu endereço web',
+      time: 'o horário',
+      threshold: 'o limite',
+      range: 'o valor inicial e a faixa do controle',
+      text: 'o texto',
+    },
+  },
+  explain: {
+    scriptWords: ['script', 'codigo', 'programa', 'isto', 'isso'],
+    noMatch:
+      'Nenhum item da referência corresponde. Cite um comando ou um componente, como `alert` ou `relay`, ou cole um script.',
+    closest: 'Este é o item mais próximo na referência.',
+    optional: 'opcional',
+    arguments: 'Argumentos',
+    result: 'Resultado',
+    members: 'Comandos e eventos',
+    wiring: 'Ligação',
+    walkthrough: 'Isto é o que o script faz, de cima para baixo.',
+    fromLine: (line) => `A partir da linha ${line}`,
+    ownFunction: 'Chama uma função pelo nome',
+    assignment: 'Dá um novo valor à variável',
+    unreadable: 'O script tem erros que impedem a leitura. Tente primeiro “Corrigir”.',
+  },
+  fix: {
+    applied: 'Correções',
+    remaining: 'Para você conferir',
+    deviceErrors: 'Últimos avisos da placa',
+    rewire: 'Um pino mudou. Mude o fio de lugar antes de enviar o script.',
+    tooLong:
+      'O script é longo demais para aparecer aqui. O editor oferece cada correção na lista de problemas.',
+    noQuickFix: 'A verificação não tem correção automática para este script.',
+    noErrors: 'A verificação não encontra erros no script.',
+    debuggingAdvice:
+      'Ela não sabe se o script faz o que você queria. Adicione `print(valor)` onde tiver dúvida e acompanhe o terminal.',
+  },
+};
