@@ -1,6 +1,9 @@
+import type { AssistantMode, Device } from '@tinwire/protocol';
 import { router } from 'expo-router';
-import { create } from 'zustand';
-import { subscribeToSignOut } from '../auth/session';
+import { DEVICES_KEY } from '../api/devices';
+import { queryClient } from '../api/queryClient';
+import { updateComposer } from './composer';
+import { countErrors, getOpenScriptKey } from './openScript';
 
 /** The script that was open when the user pressed "Ask assistant". */
 interface EditorContext {
@@ -9,13 +12,15 @@ interface EditorContext {
   script: string;
 }
 
-export const useEditorContextStore = create<{ context: EditorContext | null }>(() => ({
-  context: null,
-}));
-
-export function openAssistant(context: EditorContext): void {
-  useEditorContextStore.setState({ context });
-  router.dismissTo('/assistant');
+function selectMode({ deviceId, script }: EditorContext): AssistantMode {
+  if (script.trim() === '') return 'write';
+  const device = queryClient.getQueryData<Device[]>(DEVICES_KEY)?.find(({ id }) => id === deviceId);
+  return device && countErrors(script, device.chip) > 0 ? 'fix' : 'explain';
 }
 
-subscribeToSignOut(() => useEditorContextStore.setState({ context: null }));
+export function openAssistant(context: EditorContext): void {
+  const { deviceId, filename, script } = context;
+  queryClient.setQueryData(getOpenScriptKey(deviceId), { deviceId, filename, content: script });
+  updateComposer({ deviceId, mode: selectMode(context) });
+  router.dismissTo('/assistant');
+}

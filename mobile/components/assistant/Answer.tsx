@@ -1,0 +1,58 @@
+import { isScriptBlock } from '@tinwire/reference/answers';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import type { Exchange } from '../../lib/api/assistant';
+import { useSelectedDevice } from '../../lib/assistant/useSelectedDevice';
+import { CodeBlock } from '../code/CodeBlock';
+import { Icon, Text } from '../ui';
+import { Markdown } from './Markdown';
+import { useInsertion } from './useInsertion';
+import { VerificationStatus } from './VerificationStatus';
+
+export function Answer({ exchange }: { exchange: Exchange }) {
+  const { t } = useTranslation('assistant');
+  const { answer } = exchange;
+  const selectedDevice = useSelectedDevice();
+  const { insertScript, sheet } = useInsertion(exchange, answer.deviceId ?? selectedDevice?.id);
+
+  const renderCode = useCallback(
+    (code: string, language?: string) => {
+      const onPress = () => void insertScript(code);
+      const action = { label: t('insert.action'), icon: 'code-slash', onPress } as const;
+      return <CodeBlock code={code} action={isScriptBlock(code, language) ? action : undefined} />;
+    },
+    [insertScript, t],
+  );
+
+  return (
+    <View role="article" aria-label={t('answer.label')} style={styles.answer}>
+      <Markdown text={answer.text} renderCode={renderCode} />
+      <View style={styles.footer}>
+        <VerificationStatus answer={answer} />
+        {answer.source === 'reference' && (
+          <View style={styles.source}>
+            <Icon name="book-outline" size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={styles.sourceLabel}>
+              {t('answer.fromReference')}
+            </Text>
+          </View>
+        )}
+      </View>
+      {sheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: spacing.md },
+  footer: { gap: spacing.sm },
+  source: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 1,
+    paddingLeft: spacing.sm + 2,
+  },
+  sourceLabel: { flex: 1 },
+});
