@@ -22,8 +22,6 @@
   grid-area: panes;
   grid-template: repeat(2, minmax(0, 1fr)) / minmax(0, 1fr);
   min-height: 0;
-  /* Keeps a keystroke in the script from repainting the reference and the terminal. */
-  contain: content;
 }
 
 @media (width < 1080px) {
