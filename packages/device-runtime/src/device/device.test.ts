@@ -1,5 +1,5 @@
 import { startTestBench } from '@tinwire/simulator/testing';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 const THERMOSTAT = `
 control target = create_slider(20, min: 10, max: 30, step: 1)
@@ -94,4 +94,24 @@ test('stays reachable for 30 seconds between the reboots of a script that reboot
   await bench.advanceBy(40_000);
   const [, second, third] = bench.server.connectionAttempts;
   expect(third.ts - second.ts).toBeGreaterThanOrEqual(30_000);
+});
+
+test('puts the outputs in their safe state before a reboot that a script asks for at once', async () => {
+  const bench = await startTestBench();
+  const { io } = bench.board;
+  await bench.deployScript(
+    'config\npump = relay(pin: 4)\nend\npump.set_state(true)\nreboot_device()',
+  );
+  const levels = [io.getPinLevel(4)];
+  vi.spyOn(io, 'reset').mockImplementationOnce(() => levels.push(io.getPinLevel(4)));
+  await bench.advanceBy(1_000);
+  expect(levels).toEqual([1, 0]);
+});
+
+test('limits the values of a script to half of the free memory', async () => {
+  const bench = await startTestBench({ chip: 'C3' });
+  await bench.deployScript('let data = []\nwhile true\ndata = [data]\nend');
+  await bench.advanceBy(1_000);
+  const { error } = bench.server.getFrames('deploy').at(-1).failure;
+  expect(error).toMatchObject({ code: 'out-of-memory', parameters: { maxKb: 48 } });
 });

@@ -53,7 +53,12 @@ export class ScriptEnvironment implements Environment, CommandContext {
     this.functions = program.functions;
     this.scheduler = scheduler;
     this.variables = variables;
-    this.memory = new MemoryMeter(() => [...globals.values(), ...scheduler.listTaskValues()]);
+    // The other half is for drivers, buffered readings and the copy that a growing list needs.
+    const availableBytes = host.hardware.getFreeMemoryBytes() / 2;
+    this.memory = new MemoryMeter(
+      () => [...globals.values(), ...scheduler.listTaskValues()],
+      availableBytes,
+    );
     this.controls = new Controls({ host, variables, globals, onChange: listener.onControlChange });
     this.alertLimiter = new AlertLimiter(host, scheduler);
     this.alertLines = new AlertLines(host.values, scheduler, this.alertLimiter);

@@ -4,7 +4,6 @@
  */
 
 const BYTE_ORDER_MARK = '\ufeff';
-const DECOMPOSED_LETTER_PATTERN = /[a-z][\u0300-\u0327]/g;
 
 /** For each combining accent: the letters that it composes with, and the composed letters. */
 const COMPOSITIONS: Readonly<Record<string, readonly [string, string]>> = {
@@ -66,7 +65,8 @@ export function getContentStart(source: string): number {
 
 /** Gives one spelling to names that differ only in letter case or in the encoding of an accent. */
 export function foldName(text: string): string {
-  return text.toLowerCase().replace(DECOMPOSED_LETTER_PATTERN, composeLetter);
+  const decomposedLetterPattern = /[a-z][\u0300-\u0327]/g;
+  return text.toLowerCase().replace(decomposedLetterPattern, composeLetter);
 }
 
 function composeLetter(pair: string): string {

@@ -47,13 +47,20 @@ export function checkStringLength(length: number): void {
 }
 
 /**
- * Keeps a script's values under `MAX_MEMORY_BYTES`. Allocations are subtracted from a headroom,
+ * Keeps a script's values under `maxBytes`. Allocations are subtracted from a headroom,
  * and only when that runs out are the live values measured, which credits the garbage back.
  */
 export class MemoryMeter {
-  private headroomBytes = MAX_MEMORY_BYTES;
+  private readonly maxBytes: number;
+  private headroomBytes: number;
 
-  constructor(private readonly getRoots: () => Iterable<Value>) {}
+  constructor(
+    private readonly getRoots: () => Iterable<Value>,
+    availableBytes = Infinity,
+  ) {
+    this.maxBytes = Math.min(MAX_MEMORY_BYTES, availableBytes);
+    this.headroomBytes = this.maxBytes;
+  }
 
   /** Call before a list or a map grows by `sizeBytes`. */
   reserveBytes(sizeBytes: number): void {
@@ -71,9 +78,9 @@ export class MemoryMeter {
   }
 
   private resetHeadroom(usedBytes: number): void {
-    this.headroomBytes = Math.max(0, MAX_MEMORY_BYTES - usedBytes);
-    if (usedBytes > MAX_MEMORY_BYTES) {
-      throw new RuntimeError('out-of-memory', { maxKb: MAX_MEMORY_BYTES / 1024 });
+    this.headroomBytes = Math.max(0, this.maxBytes - usedBytes);
+    if (usedBytes > this.maxBytes) {
+      throw new RuntimeError('out-of-memory', { maxKb: Math.floor(this.maxBytes / 1024) });
     }
   }
 }

@@ -73,6 +73,13 @@ test('refuses a script that is too large for its memory', async () => {
   });
 });
 
+test('frees the old script before it compiles a large one, and restarts it if that fails', async () => {
+  const bench = await startOldScript({ chip: 'C3' });
+  await bench.evaluateLine('version = 5');
+  await bench.deployScript(`${'print("a line of the script")\n'.repeat(400)}if`);
+  expect(await getRunningVersion(bench)).toBe('1');
+});
+
 test('refuses a script that does not fit on its disk', async () => {
   const bench = await startOldScript({ diskCapacityBytes: 4_096 });
   expect(await bench.sendRequests(createDeployRequests(NEW_SCRIPT))).toMatchObject({

@@ -15,7 +15,13 @@ interface InstallerOptions {
   supervisor: ScriptSupervisor;
 }
 
-/** Turns a received script into the active one. Until it has compiled, the old one keeps running. */
+/** What compiling a script without comments takes on XS, with a margin. */
+const PEAK_MEMORY_PER_SOURCE_BYTE = 12;
+
+/**
+ * Turns a received script into the active one. Until it has compiled, the old one keeps running,
+ * unless the memory may not hold both.
+ */
 export class ScriptInstaller {
   constructor(private readonly options: InstallerOptions) {}
 
@@ -54,12 +60,16 @@ export class ScriptInstaller {
   }
 
   private deployScript(path: string, deployId: string): void {
-    const { system, store } = this.options;
+    const { system, store, supervisor } = this.options;
+    const sizeBytes = system.files.getSize(INCOMING_PATH) ?? 0;
+    const isMemoryLow = sizeBytes * PEAK_MEMORY_PER_SOURCE_BYTE > system.getFreeMemoryBytes();
+    if (isMemoryLow) supervisor.halt();
     store.update({ compilingDeployId: deployId });
     const result = compileFile(system, INCOMING_PATH);
     store.update({ compilingDeployId: null });
-    if ('error' in result) this.refuseScript(deployId, result.error);
-    else this.installScript(result.script, path, deployId);
+    if ('script' in result) return this.installScript(result.script, path, deployId);
+    this.refuseScript(deployId, result.error);
+    if (isMemoryLow && !store.state.isStopped) supervisor.restartScript();
   }
 
   private refuseScript(deployId: string, error: CodedMessage): void {

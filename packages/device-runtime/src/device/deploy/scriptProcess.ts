@@ -59,6 +59,8 @@ export class ScriptProcess {
 
   stop(): void {
     this.republishTimer?.cancel();
+    // Its callback would keep the whole script in memory.
+    this.republishTimer = null;
     this.script?.stop();
     this.script = null;
   }

@@ -64,6 +64,12 @@ export class ScriptSupervisor {
     this.sendStatus();
   }
 
+  /** Ends the running script and frees its memory. Unlike `stopScript`, it stores nothing. */
+  halt(): void {
+    this.timer?.cancel();
+    this.options.process.stop();
+  }
+
   /** Runs the script that a deploy has just made active. */
   runDeployedScript(script: CompiledScript, path: string): void {
     this.hasStartFailureAlert = false;
@@ -185,11 +191,6 @@ export class ScriptSupervisor {
       this.stopScript();
     }
     this.sendDeployResult();
-  }
-
-  private halt(): void {
-    this.timer?.cancel();
-    this.options.process.stop();
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

@@ -19,6 +19,7 @@ end`,
   },
   ds18b20: {
     topic: 'sensors',
+    resources: { rmt: 1 },
     parameters: [OUTPUT_PIN],
     methods: {
       read_temperature: {
