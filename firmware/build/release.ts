@@ -10,11 +10,14 @@ import {
   type FirmwareImage,
   firmwareIndexSchema,
 } from '@tinwire/protocol';
+import { getImageOffsets } from './flashLayout';
+
+const IMAGE_ROLES = ['bootloader', 'partition-table', 'ota-data', 'app'] as const;
 
 export interface CompiledBuild {
   name: BuildName;
   version: string;
-  images: (Pick<FirmwareImage, 'role' | 'offset'> & { bytes: Uint8Array })[];
+  images: Record<FirmwareImage['role'], Uint8Array>;
 }
 
 /** Returns the signature in base64. */
@@ -46,12 +49,14 @@ function writeImages(
   directory: string,
   { name, version, images }: CompiledBuild,
 ): Promise<FirmwareImage[]> {
+  const offsets = getImageOffsets(name);
   return Promise.all(
-    images.map(async ({ role, offset, bytes }) => {
+    IMAGE_ROLES.map(async (role) => {
+      const bytes = images[role];
       const sha256 = createHash('sha256').update(bytes).digest('hex');
       const filename = `${name}-${version}-${role}-${sha256.slice(0, 8)}.bin`;
       await writeFileAtomically(join(directory, filename), bytes);
-      return { role, filename, offset, sizeBytes: bytes.length, sha256 };
+      return { role, filename, offset: offsets[role], sizeBytes: bytes.length, sha256 };
     }),
   );
 }

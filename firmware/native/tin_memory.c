@@ -1,7 +1,11 @@
 // A file of its own, because the engine's private header conflicts with xsmc.h.
 #include "xsAll.h"
 
-void tin_get_free_chunk_bytes(txMachine *the) {
+#include <sys/param.h>
+
+void tin_get_free_memory_bytes(txMachine *the) {
   fxCollectGarbage(the);
-  fxInteger(the, mxResult, the->maximumChunksSize - the->currentChunksSize);
+  txSize slot_bytes = (the->maximumHeapCount - the->currentHeapCount) * sizeof(txSlot);
+  txSize chunk_bytes = the->maximumChunksSize - the->currentChunksSize;
+  fxInteger(the, mxResult, MIN(slot_bytes, chunk_bytes));
 }

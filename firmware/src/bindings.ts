@@ -16,8 +16,8 @@ export const NO_PIN = -1;
 
 export const system = {
   getUptimeMs: native<() => number>('tin_get_uptime_ms'),
-  /** Collects the garbage. Chunk memory holds strings, buffers and the items of arrays. */
-  getFreeChunkBytes: native<() => number>('tin_get_free_chunk_bytes'),
+  /** Collects the garbage. Of XS's two pools, slots and chunks, it reports the fuller one. */
+  getFreeMemoryBytes: native<() => number>('tin_get_free_memory_bytes'),
   getChipResetReason: native<() => ResetReason>('tin_get_chip_reset_reason'),
   restartChip: native<() => void>('tin_restart_chip'),
   feedWatchdog: native<() => void>('tin_feed_watchdog'),

@@ -35,7 +35,7 @@ export default function startFirmware(): void {
     io: createIo(),
     openSocket,
     getRandom: Math.random,
-    getFreeMemoryBytes: system.getFreeChunkBytes,
+    getFreeMemoryBytes: system.getFreeMemoryBytes,
     feedWatchdog: system.feedWatchdog,
     reboot: () => reboot(keyValueStore),
   });

@@ -1,6 +1,6 @@
 import type { HttpClient, HttpFailure, HttpRequest, HttpResult } from '@tinwire/device-runtime';
 import { URL } from 'url';
-import { httpExchange } from '../bindings';
+import { httpExchange, system } from '../bindings';
 import { clock, startPolling } from './clock';
 import { encoding } from './encoding';
 import { TaskQueue } from './taskQueue';
@@ -9,6 +9,8 @@ const HEADER_NAME_PATTERN = /^[\w!#$%&'*+.^`|~-]+$/;
 const LINE_BREAK_PATTERN = /[\r\n]/;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const MAX_REDIRECT_COUNT = 5;
+/** A response is in memory as bytes, as text and as parsed JSON. */
+const MEMORY_PER_RESPONSE_BYTE = 4;
 
 type Response = { status: number; body: string; location?: string } | { failure: HttpFailure };
 
@@ -69,8 +71,10 @@ function redirectRequest(request: HttpRequest, status: number, url: string): Htt
 }
 
 async function runExchange(request: HttpRequest): Promise<Response> {
+  const affordableBytes = system.getFreeMemoryBytes() / MEMORY_PER_RESPONSE_BYTE;
+  const maxBodyBytes = Math.min(request.maxResponseBytes, affordableBytes);
   try {
-    httpExchange.create(request.url, request.method, request.timeoutMs, request.maxResponseBytes);
+    httpExchange.create(request.url, request.method, request.timeoutMs, maxBodyBytes);
     for (const [name, value] of Object.entries(request.headers))
       httpExchange.setHeader(name, value);
     httpExchange.start(encoding.encodeUtf8(request.body ?? ''));

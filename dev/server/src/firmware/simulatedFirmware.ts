@@ -8,8 +8,6 @@ import {
 } from '@tinwire/simulator';
 
 const APP_SIZE_BYTES = 192 * 1024;
-/** The ROM of the other chips reads the bootloader from offset 0. */
-const BOOTLOADER_OFFSETS: Partial<Record<BuildName, number>> = { classic: 0x1000, p4: 0x2000 };
 
 /** Has the layout of a real build, and runs only on a simulated board. */
 export function createSimulatedBuild(firmware: SimulatedFirmware): CompiledBuild {
@@ -17,16 +15,12 @@ export function createSimulatedBuild(firmware: SimulatedFirmware): CompiledBuild
   return {
     name,
     version,
-    images: [
-      {
-        role: 'bootloader',
-        offset: BOOTLOADER_OFFSETS[name] ?? 0,
-        bytes: Buffer.alloc(0x4000, name),
-      },
-      { role: 'partition-table', offset: 0x8000, bytes: Buffer.alloc(0xc00, 'partitions') },
-      { role: 'ota-data', offset: 0x2d000, bytes: Buffer.alloc(0x2000, 0xff) },
-      { role: 'app', offset: 0x30000, bytes: createSimulatedImage(firmware, APP_SIZE_BYTES) },
-    ],
+    images: {
+      bootloader: Buffer.alloc(0x4000, name),
+      'partition-table': Buffer.alloc(0xc00, 'partitions'),
+      'ota-data': Buffer.alloc(0x2000, 0xff),
+      app: createSimulatedImage(firmware, APP_SIZE_BYTES),
+    },
   };
 }
 

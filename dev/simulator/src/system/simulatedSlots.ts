@@ -1,7 +1,7 @@
 import type { UpdateSlots } from '@tinwire/device-runtime';
 import { parseSimulatedImage, type SimulatedFirmware } from './simulatedImage';
 
-const SLOT_SIZE_BYTES = 0x1b0000;
+const SLOT_SIZE_BYTES = 0x1c0000;
 
 export interface SlotContents {
   confirmed: SimulatedFirmware;

@@ -1,0 +1,42 @@
+import { spawnSync } from 'node:child_process';
+import { createPublicKey, type KeyObject } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import type { BuildName } from '@tinwire/protocol';
+import { BuildError } from './buildSettings';
+import { FIRMWARE_ROOT } from './paths';
+import type { CompiledBuild } from './release';
+
+/** Runs the Moddable SDK's mcconfig on dist/main.js. The image gets only the key's public half. */
+export function compileBuild(
+  name: BuildName,
+  version: string,
+  signingKey: KeyObject,
+): CompiledBuild {
+  // mcconfig can exit with 0 after ESP-IDF has failed, so no earlier image may remain.
+  const outputDirectory = join(FIRMWARE_ROOT, 'dist', name);
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+
+  const publicKey = createPublicKey(signingKey).export({ type: 'spki', format: 'der' });
+  const options = ['-m', '-t', 'build', '-p', 'esp32:./platform', '-o', outputDirectory];
+  const config = [`firmwareVersion=${version}`, `publicKey=${publicKey.toString('hex')}`];
+  const { status } = spawnSync('mcconfig', [`manifests/${name}.json`, ...options, ...config], {
+    cwd: FIRMWARE_ROOT,
+    stdio: 'inherit',
+  });
+  if (status !== 0) throw new BuildError(`mcconfig exited with status ${status} for build ${name}`);
+
+  function readImage(filename: string): Buffer {
+    const path = join(outputDirectory, 'bin/esp32/platform/release/tinwire', filename);
+    if (!existsSync(path)) throw new BuildError(`Build ${name} did not produce ${path}`);
+    return readFileSync(path);
+  }
+  const images = {
+    bootloader: readImage('bootloader.bin'),
+    'partition-table': readImage('partition-table.bin'),
+    'ota-data': readImage('ota_data_initial.bin'),
+    app: readImage('xs_esp32.bin'),
+  };
+  return { name, version, images };
+}
