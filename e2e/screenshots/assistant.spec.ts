@@ -67,7 +67,7 @@ test('Write from the reference', async ({ app, account }) => {
   await askQuestion(app, QUESTION);
   await getAnswers(app).waitFor();
   await captureScreen(app, 'assistant-write');
-  await app.getByText('From the reference').scrollIntoViewIfNeeded();
+  await app.getByText('Verified against reference').scrollIntoViewIfNeeded();
   await captureScreen(app, 'assistant-write-end');
 
   await getButton(app, 'Clear conversation').click();

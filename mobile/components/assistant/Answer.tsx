@@ -28,31 +28,28 @@ export function Answer({ exchange }: { exchange: Exchange }) {
 
   return (
     <View role="article" aria-label={t('answer.label')} style={styles.answer}>
+      {answer.source === 'reference' && (
+        <View style={styles.source}>
+          <Icon name="book-outline" size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" style={styles.sourceLabel}>
+            {t('answer.fromReference')}
+          </Text>
+        </View>
+      )}
       <Markdown text={answer.text} renderCode={renderCode} />
-      <View style={styles.footer}>
-        <VerificationStatus answer={answer} />
-        {answer.source === 'reference' && (
-          <View style={styles.source}>
-            <Icon name="book-outline" size={14} color="textSecondary" />
-            <Text variant="caption" color="textSecondary" style={styles.sourceLabel}>
-              {t('answer.fromReference')}
-            </Text>
-          </View>
-        )}
-      </View>
+      <VerificationStatus answer={answer} />
       {sheet}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  answer: { gap: spacing.md },
-  footer: { gap: spacing.sm },
+  answer: { gap: spacing.sm + 2 },
   source: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs + 1,
-    paddingLeft: spacing.sm + 2,
+    gap: spacing.xs + 2,
+    marginBottom: -spacing.xs,
   },
   sourceLabel: { flex: 1 },
 });

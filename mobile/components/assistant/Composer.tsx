@@ -38,6 +38,7 @@ export function Composer({ device, isBusy, onAsk }: ComposerProps) {
       )}
       <PillInput
         multiline
+        numberOfLines={text === '' ? 1 : undefined}
         placeholder={t(`placeholder.${mode}`)}
         value={text}
         disabled={!isOnline}

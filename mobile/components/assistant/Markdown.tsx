@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 import { createStyles, spacing, useScheme } from '../../constants/theme';
 import { typography } from '../../constants/typography';
+import { CodeText } from '../code/CodeText';
 import { Text } from '../ui';
 
 type RenderCode = (code: string, language?: string) => ReactNode;
@@ -30,6 +31,10 @@ class InertRenderer extends Renderer {
 
   override code(code: string, language?: string) {
     return <Fragment key={this.getKey()}>{this.renderCode(code, language)}</Fragment>;
+  }
+
+  override codespan(code: string) {
+    return <CodeText key={this.getKey()} code={code} style={styles.inlineCode} />;
   }
 
   override listItem(children: ReactNode[]) {
@@ -74,6 +79,7 @@ export function Markdown({ text, renderCode }: MarkdownProps) {
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.sm + 2 },
+  inlineCode: { lineHeight: typography.body.lineHeight, fontWeight: '400' },
   list: { gap: spacing.sm },
   item: { flexDirection: 'row', gap: spacing.sm },
   itemContent: { flex: 1, gap: spacing.sm },
@@ -95,14 +101,6 @@ const useTokenStyles = createStyles((palette) => {
     strikethrough: text,
     strong: { ...text, fontWeight: '600' },
     link: { ...text, fontStyle: 'normal' },
-    codespan: {
-      ...typography.code,
-      lineHeight: text.lineHeight,
-      fontStyle: 'normal',
-      fontWeight: '400',
-      color: palette.accent,
-      backgroundColor: 'transparent',
-    },
     paragraph: { paddingVertical: 0 },
     blockquote: { borderLeftColor: palette.border, opacity: 1 },
     hr: { borderBottomColor: palette.border },

@@ -2,6 +2,7 @@ import { UNAUTHORIZED_CLOSE_CODE } from '@tinwire/protocol';
 import { startSimulatedBoard } from '@tinwire/simulator';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createAlertFrame } from '../alerts/testing/alertFrame';
+import { insertExchange } from '../assistant/queries';
 import { DAY_MS } from '../runtime/clock';
 import { rollUpPoints } from '../telemetry/rollups';
 import { startTestServer, waitUntil } from '../testing';
@@ -52,10 +53,19 @@ async function fillDeviceTables() {
   await board.sendAndWaitForAck(createAlertFrame());
   await board.publishPoints({ key: 'temp', value: 1, ts: Date.now() + DAY_MS });
   await rollUpPoints(server.database);
-  await user.request('POST', '/assistant', { mode: 'fix', text: 'Fix it', deviceId: device.id });
+  await storeChatMessages(device.id);
   await server.database.execute(
     "INSERT INTO firmware_updates VALUES ($1, 'done', '1.0.0', '1.1.0', 100, NULL, 0)",
     [device.id],
+  );
+}
+
+function storeChatMessages(deviceId) {
+  const message = { userId: user.id, deviceId, mode: 'fix', chip: 'S3', text: 'Hi', createdAt: 0 };
+  return insertExchange(
+    server.database,
+    { ...message, role: 'user' },
+    { ...message, role: 'assistant' },
   );
 }
 
@@ -91,7 +101,7 @@ test("deleting a board leaves only the account's own rows", async () => {
 });
 
 test('deleting an account leaves no row in any table', async () => {
-  await user.request('POST', '/assistant', { mode: 'explain', text: 'sleep' });
+  await storeChatMessages(null);
 
   await user.request('DELETE', '/me');
 

@@ -20,7 +20,7 @@ async function loadScript(
   body: RequestBody,
   device: Device | undefined,
 ): Promise<Pick<Question, 'script' | 'deviceErrors'>> {
-  const pastedScript = findPastedScript(body.text);
+  const pastedScript = body.mode === 'write' ? undefined : findPastedScript(body.text);
   const filename = body.filename ?? device?.scriptName;
   if (pastedScript !== undefined || !device || !filename) {
     const content = pastedScript ?? body.script;

@@ -1,2 +1,3 @@
-export { findPastedScript, isScriptBlock } from './codeBlocks';
+export { isScriptBlock } from './codeBlocks';
+export { findPastedScript } from './findPastedScript';
 export { listAnswerCommands, verifyAnswer, type Verification } from './verifyAnswer';

@@ -57,25 +57,27 @@ function explainEntry(
   ]);
 }
 
-/** Walks through the script when the question pastes or names it, and else describes an entry. */
+function isScriptQuoted({ text, script }: Question): boolean {
+  if (!script) return false;
+  // A single pasted line is better served by the entry of its command.
+  if (!script.filename) return text.includes('\n');
+  return text.toLowerCase().includes(script.filename.toLowerCase());
+}
+
+/** Walks through the script when the question pastes or mentions it, and else describes an entry. */
 export function explainFromReference(question: Question): Answer {
   const { text, locale, chip, script } = question;
-  const { explain } = TEXTS[locale];
-  const isScriptQuoted = script?.filename
-    ? text.toLowerCase().includes(script.filename.toLowerCase())
-    : text.includes('\n');
-  if (script && isScriptQuoted) return { text: describeScript(script.content, chip, locale) };
-
-  const unknownNames = describeUnknownNames(text, locale);
+  const { explain, noScript } = TEXTS[locale];
   const [entry, ...otherEntries] = findEntries(text, locale);
-  if (entry) {
-    const caveat = !text.toLowerCase().includes(entry.id) && explain.closest;
-    return {
-      text: joinBlocks([unknownNames, caveat, explainEntry(entry, otherEntries, question)]),
-    };
+  const isEntryNamed = entry !== undefined && text.toLowerCase().includes(entry.id);
+  const hasScriptWord = splitWords(text).some((word) => explain.scriptWords.includes(word));
+  if (script && (isScriptQuoted(question) || (hasScriptWord && !isEntryNamed))) {
+    return { text: describeScript(script.content, chip, locale) };
   }
 
-  const mentionsScript = splitWords(text).some((word) => explain.scriptWords.includes(word));
-  if (!mentionsScript) return { text: joinBlocks([unknownNames, explain.noMatch]) };
-  return { text: script ? describeScript(script.content, chip, locale) : TEXTS[locale].noScript };
+  const unknownNames = describeUnknownNames(text, locale);
+  if (!entry)
+    return { text: joinBlocks([unknownNames, hasScriptWord ? noScript : explain.noMatch]) };
+  const description = explainEntry(entry, otherEntries, question);
+  return { text: joinBlocks([unknownNames, !isEntryNamed && explain.closest, description]) };
 }

@@ -29,19 +29,16 @@ export function fixFromReference({ script, chip, locale, deviceErrors }: Questio
     formatProblems(fix.remaining, remaining),
     formatProblems(fix.deviceErrors, deviceErrors),
   ];
-  if (applied.length === 0) {
-    const hasErrors = remaining.some(({ severity }) => severity === 'error');
-    const advice = !hasErrors && deviceErrors.length === 0 && fix.debuggingAdvice;
-    return {
-      text: joinBlocks([hasErrors ? fix.noQuickFix : fix.noErrors, ...openProblems, advice]),
-    };
+  if (applied.length === 0 && remaining.every(({ severity }) => severity === 'warning')) {
+    const advice = deviceErrors.length === 0 && fix.debuggingAdvice;
+    return { text: joinBlocks([fix.noErrors, ...openProblems, advice]) };
   }
 
   const changes = applied.map((diagnostic) => describeFix(diagnostic, locale));
   return {
     filename: script.filename,
     text: joinBlocks([
-      formatProblemSection(fix.applied, changes, locale),
+      formatProblemSection(fix.applied, changes, locale) || fix.noQuickFix,
       applied.some(({ parameters }) => 'pin' in parameters) && `**${fix.rewire}**`,
       source.length > MAX_SCRIPT_LENGTH ? fix.tooLong : formatScript(source),
       ...openProblems,

@@ -22,7 +22,7 @@ export interface Match extends SearchDocument {
 const getIndex = cacheByLocale((locale) => {
   const documents = createDocuments(locale);
   const index = new MiniSearch<SearchDocument>({
-    fields: ['names', 'terms', 'summary', 'parts', 'argumentNames'],
+    fields: Object.keys({ ...EXAMPLE_FIELD_BOOSTS, ...ENTRY_FIELD_BOOSTS }),
     tokenize: (text) => [...new Set(splitWords(text))],
     processTerm: createTermProcessor(locale),
     searchOptions: {

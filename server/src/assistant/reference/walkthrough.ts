@@ -36,10 +36,11 @@ function listEntryIds({ code, statement }: OutlineItem, config: Config | undefin
 
 function describeItem(item: OutlineItem, config: Config | undefined, locale: Locale): string {
   const { explain } = TEXTS[locale];
-  const summaries = listEntryIds(item, config).map(
+  const code = truncateCode(item.code);
+  const summaries = listEntryIds({ ...item, code }, config).map(
     (id) => findReferenceEntry(id, locale)?.summary ?? explain.ownFunction,
   );
-  return `${formatInlineCode(truncateCode(item.code))}\n${summaries.join(' · ') || explain.assignment}`;
+  return `${formatInlineCode(code)}\n${summaries.join(' · ') || explain.assignment}`;
 }
 
 function truncateCode(code: string): string {

@@ -33,7 +33,7 @@ export const de: AssistantTexts = {
   write: {
     closest: (title) => `Am besten passt das Beispiel ${title}.`,
     notTailored: (chip) =>
-      `Es ist bereit für einen ${chip}, übernimmt aber keine Pins oder Zahlen aus deiner Frage.`,
+      `Seine Pins passen zu einem ${chip}. Pins und Zahlen aus deiner Frage sind nicht eingesetzt.`,
     deleteParts: 'Lösche die Zeilen der Bauteile, die du nicht hast.',
     unsupported: 'Auf deinem Board läuft es nicht.',
     noMatch:

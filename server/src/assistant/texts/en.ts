@@ -32,7 +32,7 @@ export const en = {
   write: {
     closest: (title: string) => `The closest example is ${title}.`,
     notTailored: (chip: string) =>
-      `It is ready for an ${chip}, but does not use the pins or numbers from your question.`,
+      `Its pins suit an ${chip}. Pins and numbers from your question are not filled in.`,
     deleteParts: 'Delete the lines of any part that you do not have.',
     unsupported: 'It cannot run on your board.',
     noMatch:

@@ -32,7 +32,7 @@ export const es: AssistantTexts = {
   write: {
     closest: (title) => `El ejemplo más parecido es ${title}.`,
     notTailored: (chip) =>
-      `Está listo para un ${chip}, pero no usa los pines ni los números de tu pregunta.`,
+      `Sus pines sirven para un ${chip}. No incluye los pines ni los números de tu pregunta.`,
     deleteParts: 'Borra las líneas de los componentes que no tengas.',
     unsupported: 'No funciona en tu placa.',
     noMatch:

@@ -33,7 +33,7 @@ export const fr: AssistantTexts = {
   write: {
     closest: (title) => `L’exemple le plus proche est ${title}.`,
     notTailored: (chip) =>
-      `Il est prêt pour un ${chip}, mais ne reprend ni les broches ni les nombres de votre question.`,
+      `Ses broches conviennent à un ${chip}. Les broches et les nombres de votre question n’y sont pas reportés.`,
     deleteParts: 'Supprimez les lignes des composants que vous n’avez pas.',
     unsupported: 'Il ne peut pas tourner sur votre carte.',
     noMatch:

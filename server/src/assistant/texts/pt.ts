@@ -32,7 +32,7 @@ export const pt: AssistantTexts = {
   write: {
     closest: (title) => `O exemplo mais próximo é ${title}.`,
     notTailored: (chip) =>
-      `Ele está pronto para um ${chip}, mas não usa os pinos nem os números da sua pergunta.`,
+      `Os pinos servem para um ${chip}. Os pinos e números da sua pergunta não foram aplicados.`,
     deleteParts: 'Apague as linhas dos componentes que você não tem.',
     unsupported: 'Ele não roda na sua placa.',
     noMatch:
