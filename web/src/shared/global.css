@@ -1,6 +1,3 @@
-@import '@fontsource/jetbrains-mono/400.css';
-@import '@fontsource/jetbrains-mono/700.css';
-
 :root {
   --font-code: 'JetBrains Mono', monospace;
   --border: 1px solid var(--color-border);
