@@ -6,7 +6,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { spacing } from '../../constants/theme';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
 import { useDeviceStatus } from '../../lib/devices/useDeviceStatus';
-import { IconButton, SegmentedControl, StackHeader } from '../ui';
+import { DeviceSettingsButton } from '../firmware/DeviceSettingsButton';
+import { SegmentedControl, StackHeader } from '../ui';
 
 const SECTIONS = ['dashboard', 'editor', 'terminal', 'files'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -34,15 +35,7 @@ export function DeviceHeader({ section, title, subtitle, actions }: DeviceHeader
         title={title ?? device.name}
         subtitle={subtitle ?? t(status === 'unknown' ? 'status.unknownLong' : `status.${status}`)}
         dotColor={subtitle === undefined ? color : undefined}
-        actions={
-          actions ?? (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('settings.title')}
-              onPress={() => router.push(`${devicePath}/settings`)}
-            />
-          )
-        }
+        actions={actions ?? <DeviceSettingsButton deviceId={device.id} />}
       />
       {!isKeyboardVisible && (
         <View style={styles.sections}>

@@ -18,6 +18,8 @@ export interface SampleDevice {
   tileKinds: Record<string, TileKind>;
   history: History;
   alerts: (Partial<AlertEvent> & Pick<AlertEvent, 'kind'> & { ageMs: number })[];
+  /** Set for a device that is offered an update. */
+  firmwareVersion?: string;
   /** Set for a device that no simulated board stands behind. */
   offlineForMs?: number;
 }
@@ -68,6 +70,7 @@ export const SAMPLE_DEVICES: SampleDevice[] = [
   {
     registration: { name: 'Garage freezer', mac: '7CDFA1E01A02', chip: 'C3', ...SMALL_MODULE },
     exampleId: 'freezer',
+    firmwareVersion: '0.9.0',
     tileKinds: { temp: 'chart', door: 'number' },
     history: FREEZER_HISTORY,
     alerts: [

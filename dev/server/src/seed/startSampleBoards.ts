@@ -35,7 +35,12 @@ export async function startSampleBoards(
     }
     const deviceToken = await issueDeviceToken(database, deviceId);
     const serverUrl = settings.publicUrl;
-    boards.set(deviceId, startSimulatedBoard({ chip, serverUrl, deviceToken, storageDirectory }));
+    const sample = SAMPLE_DEVICES.find(({ registration }) => registration.mac === device.mac);
+    const options = { chip, serverUrl, deviceToken, storageDirectory };
+    boards.set(
+      deviceId,
+      startSimulatedBoard({ ...options, firmwareVersion: sample?.firmwareVersion }),
+    );
   }
   return boards;
 }

@@ -7,6 +7,7 @@ import { DeleteDeviceSheet } from '../../../components/devices/DeleteDeviceSheet
 import { DeviceSummary } from '../../../components/devices/DeviceSummary';
 import { HardwareSection } from '../../../components/devices/HardwareSection';
 import { RenameDeviceSheet } from '../../../components/devices/RenameDeviceSheet';
+import { FirmwareUpdateCard } from '../../../components/firmware/FirmwareUpdateCard';
 import {
   ListGroup,
   ListRow,
@@ -42,6 +43,7 @@ export default function DeviceSettingsScreen() {
           chevron
         />
       </ListGroup>
+      <FirmwareUpdateCard device={device} />
       <AlertSettingsSection device={device} />
       <HardwareSection device={device} />
       <ListGroup title={t('settings.usb')} footer={t('settings.usbHint')}>
