@@ -7,28 +7,31 @@ import { BuildError } from './buildSettings';
 import { FIRMWARE_ROOT } from './paths';
 import type { CompiledBuild } from './release';
 
+interface CompileOptions {
+  name: BuildName;
+  version: string;
+  signingKey: KeyObject;
+  buildDirectory: string;
+}
+
 /** Runs the Moddable SDK's mcconfig on dist/main.js. The image gets only the key's public half. */
-export function compileBuild(
-  name: BuildName,
-  version: string,
-  signingKey: KeyObject,
-): CompiledBuild {
+export function compileBuild(options: CompileOptions): CompiledBuild {
+  const { name, version, signingKey, buildDirectory } = options;
   // mcconfig can exit with 0 after ESP-IDF has failed, so no earlier image may remain.
-  const outputDirectory = join(FIRMWARE_ROOT, 'dist', name);
-  rmSync(outputDirectory, { recursive: true, force: true });
-  mkdirSync(outputDirectory, { recursive: true });
+  rmSync(buildDirectory, { recursive: true, force: true });
+  mkdirSync(buildDirectory, { recursive: true });
 
   const publicKey = createPublicKey(signingKey).export({ type: 'spki', format: 'der' });
-  const options = ['-m', '-t', 'build', '-p', 'esp32:./platform', '-o', outputDirectory];
+  const flags = ['-m', '-t', 'build', '-p', 'esp32:./platform', '-o', buildDirectory];
   const config = [`firmwareVersion=${version}`, `publicKey=${publicKey.toString('hex')}`];
-  const { status } = spawnSync('mcconfig', [`manifests/${name}.json`, ...options, ...config], {
+  const { status } = spawnSync('mcconfig', [`manifests/${name}.json`, ...flags, ...config], {
     cwd: FIRMWARE_ROOT,
     stdio: 'inherit',
   });
   if (status !== 0) throw new BuildError(`mcconfig exited with status ${status} for build ${name}`);
 
   function readImage(filename: string): Buffer {
-    const path = join(outputDirectory, 'bin/esp32/platform/release/tinwire', filename);
+    const path = join(buildDirectory, 'bin/esp32/platform/release/tinwire', filename);
     if (!existsSync(path)) throw new BuildError(`Build ${name} did not produce ${path}`);
     return readFileSync(path);
   }

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import type { BuildName, FirmwareImage } from '@tinwire/protocol';
 import { FIRMWARE_ROOT } from './paths';
 
+export const IMAGE_ROLES = ['bootloader', 'partition-table', 'ota-data', 'app'] as const;
+
 /** The ROM of the other chips reads the bootloader from offset 0. */
 const BOOTLOADER_OFFSETS: Partial<Record<BuildName, number>> = { classic: 0x1000, p4: 0x2000 };
 const PARTITION_TABLE_OFFSET = 0x8000;

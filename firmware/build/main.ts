@@ -20,7 +20,9 @@ try {
   await mkdir(join(FIRMWARE_ROOT, 'dist'), { recursive: true });
   await writeFile(join(FIRMWARE_ROOT, 'dist/main.js'), await bundleFirmware());
   for (const name of buildNames) {
-    await releaseBuild(outputDirectory, compileBuild(name, version, signingKey), signingKey);
+    const buildDirectory = join(FIRMWARE_ROOT, 'dist', name);
+    const build = compileBuild({ name, version, signingKey, buildDirectory });
+    await releaseBuild(outputDirectory, build, signingKey);
     console.log(`Released ${name} ${version} to ${outputDirectory}`);
   }
 } catch (error) {

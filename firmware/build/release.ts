@@ -10,9 +10,7 @@ import {
   type FirmwareImage,
   firmwareIndexSchema,
 } from '@tinwire/protocol';
-import { getImageOffsets } from './flashLayout';
-
-const IMAGE_ROLES = ['bootloader', 'partition-table', 'ota-data', 'app'] as const;
+import { getImageOffsets, IMAGE_ROLES } from './flashLayout';
 
 export interface CompiledBuild {
   name: BuildName;

@@ -1,5 +1,9 @@
 export { FAULTY_REPLIES, startScriptedModel, type ScriptedModel } from './assistant/scriptedModel';
-export { createSimulatedBuild, writeSimulatedFirmware } from './firmware/simulatedFirmware';
+export {
+  listSimulatedImages,
+  releaseSimulatedBuild,
+  writeSimulatedFirmware,
+} from './firmware/simulatedFirmware';
 export { startFakeFcm } from './push/fakeFcm';
 export { seedDevices } from './seed/seedDevices';
 export { startSampleBoards } from './seed/startSampleBoards';

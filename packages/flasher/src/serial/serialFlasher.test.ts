@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createSimulatedBuild } from '@tinwire/dev-server';
+import { listSimulatedImages } from '@tinwire/dev-server';
 import { BUILD_NAMES } from '@tinwire/protocol';
 import { APP_OFFSET } from '@tinwire/simulator/usb';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -13,8 +13,7 @@ beforeEach(() => void vi.useFakeTimers().setTimerTickMode('nextTimerAsync'));
 afterEach(() => void vi.useRealTimers());
 
 function createBuild(buildName) {
-  const { images } = createSimulatedBuild({ build: buildName, version: '1.0.0' });
-  return { images: images.map(({ offset, bytes }) => ({ offset, data: bytes })) };
+  return { images: listSimulatedImages(buildName) };
 }
 
 async function connectBoard(options?) {
