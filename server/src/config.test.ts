@@ -16,6 +16,7 @@ test.each([
 
 test.each([
   [{ DATABASE_URL: undefined }, 'DATABASE_URL: must be a URL'],
+  [{ DATABASE_URL: 'localhost/tinwire' }, 'DATABASE_URL: must be a URL'],
   [{ PUBLIC_URL: 'tinwire.example.com' }, 'PUBLIC_URL: must be a URL'],
   [{ PUBLIC_URL: 'http://tinwire.example.com' }, 'PUBLIC_URL: must use https'],
   [{ PUBLIC_URL: 'https://example.com/tinwire' }, 'PUBLIC_URL: must not have a path'],

@@ -15,7 +15,9 @@ const publicUrlSchema = z
   .transform((url) => url.origin);
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string('must be a URL such as postgres://tinwire@localhost/tinwire'),
+  DATABASE_URL: z
+    .string('must be a URL such as postgres://tinwire@localhost/tinwire')
+    .regex(/^postgres(ql)?:\/\//),
   PUBLIC_URL: publicUrlSchema,
   PORT: portSchema.default(3000),
   HOST: z.string().optional(),

@@ -7,6 +7,8 @@ export const MAX_DEVICE_COUNT = 1000;
 /** Includes the variables of earlier scripts, which keep their history until they are removed. */
 export const MAX_STORED_VARIABLE_COUNT = 2 * MAX_VARIABLE_COUNT;
 export const RAW_RETENTION_MS = 30 * DAY_MS;
+/** Of each device. Older alerts are deleted. */
+export const STORED_ALERT_COUNT = 10_000;
 /** Keeps the sums in the rollups from overflowing, which PostgreSQL treats as an error. */
 export const MAX_NUMBER_MAGNITUDE = 1e290;
 
@@ -19,7 +21,8 @@ export const MAX_FORM_BODY_BYTES = 16 * 1024;
 export const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 export const MAX_APP_SOCKETS_PER_USER = 100;
 
-export const POINT_RATE_LIMIT = { perSecond: 200, burst: 20_000 };
+/** The burst exceeds what a board can buffer while it is offline. */
+export const POINT_RATE_LIMIT = { perSecond: 200, burst: 30_000 };
 export const DEVICE_FRAME_RATE_LIMIT = { perSecond: 1000, burst: 30_000 };
 export const TERMINAL_LINE_RATE_LIMIT = { perSecond: 100, burst: 1000 };
 export const ALERT_RATE_LIMIT = { perSecond: 5, burst: 500 };

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createSmtpMailer } from './account/mailer';
 import { loadLanguageModel } from './assistant/model/config';
 import { parseConfig, type Config } from './config';
@@ -37,6 +36,11 @@ function exitWithError(error: unknown): never {
   process.exit(1);
 }
 
+/** The listeners stay, because under `npm start` a signal to the process group arrives twice. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   logger.level = config.LOG_LEVEL;
@@ -44,7 +48,7 @@ async function runServer(): Promise<void> {
   await migrateDatabase(config.DATABASE_URL, logger);
 
   const server = createServer(dependencies);
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopSignal = waitForStopSignal();
   if (config.METRICS_PORT) {
     const { registry } = server.context.metrics;
     await startMetricsServer(registry, config.METRICS_PORT, config.METRICS_HOST);

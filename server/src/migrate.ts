@@ -10,7 +10,9 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', impor
 /** Applies pending migrations in one transaction. Instances that start together take turns. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   const client = new pg.Client(databaseUrl);
-  await client.connect();
+  await client.connect().catch((cause: unknown) => {
+    throw new Error('Cannot connect to the PostgreSQL of DATABASE_URL', { cause });
+  });
   try {
     await client.query(`SELECT pg_advisory_lock(hashtext('migrate_database'))`);
     const migrations = await runMigrations({

@@ -2,6 +2,7 @@ import { ALERT_PAGE_SIZE } from '@tinwire/protocol';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { DAY_MS } from '../runtime/clock';
 import { startTestServer } from '../testing';
+import { deleteOldAlerts } from './queries';
 import { createAlertFrame } from './testing/alertFrame';
 
 const server = await startTestServer();
@@ -119,4 +120,12 @@ test("does not mark another user's alerts read", async () => {
   await otherUser.request('POST', '/alerts/read', { alertIds: [(await listAlerts())[0].id] });
 
   expect(await listAlerts()).toMatchObject([{ read: false }]);
+});
+
+test('keeps the newest alerts of a board when it has too many', async () => {
+  for (const ts of [2000, 3000, 1000]) await raiseAlert({ ts });
+
+  await deleteOldAlerts(server.database, 2);
+
+  expect(await listAlerts()).toMatchObject([{ ts: 3000 }, { ts: 2000 }]);
 });

@@ -74,3 +74,14 @@ export async function markAlertsRead(database: Queryable, ownerId: string, alert
     [ownerId, alertIds],
   );
 }
+
+/** Keeps the newest `keptCount` alerts of each device. */
+export async function deleteOldAlerts(database: Queryable, keptCount: number): Promise<void> {
+  await database.execute(
+    `DELETE FROM alerts
+     USING devices, LATERAL (SELECT id FROM alerts WHERE device_id = devices.id
+                             ORDER BY ts DESC, creation_order DESC OFFSET $1) AS old_alerts
+     WHERE alerts.id = old_alerts.id`,
+    [keptCount],
+  );
+}

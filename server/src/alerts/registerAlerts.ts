@@ -1,21 +1,24 @@
 import { endpoints } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
-import { ConnectionRateLimiter } from '../gateway/connectionRateLimiter';
-import { ALERT_RATE_LIMIT } from '../limits';
+import { startDeviceRateLimiter } from '../gateway/deviceRateLimiter';
+import { ALERT_RATE_LIMIT, STORED_ALERT_COUNT } from '../limits';
 import type { AlertRecorder } from './alertRecorder';
 import { registerConnectionAlerts } from './connectionAlerts';
-import { listAlerts, listAlertSummaries, markAlertsRead } from './queries';
+import { deleteOldAlerts, listAlerts, listAlertSummaries, markAlertsRead } from './queries';
 
 export function registerAlerts(context: ServerContext, alerts: AlertRecorder): void {
-  const { api, clock, database, gateway } = context;
-  const limiter = new ConnectionRateLimiter(clock, ALERT_RATE_LIMIT, 'alert-rate-exceeded');
+  const { api, database, gateway, jobs } = context;
+  const admitAlert = startDeviceRateLimiter(context, ALERT_RATE_LIMIT, 'alert-rate-exceeded');
 
   gateway.onFrame('alert', async (frame, connection) => {
-    if (limiter.admitFrame(connection)) await alerts.recordAlert(connection, frame);
+    if (admitAlert(connection)) await alerts.recordAlert(connection, frame);
     connection.send({ type: 'ack', sequenceNumber: frame.sequenceNumber });
   });
 
   registerConnectionAlerts(context, alerts);
+  jobs.schedule('delete-old-alerts', '22 * * * *', () =>
+    deleteOldAlerts(database, STORED_ALERT_COUNT),
+  );
 
   api.register(endpoints.listAlerts, ({ userId, query }) => listAlerts(database, userId, query));
 

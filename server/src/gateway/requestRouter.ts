@@ -9,6 +9,7 @@ type RoutedRequest = Omit<BusMessages['device-request'], 'instanceId'>;
 /** Carries a request to the instance that holds the board's socket, and its response back. */
 export class RequestRouter {
   private readonly forwardedRequests = new PendingRequests();
+  private readonly lookupsByDevice = new Map<string, Promise<string | undefined>>();
 
   constructor(
     private readonly infrastructure: Infrastructure,
@@ -42,15 +43,29 @@ export class RequestRouter {
   }
 
   private async forward({ deviceId, request, timeoutMs }: RoutedRequest) {
-    const { bus, database } = this.infrastructure;
-    const device = await database.queryOptionalRow<{ instanceId: string }>(
+    const { bus } = this.infrastructure;
+    const instanceId = await this.findInstanceId(deviceId);
+    if (!instanceId || !bus.hasPeer(instanceId)) {
+      return createErrorResponse(request.requestId, 'device-offline');
+    }
+    bus.publish('device-request', { instanceId, deviceId, request, timeoutMs });
+    return this.forwardedRequests.waitForResponse(request.requestId, timeoutMs);
+  }
+
+  /** Concurrent requests share one query, which keeps the chunks of a transfer in order. */
+  private findInstanceId(deviceId: string): Promise<string | undefined> {
+    const lookup =
+      this.lookupsByDevice.get(deviceId) ??
+      this.queryInstanceId(deviceId).finally(() => this.lookupsByDevice.delete(deviceId));
+    this.lookupsByDevice.set(deviceId, lookup);
+    return lookup;
+  }
+
+  private async queryInstanceId(deviceId: string): Promise<string | undefined> {
+    const device = await this.infrastructure.database.queryOptionalRow<{ instanceId: string }>(
       `SELECT instance_id FROM devices WHERE id = $1 AND status = 'online'`,
       [deviceId],
     );
-    if (!device || !bus.hasPeer(device.instanceId)) {
-      return createErrorResponse(request.requestId, 'device-offline');
-    }
-    bus.publish('device-request', { instanceId: device.instanceId, deviceId, request, timeoutMs });
-    return this.forwardedRequests.waitForResponse(request.requestId, timeoutMs);
+    return device?.instanceId;
   }
 }

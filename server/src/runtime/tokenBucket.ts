@@ -5,7 +5,7 @@ export interface RateLimit {
   burst: number;
 }
 
-/** A rate limiter for one socket. It is synchronous and has no timer, so it suits every frame. */
+/** A rate limiter for one sender. It is synchronous and has no timer, so it suits every frame. */
 export class TokenBucket {
   private tokenCount: number;
   private updatedAt = 0;
@@ -15,11 +15,20 @@ export class TokenBucket {
   }
 
   tryConsume(count: number, now: number): boolean {
-    const refillCount = (Math.max(0, now - this.updatedAt) / SECOND_MS) * this.limit.perSecond;
-    this.tokenCount = Math.min(this.limit.burst, this.tokenCount + refillCount);
-    this.updatedAt = now;
+    this.refill(now);
     if (count > this.tokenCount) return false;
     this.tokenCount -= count;
     return true;
+  }
+
+  isFull(now: number): boolean {
+    this.refill(now);
+    return this.tokenCount === this.limit.burst;
+  }
+
+  private refill(now: number): void {
+    const refillCount = (Math.max(0, now - this.updatedAt) / SECOND_MS) * this.limit.perSecond;
+    this.tokenCount = Math.min(this.limit.burst, this.tokenCount + refillCount);
+    this.updatedAt = now;
   }
 }

@@ -27,7 +27,10 @@ export class FrameSocket {
   private lastTask = Promise.resolve();
   private queuedTaskCount = 0;
 
-  constructor(private readonly webSocket: WebSocket) {}
+  constructor(private readonly webSocket: WebSocket) {
+    // ws answers each ping by itself, so pongs can also pile up unread.
+    webSocket.on('ping', () => this.enforceUnsentLimit());
+  }
 
   get isOpen(): boolean {
     return this.webSocket.readyState === this.webSocket.OPEN;
@@ -53,11 +56,15 @@ export class FrameSocket {
   }
 
   sendText(text: string): void {
-    if (this.webSocket.bufferedAmount > MAX_UNSENT_BYTES) this.webSocket.terminate();
-    else if (this.isOpen) this.webSocket.send(text);
+    this.enforceUnsentLimit();
+    if (this.isOpen) this.webSocket.send(text);
   }
 
   close(code: number, reason: string): void {
     this.webSocket.close(code, reason);
+  }
+
+  private enforceUnsentLimit(): void {
+    if (this.webSocket.bufferedAmount > MAX_UNSENT_BYTES) this.webSocket.terminate();
   }
 }

@@ -7,14 +7,8 @@ import type {
 } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
 import type { DeviceConnection } from '../gateway/deviceConnection';
-import {
-  MAX_NUMBER_MAGNITUDE,
-  MAX_STORED_VARIABLE_COUNT,
-  POINT_RATE_LIMIT,
-  RAW_RETENTION_MS,
-} from '../limits';
+import { MAX_NUMBER_MAGNITUDE, MAX_STORED_VARIABLE_COUNT, RAW_RETENTION_MS } from '../limits';
 import { DAY_MS } from '../runtime/clock';
-import { TokenBucket } from '../runtime/tokenBucket';
 import { CLOSE_CODES } from '../sockets/frameSocket';
 import { saveVariables } from '../variables/declarations';
 import { getValueType } from '../variables/valueType';
@@ -34,7 +28,6 @@ interface CachedVariable {
 
 /** Takes in the declarations and points of one board connection. */
 export class DeviceIngest {
-  private readonly pointLimiter = new TokenBucket(POINT_RATE_LIMIT);
   private variablesByKey: Map<string, CachedVariable> | undefined;
   /** Set only for a board whose clock has been wrong, because it costs a query for each frame. */
   private timestampClamp: TimestampClamp | undefined;
@@ -92,10 +85,6 @@ export class DeviceIngest {
   private async acceptPoints(points: TelemetryPoint[]): Promise<AcceptedPoint[]> {
     const { clock, database } = this.context;
     const now = clock.now();
-    if (!this.pointLimiter.tryConsume(points.length, now)) {
-      this.connection.reportRefusal('point-rate-exceeded', { limit: POINT_RATE_LIMIT.perSecond });
-      return [];
-    }
     const variablesByKey = await this.resolveVariables(points);
     const accepted: AcceptedPoint[] = [];
     for (const point of points) {

@@ -1,5 +1,7 @@
 import type { ServerContext } from '../context';
 import type { DeviceConnection } from '../gateway/deviceConnection';
+import { startDeviceRateLimiter } from '../gateway/deviceRateLimiter';
+import { POINT_RATE_LIMIT } from '../limits';
 import { MINUTE_MS, SECOND_MS } from '../runtime/clock';
 import { DeviceIngest } from './deviceIngest';
 import { GroupCommitter } from './groupCommitter';
@@ -12,6 +14,7 @@ const ROLLUP_INTERVAL_MS = 5 * SECOND_MS;
 function registerIngest(context: ServerContext): void {
   const { bus, gateway } = context;
   const committer = new GroupCommitter(context);
+  const admitPoints = startDeviceRateLimiter(context, POINT_RATE_LIMIT, 'point-rate-exceeded');
   const ingests = new WeakMap<DeviceConnection, DeviceIngest>();
 
   function getIngest(connection: DeviceConnection): DeviceIngest {
@@ -24,7 +27,9 @@ function registerIngest(context: ServerContext): void {
     getIngest(connection).saveVariables(variables),
   );
   gateway.onFrame('telemetry', (frame, connection) =>
-    getIngest(connection).receiveTelemetry(frame),
+    admitPoints(connection, frame.points.length)
+      ? getIngest(connection).receiveTelemetry(frame)
+      : connection.send({ type: 'ack', sequenceNumber: frame.sequenceNumber }),
   );
   bus.subscribe('variable-deleted', ({ deviceId }) => {
     const connection = gateway.findConnection(deviceId);

@@ -37,12 +37,17 @@ const ROLL_UP = `
     ${MERGE_ROLLUP}
   ), newest AS (
     SELECT variable_id, max(last_at) AS ts FROM minutes GROUP BY 1
+  ), outdated AS (
+    -- Waiting for a locked variable could deadlock. current_variables finds its newer points.
+    SELECT variable_id, ts FROM newest JOIN variables ON id = variable_id
+    WHERE ts > coalesce(last_at, 0)
+    FOR NO KEY UPDATE OF variables SKIP LOCKED
   ), saved_values AS (
     UPDATE variables
-    SET last_at = newest.ts,
+    SET last_at = outdated.ts,
         last_value = (SELECT coalesce(json_value, to_jsonb(number)) FROM telemetry_points
-                      WHERE variable_id = id AND ts = newest.ts)
-    FROM newest WHERE id = newest.variable_id AND newest.ts > coalesce(last_at, 0)
+                      WHERE variable_id = id AND ts = outdated.ts)
+    FROM outdated WHERE id = outdated.variable_id
   ), orphans AS (
     -- Points that were being committed while their variable was deleted.
     INSERT INTO deleted_variables

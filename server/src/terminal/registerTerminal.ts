@@ -1,6 +1,6 @@
 import { ECHO_TIMEOUT_MS, endpoints } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
-import { ConnectionRateLimiter } from '../gateway/connectionRateLimiter';
+import { startDeviceRateLimiter } from '../gateway/deviceRateLimiter';
 import { TERMINAL_LINE_RATE_LIMIT } from '../limits';
 import { SECOND_MS } from '../runtime/clock';
 import { TerminalLog } from './terminalLog';
@@ -12,7 +12,7 @@ type Command = { type: 'evaluate'; text: string } | { type: 'restart_script' | '
 export function registerTerminal(context: ServerContext): void {
   const { api, clock, gateway, tasks } = context;
   const log = new TerminalLog(context);
-  const limiter = new ConnectionRateLimiter(clock, TERMINAL_LINE_RATE_LIMIT, 'line-rate-exceeded');
+  const admitLine = startDeviceRateLimiter(context, TERMINAL_LINE_RATE_LIMIT, 'line-rate-exceeded');
 
   /** The command expires before the request times out, so a timeout means that it cannot run later. */
   async function sendCommand(deviceId: string, command: Command): Promise<void> {
@@ -35,7 +35,7 @@ export function registerTerminal(context: ServerContext): void {
   );
 
   gateway.onFrame('terminal', async ({ line }, connection) => {
-    if (limiter.admitFrame(connection)) await log.appendLine(connection, line);
+    if (admitLine(connection)) await log.appendLine(connection, line);
   });
 
   gateway.onRefusal((message, connection) =>
