@@ -1,4 +1,4 @@
-// WS2812 frames on an RMT channel. The runtime's drivers have already ordered and dimmed the bytes.
+// WS2812 frames on an RMT channel. The SDK's neopixel takes one call a pixel and dims it again.
 #include "tin_binding.h"
 
 #include "driver/rmt_tx.h"
