@@ -1,19 +1,21 @@
-import { isScriptBlock } from '@tinwire/reference/answers';
-import { useCallback } from 'react';
+import { isScriptBlock, verifyAnswer } from '@tinwire/reference/answers';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { Exchange } from '../../lib/api/assistant';
 import { useSelectedDevice } from '../../lib/assistant/useSelectedDevice';
 import { CodeBlock } from '../code/CodeBlock';
-import { Icon, Text } from '../ui';
+import { Badge, Icon, Text } from '../ui';
 import { Markdown } from './Markdown';
 import { useInsertion } from './useInsertion';
-import { VerificationStatus } from './VerificationStatus';
+import { VerificationWarning } from './VerificationWarning';
 
 export function Answer({ exchange }: { exchange: Exchange }) {
   const { t } = useTranslation('assistant');
   const { answer } = exchange;
+  // The app's own reference decides, whatever the server has stored about the answer.
+  const verification = useMemo(() => verifyAnswer(answer, answer.chip), [answer]);
   const selectedDevice = useSelectedDevice();
   const { insertScript, sheet } = useInsertion(exchange, answer.deviceId ?? selectedDevice?.id);
 
@@ -36,8 +38,11 @@ export function Answer({ exchange }: { exchange: Exchange }) {
           </Text>
         </View>
       )}
+      <VerificationWarning {...verification} />
       <Markdown text={answer.text} renderCode={renderCode} />
-      <VerificationStatus answer={answer} />
+      {verification.verified && (
+        <Badge color="statusSuccess" icon="shield-checkmark" label={t('answer.verified')} />
+      )}
       {sheet}
     </View>
   );

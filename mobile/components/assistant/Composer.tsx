@@ -31,7 +31,7 @@ export function Composer({ device, isBusy, onAsk }: ComposerProps) {
       {device && (
         <View style={styles.chips}>
           <DeviceChip device={device} />
-          {mode !== 'write' && (
+          {mode !== 'write' && text === '' && (
             <ScriptChip device={device} mode={mode} disabled={!isOnline || isBusy} onAsk={onAsk} />
           )}
         </View>

@@ -10,7 +10,7 @@ function createFence(code: string, minLength: number): string {
 }
 
 /** Joins the lines of a call that is spread over several. */
-export function collapseLines(code: string): string {
+function collapseLines(code: string): string {
   const lines = code.split('\n').map((line) => line.trim());
   return lines.join('\n').replaceAll('(\n', '(').replaceAll('\n)', ')').replaceAll('\n', ' ');
 }
@@ -33,7 +33,7 @@ export function formatSection(title: string, items: string[]): string {
 }
 
 /** A line break inside an item is kept. */
-export function formatList(items: string[]): string {
+function formatList(items: string[]): string {
   return items.map((item) => `- ${item.replaceAll('\n', '  \n  ')}`).join('\n');
 }
 

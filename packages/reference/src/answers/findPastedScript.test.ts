@@ -7,6 +7,7 @@ test.each([
   ['alone', SCRIPT],
   ['between sentences', `Why does line 1 fail\n\n${SCRIPT}\nThanks!`],
   ['in a fence', `Look:\n\`\`\`\n${SCRIPT}\n\`\`\``],
+  ['in a fence inside a sentence', `Fix \`\`\`${SCRIPT}\`\`\` please`],
   ['with Windows line breaks', `fix this\n${SCRIPT}`.replaceAll('\n', '\r\n')],
 ])('finds a script %s', (_, question) => {
   expect(findPastedScript(question)).toBe(SCRIPT);

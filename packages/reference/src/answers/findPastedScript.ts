@@ -1,4 +1,5 @@
-import { extractCode } from './codeBlocks';
+/** Unlike Markdown, this accepts a fence in the middle of a line. */
+const FENCED_CODE_PATTERN = /```(?:\w*\r?\n)?([\s\S]*?)(?:\r?\n)?(?:```|$)/;
 
 const CODE_PATTERNS = [
   /^(config|end|while true:?)$/i,
@@ -21,7 +22,7 @@ function isCode(line: string): boolean {
 
 /** Returns the code in a question: its fenced block, or what lies between its sentences. */
 export function findPastedScript(question: string): string | undefined {
-  if (question.includes('```')) return extractCode(question).scripts[0];
+  if (question.includes('```')) return FENCED_CODE_PATTERN.exec(question)?.[1];
   const lines = question.split(/\r?\n/);
   if (!lines.some(isCode)) return undefined;
   // A line that is neither may be the mistyped code that the question is about.

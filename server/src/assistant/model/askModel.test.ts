@@ -135,11 +135,14 @@ test.each([
   expect((await askQuestion()).body.error.code).toBe(expectedCode);
 });
 
-test.each([' ', 'a\0b'])('reports the unusable text %j as assistant-unavailable', async (reply) => {
-  model.setReplies(reply);
+test.each([' ', 'a\0b', '>'.repeat(16)])(
+  'reports the unusable text %j as assistant-unavailable',
+  async (reply) => {
+    model.setReplies(reply);
 
-  expect((await askQuestion()).body.error.code).toBe('assistant-unavailable');
-});
+    expect((await askQuestion()).body.error.code).toBe('assistant-unavailable');
+  },
+);
 
 test('stores nothing of a question that failed', async () => {
   model.setReplies(FAULTY_REPLIES.refusal);

@@ -8,6 +8,8 @@ const TEMPERATURE = 0.2;
 const MAX_REPLY_LENGTH = 32_000;
 /** Some servers leave a reasoning model's notes in front of its answer. */
 const REASONING_PATTERN = /^[^]*<\/think>/;
+/** Quotes and lists nested 16 deep. A model that repeats a marker would overflow Markdown's parser. */
+const DEEP_NESTING_PATTERN = /^( *(>|[-*+] |\d+\. )){16}/m;
 
 export interface PromptMessage {
   role: 'system' | 'user' | 'assistant';
@@ -44,6 +46,7 @@ function parseReply(completion: unknown): string {
   if (finishReason === 'length') throw new Error(`The reply exceeds ${MAX_REPLY_TOKENS} tokens`);
   const reply = message.content?.replace(REASONING_PATTERN, '').trim();
   if (!reply) throw new Error('The reply is empty');
+  if (DEEP_NESTING_PATTERN.test(reply)) throw new Error('The reply is nested too deeply');
   return reply;
 }
 

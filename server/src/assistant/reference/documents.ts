@@ -4,6 +4,9 @@ import { getReferenceEntries, listAliases, type ReferenceEntry } from '@tinwire/
 import { loadExamples } from '../../examples';
 import { TEXTS } from '../texts';
 
+/** Shorter names, such as `value`, are too common to identify an entry. */
+const MIN_ARGUMENT_NAME_LENGTH = 8;
+
 /** A project from examples/, or an entry of the reference with its example. */
 export interface SearchDocument {
   id: string;
@@ -38,7 +41,9 @@ function createEntryDocument(entry: ReferenceEntry): SearchDocument {
     names: [...id.split('.').slice(-1), ...listAliases(id)],
     terms: findOwn(TEXTS[lang].entryTerms, id) ?? '',
     relatedTerms: terms,
-    argumentNames: args.map(({ name }) => name).filter((name) => name.includes('_')),
+    argumentNames: args
+      .map(({ name }) => name)
+      .filter((name) => name.length >= MIN_ARGUMENT_NAME_LENGTH),
     parts: listParts(example),
     source: example,
     chip: 'S3',

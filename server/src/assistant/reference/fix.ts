@@ -34,7 +34,9 @@ export function fixFromReference({ script, chip, locale, deviceErrors }: Questio
     return { text: joinBlocks([fix.noErrors, ...openProblems, advice]) };
   }
 
-  const changes = applied.map((diagnostic) => describeFix(diagnostic, locale));
+  const changes = applied
+    .sort((a, b) => a.line - b.line)
+    .map((diagnostic) => describeFix(diagnostic, locale));
   return {
     filename: script.filename,
     text: joinBlocks([

@@ -76,11 +76,13 @@ function getEntryWeight(entry: ReferenceEntry | undefined): number {
   return entry.parentId ? 0.3 : 1;
 }
 
-/** Finds entries to explain. Those whose id is a word of `text` come first. */
+/** Finds entries to explain. Those that `text` names, by id or by an argument, come first. */
 export function searchEntries(text: string, locale: Locale): ReferenceEntry[] {
   const words = new Set(splitWords(text));
+  const isNamed = ({ id, argumentNames }: Match) =>
+    [id, ...argumentNames].some((name) => words.has(name));
   return searchDocuments(text, locale, ENTRY_FIELD_BOOSTS, getEntryWeight)
-    .sort((a, b) => Number(words.has(b.id)) - Number(words.has(a.id)))
+    .sort((a, b) => Number(isNamed(b)) - Number(isNamed(a)))
     .flatMap(({ entry }) => entry ?? []);
 }
 
