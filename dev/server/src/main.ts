@@ -32,12 +32,15 @@ const { remedy } = await prepareDatabase(settings.databaseUrl);
 if (remedy) exitWithMessage(remedy);
 
 const languageModel = loadLanguageModel(process.env);
-const server = await startDevServer({ ...settings, mailer: consoleMailer, languageModel }).catch(
-  (error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    exitWithMessage(`Port ${settings.port} is in use. Stop that program, or set PORT in .env.`);
-  },
-);
+const server = await startDevServer({
+  ...settings,
+  usbFlashDirectory: path.join(FLASH_DIRECTORY, 'usb'),
+  mailer: consoleMailer,
+  languageModel,
+}).catch((error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EADDRINUSE') throw error;
+  exitWithMessage(`Port ${settings.port} is in use. Stop that program, or set PORT in .env.`);
+});
 server.fcm.events.on('delivery', ({ notification }) =>
   console.log(`Push: ${notification.title}: ${notification.body}`),
 );

@@ -21,11 +21,14 @@ export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'sett
   port: number;
   /** Where the browser preview of the app runs. */
   previewOrigins: string[];
+  /** Keeps the boards that the app has flashed between runs. */
+  usbFlashDirectory?: string;
 }
 
 /** Starts the real server with stand-ins for the push services and the firmware builds. */
 export async function startDevServer(options: DevServerOptions) {
-  const { databaseUrl, publicUrl, host, port, previewOrigins, ...dependencies } = options;
+  const { databaseUrl, publicUrl, host, port, previewOrigins, usbFlashDirectory, ...dependencies } =
+    options;
   const logger = dependencies.logger ?? createLogger('warn');
   await migrateDatabase(databaseUrl, logger);
 
@@ -46,7 +49,7 @@ export async function startDevServer(options: DevServerOptions) {
     ...dependencies,
     logger,
   });
-  const usbBridge = await startUsbBridge(server.context.router, host);
+  const usbBridge = await startUsbBridge(server.context.router, host, usbFlashDirectory);
   await server.listen(port, host);
 
   return {

@@ -1,23 +1,10 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { DEFAULT_ACCESS_POINT } from '@tinwire/simulator';
-import {
-  ROM_BAUD_RATE,
-  UsbBoard,
-  usbBoardSchema,
-  type UsbBoardOptions,
-} from '@tinwire/simulator/usb';
+import { ROM_BAUD_RATE, type UsbBoard } from '@tinwire/simulator/usb';
 import type { Router } from 'express';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { z } from 'zod';
-
-/** Between them, these networks give every result that joining can have. */
-const WIFI_NETWORKS = [
-  { ...DEFAULT_ACCESS_POINT, rssi: -48 },
-  { ssid: 'Makerspace', password: '', rssi: -66 },
-  { ssid: 'Café Guest', password: '', rssi: -81, hasInternet: false },
-  { ssid: 'Attic', password: DEFAULT_ACCESS_POINT.password, isHidden: true },
-];
+import { startUsbBoardRegistry } from './usbBoardRegistry';
 
 const portSettingsSchema = z.union([
   z.object({ baudRate: z.int() }),
@@ -56,20 +43,12 @@ async function attachSocket(socket: WebSocket, board: UsbBoard): Promise<void> {
  * Gives the app's fake Flasher simulated boards to flash. The bridge has a port of its own on
  * `host`, which `GET /dev/usb` names. A board keeps running after its socket has closed.
  */
-export async function startUsbBridge(router: Router, host: string | undefined) {
-  const boards = new Map<string, UsbBoard>();
+export async function startUsbBridge(router: Router, host: string, flashDirectory?: string) {
+  const registry = startUsbBoardRegistry(flashDirectory);
   const socketsByBoard = new Map<UsbBoard, WebSocket>();
 
-  function getBoard(options: UsbBoardOptions): UsbBoard {
-    const key = JSON.stringify(options);
-    const board = boards.get(key) ?? new UsbBoard(options, { wifiNetworks: WIFI_NETWORKS });
-    boards.set(key, board);
-    return board;
-  }
-
   async function acceptSocket(socket: WebSocket, url = ''): Promise<void> {
-    const query = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
-    const board = getBoard(usbBoardSchema.parse(query));
+    const board = registry.getBoard(url.split('?')[1] ?? '');
     // The socket of a retry can arrive before the previous one has finished closing.
     await terminateSocket(socketsByBoard.get(board));
     socketsByBoard.set(board, socket);
@@ -89,7 +68,7 @@ export async function startUsbBridge(router: Router, host: string | undefined) {
   return {
     close(): void {
       for (const socket of server.clients) socket.terminate();
-      for (const board of boards.values()) board.stop();
+      registry.stop();
       server.close();
     },
   };

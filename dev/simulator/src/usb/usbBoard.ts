@@ -1,7 +1,8 @@
 import type { SerialDriver, SerialListener, SerialSignals, UsbIds } from '@tinwire/flasher';
 import type { SimulatedBoardOptions } from '../board/boardOptions';
 import { type SimulatedBoard, startSimulatedBoard } from '../board/simulatedBoard';
-import { parseSimulatedImage } from '../system/simulatedImage';
+import { loadFlash } from '../system/flashContents';
+import { createSimulatedImage, parseSimulatedImage } from '../system/simulatedImage';
 import { BOARD_MODELS, type BoardModel, USB_SERIAL_JTAG } from './boardModels';
 import { FlashChip } from './flashChip';
 import { ROM_BAUD_RATE, RomBootloader } from './romBootloader';
@@ -10,7 +11,10 @@ import type { UsbBoardOptions } from './usbBoardOptions';
 export const APP_OFFSET = 0x30000;
 const APP_HEADER_BYTES = 1024;
 
-type Environment = Pick<SimulatedBoardOptions, 'wifiNetworks' | 'openSocket' | 'clock'>;
+type Environment = Pick<
+  SimulatedBoardOptions,
+  'wifiNetworks' | 'openSocket' | 'clock' | 'storageDirectory'
+>;
 
 /**
  * A development board as its USB port shows it. A reset leads into the ROM bootloader, or into a
@@ -71,6 +75,16 @@ export class UsbBoard implements SerialDriver {
     if (this.isResetAsserted) this.halt();
     else if (wasResetAsserted) this.boot();
     return Promise.resolve();
+  }
+
+  /** Starts the firmware that an earlier process left in `storageDirectory`, if there is one. */
+  restoreFirmware(): void {
+    const { storageDirectory } = this.environment;
+    const storedFlash = storageDirectory && loadFlash(storageDirectory);
+    if (!storedFlash) return;
+    const appHeader = createSimulatedImage(storedFlash.slots.confirmed, APP_HEADER_BYTES);
+    this.flash.write(APP_OFFSET, appHeader);
+    this.startFirmware();
   }
 
   unplug(): void {
