@@ -1,6 +1,7 @@
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { ERROR_STATUSES, MAX_FRAME_BYTES } from '@tinwire/protocol';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { parseBearerToken } from '../auth/tokens';
 import type { ServerContext } from '../context';
@@ -17,6 +18,12 @@ const WEB_SOCKET_OPTIONS = {
   closeTimeout: 2 * SECOND_MS,
 };
 
+/**
+ * A board that connects causes about ten queries. Admitting few at a time keeps the pool's queue
+ * short when thousands return together, so that requests and commits do not wait behind them.
+ */
+const DEVICE_AUTHENTICATION_CONCURRENCY = 4;
+
 function rejectUpgrade(socket: Duplex, { code, message }: ApiError): void {
   const status = ERROR_STATUSES[code];
   const body = JSON.stringify({ error: { code, message } });
@@ -32,6 +39,7 @@ function rejectUpgrade(socket: Duplex, { code, message }: ApiError): void {
 /** Returns the function that takes over the socket at `path`. */
 async function authorizeUpgrade(
   { database, appSockets, gateway }: ServerContext,
+  limitConcurrency: LimitFunction,
   path: string,
   request: IncomingMessage,
 ): Promise<(webSocket: WebSocket) => void> {
@@ -39,7 +47,7 @@ async function authorizeUpgrade(
   if (path !== '/ws/device') throw new ApiError('not-found', `No WebSocket at ${path}`);
 
   const token = parseBearerToken(request.headers.authorization);
-  const identity = token && (await authenticateDevice(database, token));
+  const identity = token && (await limitConcurrency(authenticateDevice, database, token));
   if (!identity) throw new ApiError('unauthorized', 'The device token is missing or revoked');
   return (webSocket) => gateway.accept(webSocket, identity);
 }
@@ -53,13 +61,14 @@ function observeSocket({ logger, metrics }: ServerContext, path: string, webSock
 /** Routes HTTP upgrades to /ws/app and /ws/device. After `close`, they are refused with 503. */
 export function createUpgradeHandler(context: ServerContext) {
   const webSocketServer = new WebSocketServer(WEB_SOCKET_OPTIONS);
+  const limitConcurrency = pLimit(DEVICE_AUTHENTICATION_CONCURRENCY);
 
   async function handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer) {
     const [path = ''] = (request.url ?? '').split('?');
     const destroySocket = () => socket.destroy();
     socket.on('error', destroySocket);
     try {
-      const acceptSocket = await authorizeUpgrade(context, path, request);
+      const acceptSocket = await authorizeUpgrade(context, limitConcurrency, path, request);
       socket.off('error', destroySocket);
       webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
         observeSocket(context, path, webSocket);
