@@ -3,15 +3,16 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import rootManifest from '../../../package.json' with { type: 'json' };
 import { findFreePort } from './findFreePort';
 import { waitUntil } from './waitUntil';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 
 const NODE_ARGUMENTS = {
-  source: ['--import', 'tsx', 'src/main.ts'],
-  /** Needs `buildServerBundle` first. */
-  bundle: ['dist/main.js'],
+  source: ['--import', 'tsx', 'server/src/main.ts'],
+  /** What `npm start` passes to Node. Needs `buildServerBundle` first. */
+  bundle: rootManifest.scripts.start.split(' ').slice(1),
 };
 
 interface ServerProcessOptions {
@@ -22,7 +23,9 @@ interface ServerProcessOptions {
 }
 
 export async function buildServerBundle(): Promise<void> {
-  await promisify(execFile)('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
+  await promisify(execFile)('npm', ['run', 'build', '--workspace', 'server'], {
+    cwd: ROOT_DIRECTORY,
+  });
 }
 
 /** Runs the production entry as a child process on a loopback port. */
@@ -30,7 +33,7 @@ export async function startServerProcess(options: ServerProcessOptions) {
   const port = options.port ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, NODE_ARGUMENTS[options.entry ?? 'source'], {
-    cwd: SERVER_DIRECTORY,
+    cwd: ROOT_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       DATABASE_URL: options.databaseUrl,
