@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
+import { clearWorkspaceDevice } from '@tinwire/editor';
 import type { Device, EndpointRequest, endpoints } from '@tinwire/protocol';
 import { useClient } from './client';
 
@@ -68,6 +69,7 @@ export function useDeleteDevice(deviceId: string) {
         devices?.filter((device) => device.id !== deviceId),
       );
       queryClient.removeQueries({ queryKey: getDeviceKey(deviceId) });
+      clearWorkspaceDevice(deviceId);
       // Lists that span all devices, such as the alerts, have changed too.
       void queryClient.invalidateQueries();
     },

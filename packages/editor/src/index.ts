@@ -25,6 +25,7 @@ export { useDiffRows } from './text/useDiffRows';
 export { getWrapIndent } from './text/wrapIndent';
 export {
   clearWorkspace,
+  clearWorkspaceDevice,
   getWorkspace,
   openWorkspace,
   useIsWorkspaceOpen,

@@ -37,6 +37,11 @@ export function clearWorkspace(): void {
   useWorkspaceStore.getState().workspace?.clear();
 }
 
+/** Deletes the drafts, queued sends and command history of a device that is gone. */
+export function clearWorkspaceDevice(deviceId: string): void {
+  useWorkspaceStore.getState().workspace?.clearDevice(deviceId);
+}
+
 export function useIsWorkspaceOpen(): boolean {
   return useWorkspaceStore(({ workspace }) => workspace !== null);
 }

@@ -270,3 +270,25 @@ describe('text from outside the editor', () => {
     expect(await importScript(workspace, { ...MAIN, content: 'saved' })).toBe('main.tin');
   });
 });
+
+describe('clearing a device', () => {
+  test('leaves nothing of it in storage', async () => {
+    api.error = NETWORK_ERROR;
+    await submitContent('send', 'draft');
+    workspace.openFilenames.set(DEVICE_ID, 'main.tin');
+    workspace.commandHistories.set(DEVICE_ID, ['help']);
+
+    workspace.clearDevice(DEVICE_ID);
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
+  test('keeps the drafts of other devices', async () => {
+    await typeContent('draft');
+
+    workspace.clearDevice('other-device');
+
+    expect((await fetchEntry()).content).toBe('draft');
+  });
+});

@@ -1,7 +1,7 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { Api, Client } from '@tinwire/client';
 import type { Script } from '@tinwire/protocol';
-import { DraftStore } from '../drafts/draftStore';
+import { DraftStore, type ScriptAddress } from '../drafts/draftStore';
 import { Outbox, type Submission } from '../drafts/outbox';
 import { PersistedMap, type KeyValueStorage } from '../drafts/persistedMap';
 import { createExamplesQuery, createScriptsQuery, getScriptsKey } from '../scripts/queries';
@@ -59,6 +59,18 @@ export class Workspace {
 
   clear(): void {
     this.listMaps().forEach((map) => map.clear());
+  }
+
+  clearDevice(deviceId: string): void {
+    const isOnDevice = (address: ScriptAddress) => address.deviceId === deviceId;
+    for (const draft of this.drafts.getValues().filter(isOnDevice)) {
+      this.drafts.deleteDraft(draft);
+    }
+    for (const submission of this.submissions.getValues().filter(isOnDevice)) {
+      this.outbox.remove(submission);
+    }
+    this.openFilenames.delete(deviceId);
+    this.commandHistories.delete(deviceId);
   }
 
   start(): void {
