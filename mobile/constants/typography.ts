@@ -1,7 +1,11 @@
 import { fontSize } from '@tinwire/theme';
 import type { TextStyle } from 'react-native';
 
-export const CODE_FONT_FAMILY = 'JetBrainsMono_400Regular';
+/**
+ * JetBrains Mono Regular after `pyftsubset --unicodes='*' --layout-features-=calt`. The original
+ * draws `>=` as `≥`, and React Native's renderer ignores `fontVariant: ['no-contextual']`.
+ */
+export const CODE_FONT_FAMILY = 'JetBrainsMono-NoLigatures';
 
 /** Caps the font scale in bars and segments, whose text cannot wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
@@ -15,12 +19,7 @@ export const typography = {
   caption: { fontSize: fontSize.sm, lineHeight: 18 },
   captionStrong: { fontSize: fontSize.sm, lineHeight: 18, fontWeight: '600' },
   footnote: { fontSize: fontSize.xs, lineHeight: 15 },
-  code: {
-    fontFamily: CODE_FONT_FAMILY,
-    fontSize: fontSize.sm,
-    lineHeight: 20,
-    fontVariant: ['no-contextual'],
-  },
+  code: { fontFamily: CODE_FONT_FAMILY, fontSize: fontSize.sm, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,4 +1,3 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -12,6 +11,9 @@ import { useLocaleStore } from './i18n/locale';
 import type { Services } from './services/services';
 import { selectIsOnline, useConnectionStore } from './stores/connection';
 import { restoreReadings } from './stores/readings';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's syntax for an asset
+const CODE_FONT = require('../assets/fonts/JetBrainsMono-NoLigatures.ttf') as number;
 
 function watchConnectivity(serverUrl: string): void {
   // NetInfo would probe a Google address. The socket tells whether the server is reachable.
@@ -45,7 +47,7 @@ export async function prepareApp({ serverUrl, tokenStore }: Services): Promise<v
   await Promise.allSettled([
     restoreSession(tokenStore),
     useLocaleStore.persist.rehydrate(),
-    loadAsync({ [CODE_FONT_FAMILY]: JetBrainsMono_400Regular }),
+    loadAsync({ [CODE_FONT_FAMILY]: CODE_FONT }),
     Ionicons.loadFont(),
   ]);
 }

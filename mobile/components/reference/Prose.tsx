@@ -26,7 +26,6 @@ export function Prose({ text, ...props }: ProseProps) {
 const useStyles = createStyles((palette) => ({
   code: {
     fontFamily: typography.code.fontFamily,
-    fontVariant: typography.code.fontVariant,
     fontSize: fontSize.sm,
     color: palette.textPrimary,
   },
