@@ -38,7 +38,7 @@ function Comparison({ entry, version }: { entry: ScriptEntry; version: ScriptVer
             label={t('versions.restore')}
             disabled={hasEqualContent(version, entry)}
             onPress={restoreVersion}
-          />{' '}
+          />
           <Text variant="caption" color="textSecondary" align="center">
             {t('versions.restoreHint')}
           </Text>

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { formatAlert } from '@tinwire/reference';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { ALERTS_KEY } from '../api/alerts';
 import { useDevices } from '../api/devices';
@@ -14,6 +14,7 @@ export function useIncomingAlerts(): void {
   const { pushGateway } = useServices();
   const queryClient = useQueryClient();
   const { data: devices } = useDevices();
+  const isOnStartScreen = usePathname() === '/';
 
   useSocketEvent('alert', ({ deviceId, alert }) => {
     void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
@@ -28,12 +29,12 @@ export function useIncomingAlerts(): void {
     if (resource === 'device') void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
   });
 
-  useEffect(
-    () =>
-      pushGateway.onReceive(({ deviceId, wasTapped }) => {
-        void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
-        if (wasTapped) router.navigate(`/devices/${deviceId}`);
-      }),
-    [pushGateway, queryClient],
-  );
+  useEffect(() => {
+    // The start screen's redirect could replace the screen that the launching push opens.
+    if (isOnStartScreen) return;
+    return pushGateway.onReceive(({ deviceId, wasTapped }) => {
+      void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
+      if (wasTapped) router.navigate(`/devices/${deviceId}`);
+    });
+  }, [isOnStartScreen, pushGateway, queryClient]);
 }
