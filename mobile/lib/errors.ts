@@ -1,6 +1,7 @@
 import { ApiError } from '@tinwire/client';
 import { t } from 'i18next';
 import common from '../locales/en/common.json';
+import { showToast } from './stores/toast';
 
 function hasMessage(code: string): code is keyof typeof common.errors {
   return code in common.errors;
@@ -16,4 +17,8 @@ export function describeError(error: unknown): string {
   }
   const code = error instanceof ApiError && hasMessage(error.code) ? error.code : 'unknown';
   return t(`errors.${code}`);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), 'error');
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMarkAlertsRead, useUnreadAlertCount } from '../../lib/api/alerts';
-import { describeError } from '../../lib/errors';
-import { IconButton, showToast } from '../ui';
+import { showErrorToast } from '../../lib/errors';
+import { IconButton } from '../ui';
 
 export function MarkAllReadButton() {
   const { t } = useTranslation('alerts');
@@ -10,7 +10,7 @@ export function MarkAllReadButton() {
   if (unreadCount === 0) return null;
 
   function markAllRead(): void {
-    markRead.mutate({}, { onError: (error) => showToast(describeError(error), 'error') });
+    markRead.mutate({}, { onError: showErrorToast });
   }
 
   return (

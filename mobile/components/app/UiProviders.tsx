@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { palettes, type Palette } from '@tinwire/theme';
@@ -6,7 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useScheme } from '../../constants/theme';
-import { ToastHost } from '../ui';
+import { SheetHost, ToastHost } from '../ui';
 
 function createNavigationTheme(baseTheme: Theme, palette: Palette): Theme {
   return {
@@ -34,7 +33,7 @@ export function UiProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={NAVIGATION_THEMES[useScheme()]}>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetHost>{children}</SheetHost>
           <ToastHost />
           <StatusBar style="auto" />
         </ThemeProvider>

@@ -90,11 +90,25 @@ function SwitchTile() {
 
 /** A circuit board is dark in both colour schemes. */
 function Board() {
-  const { accent, border, statusSuccess, surface, surfaceSecondary, textPrimary, textSecondary } =
-    palettes.dark;
+  const {
+    accent,
+    borderStrong,
+    statusSuccess,
+    surface,
+    surfaceSecondary,
+    textPrimary,
+    textSecondary,
+  } = palettes.dark;
   return (
     <G transform="translate(83 234)">
-      <Rect width={154} height={74} rx={10} fill={surface} stroke={border} />
+      <Rect
+        width={154}
+        height={74}
+        rx={10}
+        fill={surface}
+        stroke={borderStrong}
+        strokeWidth={1.5}
+      />
       <Rect x={-7} y={27} width={24} height={20} rx={4} fill={textSecondary} />
       {PIN_POSITIONS.map((x) => (
         <G key={x} fill={accent}>

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { createStyles, spacing } from '../../constants/theme';
-import { playHaptic } from '../../lib/haptics';
-import { Button, Card, IconButton, showToast, type IconName } from '../ui';
+import { copyToClipboard } from '../../lib/clipboard';
+import { Button, Card, IconButton, type IconName } from '../ui';
 import { CodeText } from './CodeText';
 
 interface CodeAction {
@@ -23,16 +22,10 @@ export function CodeBlock({ code, action }: CodeBlockProps) {
   const { t } = useTranslation('reference');
   const styles = useStyles();
 
-  async function copyCode() {
-    await setStringAsync(code);
-    playHaptic('success');
-    showToast(t('code.copied'));
-  }
-
   const copyAction: CodeAction = {
     label: t('code.copy'),
     icon: 'copy-outline',
-    onPress: () => void copyCode(),
+    onPress: () => void copyToClipboard(code, t('code.copied')),
   };
 
   return (

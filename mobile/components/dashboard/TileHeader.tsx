@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useClock } from '../../lib/clock';
 import { useFormatters } from '../../lib/format/useFormatters';
 import { playHaptic } from '../../lib/haptics';
+import { useAnnouncement } from '../../lib/useAnnouncement';
 import { IconDisc, Spinner, Text } from '../ui';
 import type { TileState } from './useTileState';
 
@@ -50,10 +51,8 @@ export function TileHeader({ state, isNarrow }: TileHeaderProps) {
 }
 
 function FailureMessage({ message }: { message: string }) {
-  useEffect(() => {
-    playHaptic('error');
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
+  useEffect(() => playHaptic('error'), [message]);
 
   return (
     <Text role="alert" variant="footnote" color="statusError" style={styles.failure}>

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCsvExport } from '../../lib/api/telemetry';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
-import { describeError } from '../../lib/errors';
+import { showErrorToast } from '../../lib/errors';
 import type { Period } from '../../lib/history/period';
 import { useIsOnline } from '../../lib/stores/connection';
-import { IconButton, OfflineBanner, ScrollScreen, showToast, StackHeader } from '../ui';
+import { IconButton, OfflineBanner, ScrollScreen, StackHeader } from '../ui';
 
 interface VariableScreenProps {
   variable: Variable;
@@ -27,7 +27,7 @@ export function VariableScreen({ variable, period, children }: VariableScreenPro
 
   function exportPeriod(): void {
     if (!period) return;
-    csvExport.mutate(period, { onError: (error) => showToast(describeError(error), 'error') });
+    csvExport.mutate(period, { onError: showErrorToast });
   }
 
   const header = (

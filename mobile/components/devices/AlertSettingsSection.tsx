@@ -1,9 +1,8 @@
 import { OFFLINE_ALERT_DELAY_MS, type Device } from '@tinwire/protocol';
 import { useTranslation } from 'react-i18next';
-import { useUpdateDevice } from '../../lib/api/devices';
-import { describeError } from '../../lib/errors';
 import { useFormatters } from '../../lib/format/useFormatters';
-import { ListGroup, ListRow, showToast, Toggle, type IconName } from '../ui';
+import { ListGroup, ListRow, type IconName } from '../ui';
+import { DeviceSettingToggle, type DeviceSettingProps } from './DeviceSettingToggle';
 
 export function AlertSettingsSection({ device }: { device: Device }) {
   const { t } = useTranslation('devices', { keyPrefix: 'settings' });
@@ -15,34 +14,16 @@ export function AlertSettingsSection({ device }: { device: Device }) {
   );
 }
 
-interface SettingRowProps {
-  device: Device;
-  setting: 'alertsMuted' | 'offlineAlertsEnabled';
-  icon: IconName;
-}
-
-function SettingRow({ device, setting, icon }: SettingRowProps) {
+function SettingRow({ device, setting, icon }: DeviceSettingProps & { icon: IconName }) {
   const { t } = useTranslation('devices', { keyPrefix: 'settings' });
   const { formatDuration } = useFormatters();
-  const update = useUpdateDevice(device.id);
-  const pendingValue = update.isPending ? update.variables[setting] : undefined;
   const title = t(`${setting}.title`);
-
-  function saveSetting(value: boolean): void {
-    update.mutate(
-      { [setting]: value },
-      { onError: (error) => showToast(describeError(error), 'error') },
-    );
-  }
-
   return (
     <ListRow
       icon={icon}
       title={title}
       subtitle={t(`${setting}.hint`, { duration: formatDuration(OFFLINE_ALERT_DELAY_MS) })}
-      trailing={
-        <Toggle label={title} value={pendingValue ?? device[setting]} onChange={saveSetting} />
-      }
+      trailing={<DeviceSettingToggle device={device} setting={setting} label={title} />}
     />
   );
 }

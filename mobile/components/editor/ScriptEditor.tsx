@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { openAssistant } from '../../lib/assistant/openAssistant';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
-import { describeError } from '../../lib/errors';
+import { showErrorToast } from '../../lib/errors';
 import { playHaptic } from '../../lib/haptics';
 import { useLocale } from '../../lib/i18n/locale';
 import { useSocketEvent } from '../../lib/socket/useSocketEvent';
@@ -31,7 +31,7 @@ export function ScriptEditor({ scripts, entry }: { scripts: Scripts; entry: Scri
     isOnline: useIsOnline(),
     locale: useLocale(),
     onShowConflict: () => router.push(`/devices/${device.id}/conflict`),
-    onCancelError: (error) => showToast(describeError(error), 'error'),
+    onCancelError: showErrorToast,
   });
   const { isTyping, startTyping, stopTyping } = useTypingMode(session);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;

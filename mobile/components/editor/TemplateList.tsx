@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../constants/theme';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
-import { VERBATIM_INPUT_PROPS } from '../../lib/editor/verbatimInput';
+import { VERBATIM_INPUT_PROPS } from '../../lib/verbatimInput';
 import { useLocale } from '../../lib/i18n/locale';
 import { goBack } from '../../lib/navigation';
 import {

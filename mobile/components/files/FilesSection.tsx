@@ -4,19 +4,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFiles } from '../../lib/api/files';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
-import { describeError } from '../../lib/errors';
+import { showErrorToast } from '../../lib/errors';
 import { useUpload } from '../../lib/files/useUpload';
 import { useIsOnline } from '../../lib/stores/connection';
 import { DeviceHeader } from '../devices/DeviceHeader';
-import {
-  Banner,
-  EmptyState,
-  FloatingActionButton,
-  OfflineBanner,
-  QueryState,
-  Screen,
-  showToast,
-} from '../ui';
+import { Banner, EmptyState, FloatingActionButton, OfflineBanner, QueryState, Screen } from '../ui';
 import { DeployFailureBanner } from './DeployFailureBanner';
 import { FileList } from './FileList';
 import { UploadCard } from './UploadCard';
@@ -46,7 +38,7 @@ export function FilesSection() {
   }
   return (
     <Screen header={header}>
-      <OfflineBanner />
+      {filesQuery.data && <OfflineBanner />}
       {isOnline && isDeviceOffline && (
         <Banner
           tone="warning"
@@ -72,7 +64,7 @@ export function FilesSection() {
         <FloatingActionButton
           icon="cloud-upload-outline"
           label={t('upload.action')}
-          onPress={() => void pickFile().catch((error) => showToast(describeError(error), 'error'))}
+          onPress={() => void pickFile().catch(showErrorToast)}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { validateFilename } from '@tinwire/editor';
 import { useTranslation } from 'react-i18next';
-import { VERBATIM_INPUT_PROPS } from '../../lib/editor/verbatimInput';
+import { VERBATIM_INPUT_PROPS } from '../../lib/verbatimInput';
 import { PromptSheet } from '../ui';
 
 interface RenameSheetProps {

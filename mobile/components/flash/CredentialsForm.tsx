@@ -2,10 +2,8 @@ import type { WifiForm } from '@tinwire/flasher';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { VERBATIM_INPUT_PROPS } from '../../lib/verbatimInput';
 import { Banner, Button, IconButton, ListGroup, ListRow, TextField } from '../ui';
-
-/** A keyboard must not change what is typed. */
-const VERBATIM_PROPS = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
 
 export function CredentialsForm({ form, isJoining }: { form: WifiForm; isJoining: boolean }) {
   const { t } = useTranslation('flash');
@@ -32,7 +30,7 @@ export function CredentialsForm({ form, isJoining }: { form: WifiForm; isJoining
       {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
       {ssidField && (
         <TextField
-          {...VERBATIM_PROPS}
+          {...VERBATIM_INPUT_PROPS}
           {...ssidField}
           label={t('wifi.ssid')}
           autoFocus
@@ -43,7 +41,7 @@ export function CredentialsForm({ form, isJoining }: { form: WifiForm; isJoining
       )}
       {passwordField && (
         <TextField
-          {...VERBATIM_PROPS}
+          {...VERBATIM_INPUT_PROPS}
           {...passwordField}
           ref={passwordRef}
           label={t('wifi.password')}

@@ -1,15 +1,15 @@
 import type { SetupMode, Step } from '@tinwire/flasher';
 import type { Device } from '@tinwire/protocol';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useDevices } from '../../lib/api/devices';
 import { useUser } from '../../lib/api/user';
+import { copyToClipboard } from '../../lib/clipboard';
 import { useServices } from '../../lib/services/services';
 import { NameStep } from '../onboarding/NameStep';
-import { Button, ListGroup, QueryState, Screen, showToast, StackHeader, Text } from '../ui';
+import { Button, ListGroup, QueryState, Screen, StackHeader, Text } from '../ui';
 import { findHandedOverDevice } from './findHandedOverDevice';
 import { SetupLayout } from './SetupLayout';
 import { StepList } from './StepList';
@@ -73,11 +73,6 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
     },
   ];
 
-  async function copyAddress() {
-    await setStringAsync(url);
-    showToast(t('handOver.copied'));
-  }
-
   return (
     <SetupLayout
       header={<Header mode={mode} />}
@@ -91,7 +86,11 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
             label={t('handOver.share')}
             onPress={() => void Share.share({ url })}
           />
-          <Button variant="plain" label={t('handOver.copy')} onPress={() => void copyAddress()} />
+          <Button
+            variant="plain"
+            label={t('handOver.copy')}
+            onPress={() => void copyToClipboard(url, t('handOver.copied'))}
+          />
         </>
       }
     >

@@ -1,8 +1,8 @@
 import type { SetupView } from '@tinwire/flasher';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { goBack } from '../../lib/navigation';
+import { useBackButton } from '../../lib/useBackButton';
 import { ConfirmSheet, IconButton, Sheet, StackHeader } from '../ui';
 import { StepSegments } from './StepSegments';
 import { TipList } from './TipList';
@@ -14,16 +14,7 @@ export function SetupHeader({ view }: { view: SetupView }) {
   const { mode, job, steps, stepNumber, tips } = view;
   const isUnfinished = job.device !== null && job.state !== 'done';
 
-  useEffect(() => {
-    if (!isUnfinished) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setOpenSheet('leave');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isUnfinished]);
+  useBackButton(() => setOpenSheet('leave'), isUnfinished);
 
   return (
     <>

@@ -16,6 +16,9 @@ const NAME_COLORS = {
   event: 'text',
 } as const;
 
+/** Lets the long name of a method wrap after its dot. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 interface EntryRowProps {
   entry: ReferenceEntry;
   name?: string;
@@ -29,7 +32,7 @@ export function EntryRow({ entry, name = entry.command, showsTopic }: EntryRowPr
       {showsTopic && <IconDisc size={32} {...TOPIC_ICONS[entry.topic]} />}
       <View style={styles.texts}>
         <Text variant="code" style={[styles.name, { color }]}>
-          {name}
+          {name.replace(/\b\./, `.${ZERO_WIDTH_SPACE}`)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {entry.summary}

@@ -1,11 +1,12 @@
-import { LANGUAGE_NAMES, LOCALES } from '@tinwire/protocol';
+import { LANGUAGE_NAMES } from '@tinwire/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { useLocale } from '../../lib/i18n/locale';
-import { ActionSheet, Icon, Text, Touchable } from '../ui';
+import { LanguageSheet } from '../settings/LanguageSheet';
+import { Icon, Text, Touchable } from '../ui';
 import { setReferenceLocale } from './referenceLocale';
 
 /** `compact` leaves out the name of the language, to fit a stack header. */
@@ -28,13 +29,9 @@ export function LanguageSelector({ compact }: { compact?: boolean }) {
         )}
       </Touchable>
       {isOpen && (
-        <ActionSheet
+        <LanguageSheet
           title={t('language')}
-          actions={LOCALES.map((locale) => ({
-            title: LANGUAGE_NAMES[locale],
-            selected: locale === currentLocale,
-            onPress: () => setReferenceLocale(locale),
-          }))}
+          onSelect={setReferenceLocale}
           onClose={() => setIsOpen(false)}
         />
       )}

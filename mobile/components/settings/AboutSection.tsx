@@ -1,17 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { copyToClipboard } from '../../lib/clipboard';
 import { useServices } from '../../lib/services/services';
-import { Icon, ListGroup, ListRow, showToast } from '../ui';
+import { Icon, ListGroup, ListRow } from '../ui';
 
 export function AboutSection() {
   const { t } = useTranslation('settings', { keyPrefix: 'about' });
   const editorUrl = `${useServices().serverUrl}/editor`;
-
-  async function copyEditorUrl(): Promise<void> {
-    await setStringAsync(editorUrl);
-    showToast(t('addressCopied'));
-  }
 
   return (
     <ListGroup title={t('title')}>
@@ -21,7 +16,7 @@ export function AboutSection() {
         title={t('browserEditor')}
         subtitle={editorUrl}
         trailing={<Icon name="copy-outline" size={18} color="textSecondary" />}
-        onPress={() => void copyEditorUrl()}
+        onPress={() => void copyToClipboard(editorUrl, t('addressCopied'))}
       />
       <ListRow
         icon="information-circle-outline"

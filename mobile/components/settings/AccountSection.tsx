@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../../constants/theme';
 import { useClient } from '../../lib/api/client';
 import { useUpdateUser } from '../../lib/api/user';
-import { describeError } from '../../lib/errors';
-import { ListGroup, ListRow, PromptSheet, showToast, Text } from '../ui';
+import { showErrorToast } from '../../lib/errors';
+import { ListGroup, ListRow, PromptSheet, Text } from '../ui';
 
 export function AccountSection({ user }: { user: User }) {
   const { t } = useTranslation('settings');
@@ -17,7 +17,7 @@ export function AccountSection({ user }: { user: User }) {
   const [isRenaming, setIsRenaming] = useState(false);
   const passwordPage = useMutation({
     mutationFn: async () => openBrowserAsync((await api.request('createPasswordLink')).url),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
 
   function validateName(name: string): string | undefined {

@@ -1,11 +1,12 @@
-import { LANGUAGE_NAMES, LOCALES } from '@tinwire/protocol';
+import { LANGUAGE_NAMES } from '@tinwire/protocol';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../lib/api/user';
 import { getTimeZoneCity } from '../../lib/format/timeZones';
 import { setLocale, useLocale } from '../../lib/i18n/locale';
-import { ActionSheet, ListGroup, ListRow } from '../ui';
+import { ListGroup, ListRow } from '../ui';
+import { LanguageSheet } from './LanguageSheet';
 
 export function PreferencesSection() {
   const { t } = useTranslation('settings');
@@ -33,13 +34,9 @@ export function PreferencesSection() {
         />
       </ListGroup>
       {isChoosingLanguage && (
-        <ActionSheet
+        <LanguageSheet
           title={t('preferences.language')}
-          actions={LOCALES.map((locale) => ({
-            title: LANGUAGE_NAMES[locale],
-            selected: locale === currentLocale,
-            onPress: () => setLocale(locale),
-          }))}
+          onSelect={setLocale}
           onClose={() => setIsChoosingLanguage(false)}
         />
       )}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { createStyles, radius, spacing } from '../../constants/theme';
 import { useUpdateUser, useUser } from '../../lib/api/user';
-import { describeError } from '../../lib/errors';
+import { showErrorToast } from '../../lib/errors';
 import { formatUtcOffset, getTimeZoneCity, matchesTimeZone } from '../../lib/format/timeZones';
 import { goBack } from '../../lib/navigation';
-import { EmptyState, ListRow, showToast } from '../ui';
+import { EmptyState, ListRow } from '../ui';
 
 interface TimeZoneListProps {
   timeZones: TimeZone[];
@@ -26,10 +26,7 @@ export function TimeZoneList({ timeZones, searchText }: TimeZoneListProps) {
   const suggestions = matches.filter(({ name }) => name === accountZone || name === phoneZone);
 
   function selectTimeZone(timeZone: string): void {
-    updateUser.mutate(
-      { timeZone },
-      { onSuccess: () => goBack(), onError: (error) => showToast(describeError(error), 'error') },
-    );
+    updateUser.mutate({ timeZone }, { onSuccess: () => goBack(), onError: showErrorToast });
   }
 
   if (matches.length === 0) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { typography } from '../../constants/typography';
-import { VERBATIM_INPUT_PROPS } from '../../lib/editor/verbatimInput';
+import { VERBATIM_INPUT_PROPS } from '../../lib/verbatimInput';
 import { CodeText } from '../code/CodeText';
 import { IconButton, ListGroup, PillInput, Sheet, Touchable } from '../ui';
 

@@ -21,7 +21,7 @@ export function TerminalSection() {
 
   return (
     <Screen header={<DeviceHeader section="terminal" />}>
-      <OfflineBanner />
+      {terminal.linesQuery.data && <OfflineBanner />}
       <View style={styles.content}>
         {isOnline && !terminal.isConnected && (
           <Banner tone="warning" icon="flash-off-outline" message={t('deviceOffline')} />

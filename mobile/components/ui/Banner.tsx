@@ -7,6 +7,7 @@ import {
   usePalette,
   type ColorName,
 } from '../../constants/theme';
+import { useAnnouncement } from '../../lib/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,10 +30,12 @@ interface BannerProps {
 export function Banner({ tone, message, icon = TONES[tone].icon, action, style }: BannerProps) {
   const { color } = TONES[tone];
   const backgroundColor = applyOpacity(usePalette()[color]);
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor }, style]}
     >
       <Icon name={icon} color={color} />

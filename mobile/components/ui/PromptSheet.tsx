@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { describeError } from '../../lib/errors';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
@@ -19,10 +20,13 @@ interface PromptSheetProps extends Omit<SheetProps, 'children'> {
 }
 
 /** Asks for one line of text, which it trims. */
-export function PromptSheet({ title, message, ...formProps }: PromptSheetProps) {
+export function PromptSheet({ title, message, inputProps, ...formProps }: PromptSheetProps) {
+  const inputRef = useRef<TextInput>(null);
+  // `autoFocus` would act while the field is still off screen, and scroll the sheet's container.
+  const focusInput = () => inputRef.current?.focus();
   return (
-    <Sheet title={title} message={message} onClose={formProps.onClose}>
-      <PromptForm {...formProps} />
+    <Sheet title={title} message={message} onOpened={focusInput} onClose={formProps.onClose}>
+      <PromptForm {...formProps} inputProps={{ ...inputProps, ref: inputRef }} />
     </Sheet>
   );
 }
@@ -56,7 +60,6 @@ function PromptForm({
   return (
     <>
       <TextField
-        autoFocus
         enterKeyHint="done"
         submitBehavior="submit"
         {...inputProps}

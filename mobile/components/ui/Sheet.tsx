@@ -7,11 +7,13 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, createStyles, radius, spacing } from '../../constants/theme';
+import { useBackButton } from '../../lib/useBackButton';
 import { IconButton } from './IconButton';
+import { registerOpenSheet } from './SheetHost';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
@@ -21,6 +23,8 @@ export interface SheetProps {
   message?: string;
   /** Must unmount the sheet. */
   onClose: () => void;
+  /** Called once the opening animation has ended. */
+  onOpened?: () => void;
   children?: ReactNode;
 }
 
@@ -29,22 +33,17 @@ export interface SheetProps {
  * Its children render at the app's root, outside the route's own context.
  */
 export function Sheet(props: SheetProps) {
-  const { onClose } = props;
+  const { onClose, onOpened } = props;
   const { top } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   function handleDismiss() {
     // The library also reports a dismissal after an unmount, when another sheet may be open.
@@ -56,6 +55,7 @@ export function Sheet(props: SheetProps) {
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={(index) => index === 0 && onOpened?.()}
       onDismiss={handleDismiss}
       stackBehavior="push"
       overDragResistanceFactor={0}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../lib/useAnnouncement';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -24,6 +25,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(error);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="captionStrong" color="textSecondary">
@@ -46,7 +48,7 @@ export function TextField({
         {trailing}
       </View>
       {hasError && (
-        <Text role="alert" aria-live="polite" variant="caption" color="statusError">
+        <Text role="alert" variant="caption" color="statusError">
           {error}
         </Text>
       )}

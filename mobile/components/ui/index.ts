@@ -26,6 +26,7 @@ export { EdgeToEdgeScreen, Screen, ScrollScreen } from './Screen';
 export { SearchBar } from './SearchBar';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StackHeader } from './StackHeader';

@@ -6,8 +6,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type { Tile, TileKind, Variable } from '@tinwire/protocol';
-import { describeError } from '../errors';
-import { showToast } from '../stores/toast';
+import { sortUndeclaredLast } from '../dashboard/tileOrder';
+import { showErrorToast } from '../errors';
 import { useClient } from './client';
 import { getDeviceKey } from './devices';
 
@@ -26,10 +26,11 @@ function useTilesOptions(deviceId: string) {
         api.request('listTiles', request),
         api.request('listVariables', request),
       ]);
-      return tiles.flatMap((tile) => {
+      const variableTiles = tiles.flatMap((tile) => {
         const variable = variables.find(({ key }) => key === tile.variableKey);
         return variable ? { ...tile, variable } : [];
       });
+      return sortUndeclaredLast(variableTiles);
     },
   });
 }
@@ -64,7 +65,7 @@ function useOptimisticTileMutation<Change>(
     onError(error, _change, previousTiles) {
       queryClient.setQueryData(queryKey, (tiles) => tiles && previousTiles);
       void queryClient.invalidateQueries({ queryKey });
-      showToast(describeError(error), 'error');
+      showErrorToast(error);
     },
   });
 }

@@ -102,7 +102,6 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     formatTime: (ts: number) => timeFormat.format(ts),
     formatTimeWithSeconds: (ts: number) => timeWithSecondsFormat.format(ts),
     formatMonthDay: (ts: number) => monthDayFormat.format(ts),
-    formatDate: (ts: number) => dateFormat.format(ts),
     formatDateTime,
     formatTimeRange,
   };

@@ -5,7 +5,7 @@ const MIN_VIEWPORT_MS = 20_000;
 const LIVE_EDGE_RATIO = 0.02;
 const MAX_DRIFT_RATIO = 0.3;
 
-function placeViewport(startTs: number, durationMs: number, bounds: TimeRange): TimeRange {
+function clampViewport(startTs: number, durationMs: number, bounds: TimeRange): TimeRange {
   'worklet';
   const clampedTs = Math.min(Math.max(startTs, bounds.startTs), bounds.endTs - durationMs);
   return { startTs: clampedTs, endTs: clampedTs + durationMs };
@@ -20,14 +20,14 @@ export function zoomViewport(viewport: TimeRange, scale: number, focus: number, 
     bounds.endTs - bounds.startTs,
   );
   const startTs = viewport.startTs + focus * (durationMs - newDurationMs);
-  return placeViewport(startTs, newDurationMs, bounds);
+  return clampViewport(startTs, newDurationMs, bounds);
 }
 
 /** `distance` is the finger's movement in widths of the plot. To the right reveals the past. */
 export function panViewport(viewport: TimeRange, distance: number, bounds: TimeRange) {
   'worklet';
   const durationMs = viewport.endTs - viewport.startTs;
-  return placeViewport(viewport.startTs - distance * durationMs, durationMs, bounds);
+  return clampViewport(viewport.startTs - distance * durationMs, durationMs, bounds);
 }
 
 /** True when the axes and the data of `reference` no longer suit `viewport`. */

@@ -14,7 +14,7 @@ export default function AlertHistoryScreen() {
 
   return (
     <Screen header={<StackHeader title={t('tabs.alerts')} subtitle={device?.name} />}>
-      <OfflineBanner />
+      {history.data && <OfflineBanner />}
       <QueryState query={history}>
         {(alerts) => <AlertHistoryList alerts={alerts} history={history} />}
       </QueryState>

@@ -15,7 +15,7 @@ export default function AlertsScreen() {
 
   return (
     <Screen header={<LargeTitleHeader title={t('tabs.alerts')} actions={<MarkAllReadButton />} />}>
-      <OfflineBanner />
+      {summariesQuery.data && <OfflineBanner />}
       <QueryState query={devicesQuery}>
         {(devices) =>
           devices.length === 0 ? (

@@ -18,7 +18,7 @@ export default function DevicesScreen() {
 
   return (
     <Screen header={<LargeTitleHeader title={t('common:tabs.devices')} />}>
-      <OfflineBanner />
+      {devicesQuery.data && <OfflineBanner />}
       <QueryState query={devicesQuery}>
         {(devices) =>
           devices.length === 0 ? (

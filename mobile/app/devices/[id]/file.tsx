@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CodeSkeleton } from '../../../components/editor/CodeSkeleton';
 import { FileViewer } from '../../../components/files/FileViewer';
-import { IconButton, QueryState, Screen, showToast, StackHeader } from '../../../components/ui';
+import { IconButton, QueryState, Screen, StackHeader } from '../../../components/ui';
 import { useFileContent } from '../../../lib/api/files';
 import { useCurrentDevice } from '../../../lib/devices/currentDevice';
-import { describeError } from '../../../lib/errors';
+import { showErrorToast } from '../../../lib/errors';
 import { getMimeType } from '../../../lib/files/fileContent';
 import { formatFileSize } from '../../../lib/files/formatFileSize';
 import { useServices } from '../../../lib/services/services';
@@ -18,7 +18,7 @@ export default function FileScreen() {
   const contentQuery = useFileContent(device.id, filename);
   const sharing = useMutation({
     mutationFn: useServices().shareFile,
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   const content = contentQuery.data;
 

@@ -16,7 +16,7 @@ export default function DashboardScreen() {
 
   return (
     <EdgeToEdgeScreen header={<DeviceHeader section="dashboard" />}>
-      <DashboardBanner device={device} />
+      {tilesQuery.data && <DashboardBanner device={device} />}
       <QueryState query={tilesQuery} skeleton={<DashboardSkeleton />}>
         {(tiles) =>
           tiles.length === 0 ? (

@@ -1,6 +1,6 @@
 import type { TextInputProps } from 'react-native';
 
-/** For code and file names, which the keyboard must not correct. */
+/** For code, file names and credentials, which the keyboard must not correct. */
 export const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoComplete: 'off',
