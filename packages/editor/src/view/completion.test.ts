@@ -38,6 +38,14 @@ test('nothing opens on a finished word, so that Enter starts a new line', () => 
   expect(completeAtEnd('every 5s\nend')).toBeNull();
 });
 
+test('nothing opens on a finished config, so that Enter adds no second end', () => {
+  expect(completeAtEnd('config')).toBeNull();
+});
+
+test('nothing opens on a finished word that the keyboard capitalised', () => {
+  expect(completeAtEnd('every 5s\nEnd')).toBeNull();
+});
+
 test('an option replaces the typed word behind handlers that the excerpt leaves out', () => {
   const start = 'every 5s\n  print(1)\nend\nlet height = 1\nlet width = ';
 

@@ -43,9 +43,12 @@ export function listCompletions({ state, pos, explicit }: CompletionContext) {
   const from = list.from - excerpt.offset + pos;
   const to = list.to - excerpt.offset + pos;
 
-  // The popup closes on a finished word such as `end`, so that Enter starts a new line.
+  // The popup closes on a finished word such as `end` or `config`, so that Enter starts a new line.
   const isUnfinishedWord = (text: string) =>
-    WORD_PATTERN.test(text) && !list.options.some((option) => option.snippet === text);
+    WORD_PATTERN.test(text) &&
+    !list.options.some(
+      (option) => option.snippet.toLowerCase().split('\n')[0] === text.toLowerCase(),
+    );
   const followsDot = state.sliceDoc(pos - 1, pos) === '.';
   if (!explicit && !followsDot && !isUnfinishedWord(state.sliceDoc(from, pos))) return null;
 

@@ -25,6 +25,14 @@ test('aligns else and end with their block', () => {
   expect(typeText('if a\nb()\nelse\nc()\nend')).toBe('if a\n  b()\nelse\n  c()\nend');
 });
 
+test('aligns end with its block after a line that the user indented further', () => {
+  expect(typeText('config\n  a = b\nend')).toBe('config\n    a = b\nend');
+});
+
+test('aligns end with the innermost block that is still open', () => {
+  expect(typeText('every 5s\nif(a)\nb()\nend\nend')).toBe('every 5s\n  if(a)\n    b()\n  end\nend');
+});
+
 test('keeps the indent of a name that starts with end', () => {
   expect(typeText('if a\nendpoint = 1')).toBe('if a\n  endpoint = 1');
 });
