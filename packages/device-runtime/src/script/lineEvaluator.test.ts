@@ -40,6 +40,20 @@ test('a syntax error is a result, not a rejection', async () => {
   expect(await script.evaluateLine('1 +')).toMatchObject({ error: { code: 'syntax-error' } });
 });
 
+test('a syntax error names no line of the script', async () => {
+  const { script } = await startSimulation(SOURCE);
+  expect(await script.evaluateLine('reboot now')).toEqual({
+    error: { code: 'syntax-error', parameters: expect.any(Object) },
+  });
+});
+
+test('a word that resembles no variable is answered with the usage of the terminal', async () => {
+  const { script } = await startSimulation(SOURCE);
+  expect(await script.evaluateLine('help')).toMatchObject({
+    error: { code: 'terminal-undefined-name', parameters: { name: 'help' } },
+  });
+});
+
 test('a fifth line is refused while four are running', async () => {
   const { script } = await startSimulation(SOURCE);
   for (let count = 0; count < 4; count++) void script.evaluateLine('sleep(1h)');

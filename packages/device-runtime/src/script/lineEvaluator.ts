@@ -6,6 +6,14 @@ import type { TerminalResult } from './types';
 
 const MAX_RUNNING_LINE_COUNT = 4;
 
+/** A typed word that resembles no variable, such as `help`, is answered with the terminal's usage. */
+function explainUndefinedName(error: CodedMessage): CodedMessage {
+  const isTypedName = error.code === 'undefined-name' && error.line === undefined;
+  return isTypedName && !error.parameters.suggestion
+    ? { ...error, code: 'terminal-undefined-name' }
+    : error;
+}
+
 /** Runs terminal lines as tasks of the script. A line that never ends is ended by Stop or Restart. */
 export class LineEvaluator {
   private readonly resolvers = new Set<(result: TerminalResult) => void>();
@@ -16,7 +24,9 @@ export class LineEvaluator {
     try {
       return await this.runLine(text);
     } catch (error) {
-      return { error: describeError(error) };
+      // The line of a syntax error is left out, since it would read as a line of the script.
+      const { code, parameters } = describeError(error);
+      return { error: { code, parameters } };
     }
   }
 
@@ -39,7 +49,7 @@ export class LineEvaluator {
         this.resolvers.delete(resolve);
         if (error) {
           peripherals.enterSafeStates(routine);
-          resolve({ error });
+          resolve({ error: explainUndefinedName(error) });
         } else {
           resolve({ text: hasValue || task.result !== null ? formatValue(task.result) : null });
         }

@@ -40,6 +40,7 @@ export type RuntimeErrorCode =
   | 'response-status'
   | 'response-not-json'
   | 'terminal-busy'
+  | 'terminal-undefined-name'
   | 'interpreter-error';
 
 export type ErrorParameters = Record<string, string | number>;

@@ -289,6 +289,13 @@ export const runtimeErrors: MessageTable<RuntimeErrorCode> = {
     fr: 'Des commandes précédentes sont encore en cours. Attendez ou redémarrez le script.',
     pt: 'Comandos anteriores ainda estão em execução. Aguarde ou reinicie o script.',
   },
+  'terminal-undefined-name': {
+    en: '{name} is not known here. Type one line of Tin, such as get_status(), or a variable that the script creates outside any block. The Reference lists every command.',
+    de: '{name} ist hier nicht bekannt. Gib eine Zeile Tin ein, etwa get_status(), oder eine Variable, die das Skript außerhalb aller Blöcke anlegt. Alle Befehle stehen in der Referenz.',
+    es: '{name} no se conoce aquí. Escribe una línea de Tin, como get_status(), o una variable que el script cree fuera de todo bloque. La Referencia incluye todos los comandos.',
+    fr: '{name} est inconnu ici. Saisissez une ligne de Tin, comme get_status(), ou une variable que le script crée en dehors de tout bloc. La Référence liste toutes les commandes.',
+    pt: '{name} não é conhecido aqui. Digite uma linha de Tin, como get_status(), ou uma variável que o script crie fora de qualquer bloco. A Referência lista todos os comandos.',
+  },
   'interpreter-error': {
     en: 'The board’s firmware failed to run this line: {detail}',
     de: 'Die Firmware des Boards konnte diese Zeile nicht ausführen: {detail}',

@@ -44,7 +44,7 @@ test('reports a mistake in a line as an error code', async () => {
   const bench = await startTestBench();
   expect(await bench.evaluateLine('speeed')).toMatchObject({
     isError: true,
-    message: { code: 'undefined-name' },
+    message: { code: 'terminal-undefined-name' },
   });
 });
 
