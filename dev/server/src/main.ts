@@ -50,7 +50,7 @@ const userId = await prepareTestAccount(server.context);
 const boards = await startSampleBoards(server.context, userId, FLASH_DIRECTORY);
 await build({
   root: path.join(ROOT_DIRECTORY, 'web'),
-  configLoader: 'runner',
+  configLoader: 'native',
   logLevel: 'warn',
   build: { watch: {} },
 });
