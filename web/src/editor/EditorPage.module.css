@@ -44,3 +44,9 @@
     grid-template: none / repeat(auto-fit, minmax(320px, 1fr));
   }
 }
+
+@media (width < 560px) {
+  .page {
+    grid-template: 'devices' auto 'scripts' auto 'editor' 75dvh 'panes' auto / minmax(0, 1fr);
+  }
+}

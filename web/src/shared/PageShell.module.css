@@ -76,6 +76,10 @@
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;
+
+    @media (width < 560px) {
+      display: none;
+    }
   }
 }
 

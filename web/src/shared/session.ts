@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { createContext, use } from 'react';
 import { client, tokenStore } from './client';
 import { startLiveUpdates } from './liveUpdates';
-import { completeSignIn } from './signIn';
+import { completeSignIn, redirectToPublicOrigin } from './signIn';
 
 export const UserContext = createContext<User | null>(null);
 
@@ -16,7 +16,10 @@ export function useUser(): User {
 /** Returns the signed-in user, or null when this browser has no tokens. */
 export async function startSession(): Promise<User | null> {
   await completeSignIn();
-  if (!(await tokenStore.loadTokens())) return null;
+  if (!(await tokenStore.loadTokens())) {
+    await redirectToPublicOrigin();
+    return null;
+  }
 
   const user = await fetchUser();
   await i18next.changeLanguage(user.locale);

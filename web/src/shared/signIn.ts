@@ -3,6 +3,7 @@ import {
   calculatePKCECodeChallenge,
   generateRandomCodeVerifier,
   generateRandomState,
+  type AuthorizationServer,
 } from 'oauth4webapi';
 import { client } from './client';
 
@@ -18,6 +19,14 @@ interface SignInAttempt {
 /** The server matches redirects exactly, but also serves the page at `/Editor/`. */
 function getRedirectUri(): string {
   return location.origin + location.pathname.toLowerCase().replace(/\/$/, '');
+}
+
+/** The server accepts sign-ins only at its public address, but can have other host names. */
+export async function redirectToPublicOrigin(): Promise<void> {
+  const response = await fetch('/.well-known/oauth-authorization-server');
+  const { issuer } = (await response.json()) as AuthorizationServer;
+  const { origin } = new URL(issuer);
+  if (origin !== location.origin) location.replace(origin + location.pathname + location.search);
 }
 
 export async function startSignIn(prompt?: 'create'): Promise<void> {
