@@ -2,9 +2,9 @@ import {
   connectTestBoard,
   getPoint,
   getTile,
+  liftTile,
   openTileOptions,
   startDrag,
-  startLongPress,
 } from './pages/dashboard';
 import { expect, test } from './support/fixtures';
 
@@ -99,7 +99,7 @@ test('dragging a tile reorders the dashboard', async ({ app, account }) => {
   await app.goto(device.path);
   const target = await getPoint(getTile(app, 'Humidity'), 0.8);
 
-  await startLongPress(app, await getPoint(getTile(app, 'Temp')));
+  await liftTile(app, 'Temp');
   await app.mouse.move(target.x, target.y, { steps: 10 });
   await expect.poll(async () => (await getTile(app, 'Humidity').boundingBox()).x).toBeLessThan(100);
   await app.mouse.up();

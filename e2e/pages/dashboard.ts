@@ -76,8 +76,15 @@ export async function startDrag(locator: Locator, fromX: number, toX: number): P
   await mouse.move(end.x, end.y, { steps: 10 });
 }
 
+/** Leaves the pointer down. The grid ignores a press until it has positioned its tiles absolutely. */
+export async function liftTile(page: Page, name: string): Promise<void> {
+  const tile = getTile(page, name);
+  await tile.locator('xpath=../parent::*[contains(@style, "position: absolute")]').waitFor();
+  await startLongPress(page, await getPoint(tile, 0.5, 0.2));
+}
+
 export async function openTileOptions(page: Page, name: string): Promise<Locator> {
-  await startLongPress(page, await getPoint(getTile(page, name), 0.5, 0.2));
+  await liftTile(page, name);
   await page.mouse.up();
   return page.getByRole('dialog', { name });
 }
