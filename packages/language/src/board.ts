@@ -1,4 +1,5 @@
 // What a board imports. It excludes the checker and the editor support, which would not fit in flash.
+export { parseColorText } from './catalog/colors';
 export { COMMANDS, type CommandName } from './catalog/commands';
 export { findCommand, findMethod, findPeripheral } from './catalog/lookup';
 export { PERIPHERALS, type PeripheralType } from './catalog/peripherals';

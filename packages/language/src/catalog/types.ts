@@ -41,6 +41,8 @@ export interface ValueParameter extends ParameterBase {
   readonly min?: number;
   readonly max?: number;
   readonly isInteger?: true;
+  /** A text must be the name or the code of a colour. */
+  readonly isColor?: true;
   /** The only values allowed. */
   readonly choices?: readonly (string | number)[];
   /** A symbol that is the same in every language, such as `%`, `Hz` or `°`. */
@@ -103,6 +105,8 @@ export interface PeripheralDefinition extends ReferenceFields {
   readonly chips?: readonly Chip[];
   /** Units of on-chip hardware that one declaration occupies. The checker knows each chip's count. */
   readonly resources?: Readonly<Partial<Record<ChipResource, number>>>;
+  /** The frequency of its PWM timer: fixed in Hz, the `frequency` argument, or changed at run time. */
+  readonly pwmFrequency?: number | 'argument' | 'variable';
 }
 
 export type ChipResource = BusKind | 'i2s' | 'pwm' | 'rmt' | 'camera';

@@ -1,3 +1,4 @@
+import { NAMED_COLORS, parseColorText } from '../catalog/colors';
 import { formatLiteral } from '../catalog/formatLiteral';
 import type { ValueParameter } from '../catalog/types';
 import { findNearestName } from '../findNearestName';
@@ -104,6 +105,8 @@ function checkLiteral(
       { argument, allowed: allowed.join(', ') },
       fix,
     );
+  } else if (parameter.isColor && typeof value === 'string') {
+    checkColorText(context, node, value);
   } else if (typeof value !== 'number') {
     return;
   } else if (value < min) {
@@ -113,4 +116,12 @@ function checkLiteral(
   } else if (isInteger && !Number.isInteger(value)) {
     context.report('invalid-value/not-integer', node, { argument });
   }
+}
+
+function checkColorText(context: CheckContext, node: Expression, text: string): void {
+  if (parseColorText(text) !== undefined) return;
+  const names = Object.keys(NAMED_COLORS);
+  const nearestName = findNearestName(text.toLowerCase(), names);
+  const fix = nearestName ? createReplacement(node, `"${nearestName}"`) : undefined;
+  context.report('invalid-value/not-color', node, { allowed: names.join(', ') }, fix);
 }

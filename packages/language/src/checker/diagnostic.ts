@@ -40,13 +40,13 @@ export type DiagnosticKey =
   | 'type-mismatch'
   | `type-mismatch/${'operands' | 'duration' | 'no-value' | 'bus' | 'control'}`
   | `type-mismatch/${'peripheral' | 'peripheral-assigned' | 'peripheral-as-value'}`
-  | `invalid-value/${'too-small' | 'too-large' | 'not-integer' | 'not-allowed' | 'length' | 'empty-range'}`
+  | `invalid-value/${'too-small' | 'too-large' | 'not-integer' | 'not-color' | 'not-allowed' | 'length' | 'empty-range'}`
   | 'invalid-pin'
   | 'reserved-pin'
   | 'input-only-pin'
   | 'no-adc-pin'
   | 'unsupported-peripheral'
-  | `limit-exceeded/${'size' | 'nesting' | 'resource' | 'variable-count' | 'diagnostic-count'}`
+  | `limit-exceeded/${'size' | 'nesting' | 'resource' | 'pwm-frequencies' | 'variable-count' | 'diagnostic-count'}`
   | (typeof WARNING_CODES)[number];
 
 type CodeOf<Key> = Key extends `${infer Code}/${string}` ? Code : Key;

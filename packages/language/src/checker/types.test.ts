@@ -84,6 +84,27 @@ test.each(['minutes ^ 2', '10 ^ minutes'])('warns that %s is not a power', (expr
   ]);
 });
 
+function createColorScript(color) {
+  return `config\n  sign = led_matrix(pin: 4)\nend\nsign.fill_color("${color}")`;
+}
+
+test.each(['Red ', '#FF8000', '#f80', '{1}'])('the colour %j passes the check', (color) => {
+  expect(checkScript(createColorScript(color), 'S3')).toEqual([]);
+});
+
+test('an unknown colour is an error', () => {
+  expect(checkScript(createColorScript('mauve'), 'S3')).toMatchObject([
+    { severity: 'error', code: 'invalid-value', parameters: { reason: 'not-color' } },
+  ]);
+});
+
+test('the fix for a misspelled colour is the nearest name', () => {
+  const source = createColorScript('ornage');
+  const [{ fix }] = checkScript(source, 'S3');
+
+  expect(applyEdits(source, fix.edits)).toBe(createColorScript('orange'));
+});
+
 test('too many dashboard keys are one error, at the first key past the limit', () => {
   const lines = Array.from(
     { length: MAX_VARIABLE_COUNT + 5 },

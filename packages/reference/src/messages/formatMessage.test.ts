@@ -110,6 +110,7 @@ const FAULTY_SCRIPTS = [
   ),
   createConfig('a = spi(4)', 'b = spi(13)', 'c = spi(14)', 'd = max31855(a, 18)'),
   `${createConfig('fan = relay(4)')}fan.spin()\nfan = 1\nprint(fan > 1)\non fan.stall\nend`,
+  `${createConfig('sign = led_matrix(4)')}sign.fill_color("mauve")`,
 ];
 
 const DIAGNOSTICS = [

@@ -1,6 +1,7 @@
 import {
   type DriverErrorCode,
   formatValue,
+  parseColorText,
   RuntimeError,
   type Value,
 } from '@tinwire/language/board';
@@ -11,23 +12,6 @@ export type Color = number;
 export const BLACK: Color = 0x000000;
 const WHITE: Color = 0xffffff;
 
-// Saturated values, because an LED shows the pale CSS colours of these names as nearly white.
-const NAMED_COLORS: Record<string, Color> = {
-  black: BLACK,
-  white: WHITE,
-  gray: 0x808080,
-  grey: 0x808080,
-  red: 0xff0000,
-  orange: 0xff6000,
-  yellow: 0xffd000,
-  green: 0x00ff00,
-  cyan: 0x00ffff,
-  blue: 0x0000ff,
-  purple: 0x8000ff,
-  magenta: 0xff00ff,
-  pink: 0xff4080,
-};
-
 function joinChannels(channels: number[]): Color {
   return channels.reduce((color, channel) => (color << 8) | Math.round(channel), 0);
 }
@@ -36,16 +20,8 @@ function isChannel(value: Value): value is number {
   return typeof value === 'number' && value >= 0 && value <= 0xff;
 }
 
-function parseColorText(text: string): Color | undefined {
-  if (Object.hasOwn(NAMED_COLORS, text)) return NAMED_COLORS[text];
-  const digits =
-    /^#?([0-9a-f]{6})$/.exec(text)?.[1] ??
-    /^#([0-9a-f]{3})$/.exec(text)?.[1]?.replace(/./g, '$&$&');
-  return digits === undefined ? undefined : parseInt(digits, 16);
-}
-
 function findColor(value: Value): Color | undefined {
-  if (typeof value === 'string') return parseColorText(value.trim().toLowerCase());
+  if (typeof value === 'string') return parseColorText(value);
   if (typeof value === 'number') return (value & WHITE) === value ? value : undefined;
   if (Array.isArray(value) && value.length === 3 && value.every(isChannel))
     return joinChannels(value);

@@ -12,6 +12,7 @@ const TEXT = { name: 'text', type: 'string' } as const;
 export const COLOR = {
   name: 'color',
   type: ['string', 'number', 'list'],
+  isColor: true,
   default: 'white',
 } as const;
 export const BRIGHTNESS = { name: 'brightness', ...PERCENTAGE } as const;

@@ -80,6 +80,13 @@ export const valueMessages = {
     fr: '« {argument} » doit être un nombre entier.',
     pt: '“{argument}” deve ser um número inteiro.',
   },
+  'invalid-value/not-color': {
+    en: 'Unknown colour. Use a code such as "#FF8000", or one of: {allowed}.',
+    de: 'Unbekannte Farbe. Verwende einen Code wie "#FF8000" oder eine von diesen: {allowed}.',
+    es: 'Color desconocido. Usa un código como "#FF8000" o uno de estos: {allowed}.',
+    fr: 'Couleur inconnue. Utilisez un code comme "#FF8000" ou l’une de celles-ci : {allowed}.',
+    pt: 'Cor desconhecida. Use um código como "#FF8000" ou uma destas: {allowed}.',
+  },
   'invalid-value/not-allowed': {
     en: '“{argument}” must be one of: {allowed}.',
     de: 'Für „{argument}“ ist erlaubt: {allowed}.',
