@@ -4,9 +4,11 @@ import { EventBus } from './bus/eventBus';
 import { createPool, Database } from './database/database';
 import { DeviceGateway } from './gateway/deviceGateway';
 import { Presence } from './gateway/presence';
+import { AccountLimiter } from './http/accountLimiter';
 import { Api } from './http/api';
 import type { Infrastructure } from './infrastructure';
 import { JobQueue } from './jobs/jobQueue';
+import { CHECKED_CHARACTER_LIMIT } from './limits';
 import { createMetrics } from './metrics/metrics';
 import { BackgroundTasks } from './runtime/backgroundTasks';
 import type { Clock } from './runtime/clock';
@@ -40,6 +42,8 @@ export interface ServerContext extends Infrastructure {
   gateway: DeviceGateway;
   presence: Presence;
   jobs: JobQueue;
+  /** A route consumes a script's length from this before it runs the checker. */
+  checkLimiter: AccountLimiter;
 }
 
 export function createContext(
@@ -67,6 +71,7 @@ export function createContext(
     appSockets,
     gateway: new DeviceGateway(infrastructure, presence),
     presence,
+    checkLimiter: new AccountLimiter(CHECKED_CHARACTER_LIMIT, 'characters of script checks'),
     jobs: new JobQueue(new Database(createPool(databaseUrl, JOB_POOL_SIZE, logger)), logger),
   };
 }

@@ -17,6 +17,7 @@ vi.mock('./limits', async (importOriginal) => {
     ALERT_RATE_LIMIT: rateLimit,
     TERMINAL_LINE_RATE_LIMIT: rateLimit,
     REQUEST_LIMIT: windowLimit,
+    CHECKED_CHARACTER_LIMIT: { ...windowLimit, count: 100 },
     SIGN_IN_LIMIT_PER_EMAIL: windowLimit,
     FORM_LIMIT_PER_ADDRESS: windowLimit,
     RESET_EMAIL_LIMIT: windowLimit,
@@ -68,6 +69,22 @@ test('a request past the limit of an account is told when to try again', async (
   const { status, headers } = await exceedLimit(() => user.request('GET', '/me'));
 
   expect([status, headers.has('retry-after')]).toEqual([429, true]);
+});
+
+test('saves and sends share a limit of checked characters', async () => {
+  const device = await user.createDevice();
+  const script = { filename: 'main.tin', content: '#'.repeat(60) };
+  const { body } = await user.request('POST', `${device.path}/scripts`, script);
+
+  const { status } = await user.request('POST', `${device.path}/scripts/${body.id}/send`, body);
+
+  expect(status).toBe(429);
+});
+
+test("the assistant's checks count towards that limit", async () => {
+  const question = { mode: 'fix', text: 'Fix it', script: '#'.repeat(60) };
+
+  expect((await user.request('POST', '/assistant', question)).status).toBe(429);
 });
 
 test('sign-in attempts for one email are limited across addresses', async () => {

@@ -29,6 +29,8 @@ export const ALERT_RATE_LIMIT = { perSecond: 5, burst: 500 };
 export const APP_FRAME_RATE_LIMIT = { perSecond: 50, burst: 200 };
 
 export const REQUEST_LIMIT = { count: 6000, windowMs: MINUTE_MS };
+/** The checker blocks the event loop, for about 0.1 s with the largest script. */
+export const CHECKED_CHARACTER_LIMIT = { count: 10_000_000, windowMs: MINUTE_MS };
 export const ASSISTANT_LIMIT = { count: 20, windowMs: MINUTE_MS };
 export const SIGN_IN_LIMIT_PER_EMAIL_AND_ADDRESS = { count: 10, windowMs: 15 * MINUTE_MS };
 export const SIGN_IN_LIMIT_PER_EMAIL = { count: 100, windowMs: HOUR_MS };

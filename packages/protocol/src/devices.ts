@@ -41,7 +41,7 @@ const deviceSchema = z.object({
   connectedAt: timestampSchema.nullable(),
   alertsMuted: z.boolean(),
   offlineAlertsEnabled: z.boolean(),
-  /** The variables of the first three tiles that are not maps, for the board's card. */
+  /** The first three declared variables whose tiles are not maps, for the board's card. */
   previewVariables: z.array(variableSchema),
 });
 export type Device = z.infer<typeof deviceSchema>;

@@ -45,7 +45,7 @@ export function registerChangePassword(context: ServerContext, guard: FormGuard)
     const link = { purpose: 'change', userId, sessionId } as const;
     const token = await issuePasswordLinkToken(database, link, clock.now());
     const query = new URLSearchParams({ token, ui_locales: locale });
-    return { url: `${settings.publicUrl}${CHANGE_PASSWORD_PATH}?${query}` };
+    return { url: `${settings.publicUrl}${CHANGE_PASSWORD_PATH}?${query.toString()}` };
   });
 
   router.get(CHANGE_PASSWORD_PATH, async (request, response) => {

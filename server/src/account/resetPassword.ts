@@ -28,7 +28,7 @@ async function sendResetEmail(context: ServerContext, mailer: Mailer, userId: st
   if (!user) return;
   const token = await issuePasswordLinkToken(database, { purpose: 'reset', userId }, clock.now());
   const query = new URLSearchParams({ token, ui_locales: user.locale });
-  const link = `${settings.publicUrl}${RESET_PASSWORD_PATH}?${query}`;
+  const link = `${settings.publicUrl}${RESET_PASSWORD_PATH}?${query.toString()}`;
   const { subject, instruction, disclaimer } = PAGE_TEXTS[user.locale].resetEmail;
   await mailer.sendMail({
     to: user.email,

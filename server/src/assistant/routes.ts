@@ -17,6 +17,9 @@ import { writeFromReference } from './reference/write';
 /** Leaves time for the response to reach the app before its own timeout. */
 const MODEL_TIMEOUT_MS = ASSISTANT_TIMEOUT_MS - 2 * SECOND_MS;
 
+/** Applying quick fixes takes about as long as this many checks of the script. */
+const CHECKS_PER_QUESTION = 10;
+
 const REFERENCE_HANDLERS = {
   write: writeFromReference,
   explain: explainFromReference,
@@ -36,7 +39,7 @@ function createDeadlineSignal(clock: Clock, response: Response): AbortSignal {
 }
 
 export function registerAssistantRoutes(context: ServerContext, model?: LanguageModel): void {
-  const { api, clock, database, logger } = context;
+  const { api, checkLimiter, clock, database, logger } = context;
   const limiter = new RateLimiter(database, 'assistant', ASSISTANT_LIMIT);
 
   async function enforceRateLimit(userId: string): Promise<void> {
@@ -50,13 +53,14 @@ export function registerAssistantRoutes(context: ServerContext, model?: Language
     const signal = createDeadlineSignal(clock, response);
     await enforceRateLimit(userId);
     const question = await loadQuestion(context, userId, body);
-    const { mode, chip } = question;
+    const { mode, chip, script } = question;
+    if (script) await checkLimiter.consume(userId, CHECKS_PER_QUESTION * script.content.length);
 
     const { text, filename } = model
       ? await askModel(model, question, { signal, logger })
       : REFERENCE_HANDLERS[mode](question);
     const source = model ? 'model' : 'reference';
-    const commands = listAnswerCommands(text, question.script?.content);
+    const commands = listAnswerCommands(text, script?.content);
     const { verified, unknownCommands } = verifyAnswer({ text, commands }, chip);
 
     const shared = { userId, deviceId: body.deviceId ?? null, mode, chip, createdAt: clock.now() };

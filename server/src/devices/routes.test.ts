@@ -109,3 +109,11 @@ test('the list previews the first three tiles that are not maps', async () => {
   const [{ previewVariables }] = await listDevices();
   expect(previewVariables).toMatchObject(readings.slice(0, 3));
 });
+
+test('a variable that the script no longer declares is not previewed', async () => {
+  const board = await (await user.createDevice()).connect();
+  await board.declareVariables({ key: 'wave' });
+  await board.declareVariables({ key: 'temp' });
+  const [{ previewVariables }] = await listDevices();
+  expect(previewVariables).toMatchObject([{ key: 'temp' }]);
+});

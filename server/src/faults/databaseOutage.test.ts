@@ -13,10 +13,9 @@ import {
 import { listRollupMismatches } from '../testing/storedTelemetry';
 import { testLogger } from '../testing/testServer';
 import { startPublishingBoards } from './testing/publishingBoards';
-import { startTcpProxy } from './testing/tcpProxy';
+import { startDatabaseProxy } from './testing/tcpProxy';
 
 const OUTAGE_DURATION_MS = 30_000;
-const POSTGRES_PORT = 5432;
 
 const pushedDeviceIds = new Set();
 const pushSenders = {
@@ -30,7 +29,7 @@ const pushSenders = {
 
 const testDatabase = await createTestDatabase();
 await migrateDatabase(testDatabase.url, testLogger);
-const proxy = await startTcpProxy(testDatabase.url, POSTGRES_PORT);
+const proxy = await startDatabaseProxy(testDatabase.url);
 const server = await startTestServer({ pushSenders, settings: { databaseUrl: proxy.url } });
 const peer = await startPeerServer(server, { pushSenders });
 const { database } = server;

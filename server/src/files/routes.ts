@@ -11,7 +11,7 @@ import { readUploadBody } from './readUploadBody';
 
 /** Files exist only on the board, so each route is a request to it. */
 export function registerFileRoutes(context: ServerContext): void {
-  const { api, appSockets, database, gateway } = context;
+  const { api, appSockets, checkLimiter, database, gateway } = context;
 
   function publishChange(userId: string, deviceId: string): void {
     appSockets.publish(userId, { type: 'changed', deviceId, resource: 'files' });
@@ -76,6 +76,7 @@ export function registerFileRoutes(context: ServerContext): void {
   // A script of the same name keeps its saved text, which may hold edits that were never sent.
   api.register(endpoints.activateFile, async ({ userId, params: { deviceId }, body: { path } }) => {
     const content = await readTextFile(gateway, { deviceId, path });
+    await checkLimiter.consume(userId, content.length);
     const script =
       (await findScriptByFilename(database, deviceId, path)) ??
       (await saveScript(context, { deviceId, filename: path, content }));

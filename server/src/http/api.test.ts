@@ -23,6 +23,13 @@ test.each(['/unknown', '/devices/not-an-id'])('answers %s with not-found', async
   expect([status, body.error.code]).toEqual([404, 'not-found']);
 });
 
+test('answers a mistyped address in a browser with a page', async () => {
+  const { status, headers } = await fetch(`${server.url}/edtor`, {
+    headers: { accept: 'text/html' },
+  });
+  expect([status, headers.get('content-type')]).toEqual([404, 'text/html; charset=utf-8']);
+});
+
 test('refuses a body that is not JSON', async () => {
   const response = await fetch(`${server.url}/me`, {
     method: 'PATCH',

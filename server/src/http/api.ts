@@ -1,13 +1,12 @@
 import type { Endpoint, EndpointRequest, EndpointResponse } from '@tinwire/protocol';
 import express, { type Request, type Response, type Router } from 'express';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { z } from 'zod';
 import { findSession, type Session } from '../auth/sessions';
 import { parseBearerToken } from '../auth/tokens';
 import type { Infrastructure } from '../infrastructure';
 import { assertDeviceOwner } from '../devices/ownership';
 import { MAX_JSON_BODY_BYTES, REQUEST_LIMIT } from '../limits';
-import { SECOND_MS } from '../runtime/clock';
+import { AccountLimiter } from './accountLimiter';
 import { ApiError, describeValidationError } from './apiError';
 
 type EndpointCall<E extends Endpoint> = EndpointRequest<E> &
@@ -35,10 +34,7 @@ function parseRequestPart(schema: z.ZodType | undefined, value: unknown): unknow
 
 /** Registers the routes of the protocol's `endpoints` table. */
 export class Api {
-  private readonly requestLimiter = new RateLimiterMemory({
-    points: REQUEST_LIMIT.count,
-    duration: REQUEST_LIMIT.windowMs / SECOND_MS,
-  });
+  private readonly requestLimiter = new AccountLimiter(REQUEST_LIMIT, 'requests');
 
   constructor(
     private readonly infrastructure: Infrastructure,
@@ -81,7 +77,7 @@ export class Api {
     if (!session) {
       throw new ApiError('unauthorized', 'The bearer token is missing, expired or revoked');
     }
-    await this.enforceRequestLimit(session.userId);
+    await this.requestLimiter.consume(session.userId);
 
     if (endpoint.params?.safeParse(request.params).error) {
       throw new ApiError('not-found', `No resource at ${request.path}`);
@@ -89,12 +85,5 @@ export class Api {
     const { deviceId } = request.params;
     if (typeof deviceId === 'string') await assertDeviceOwner(database, session.userId, deviceId);
     return session;
-  }
-
-  private async enforceRequestLimit(userId: string): Promise<void> {
-    const { consumedPoints, msBeforeNext } = await this.requestLimiter.penalty(userId);
-    if (consumedPoints <= REQUEST_LIMIT.count) return;
-    const message = `An account may send ${REQUEST_LIMIT.count} requests a minute`;
-    throw new ApiError('rate-limited', message, msBeforeNext);
   }
 }

@@ -2,6 +2,8 @@ import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { ServerContext } from '../context';
+import { getPageTexts } from '../pages/locale';
+import { sendPage } from '../pages/page';
 import { SECOND_MS } from '../runtime/clock';
 import { ApiError } from './apiError';
 import { createErrorHandler } from './errorHandler';
@@ -11,7 +13,7 @@ function createRequestRecorder({ logger, metrics }: ServerContext): RequestHandl
   return (request, response, next) => {
     const stopTimer = metrics.requestDuration.startTimer();
     response.on('close', () => {
-      const route = (request.route as { path: unknown } | undefined)?.path ?? 'unmatched';
+      const route = (request.route as { path: string | string[] } | undefined)?.path ?? 'unmatched';
       const labels = {
         method: request.method,
         route: [route].flat().join(),
@@ -23,6 +25,14 @@ function createRequestRecorder({ logger, metrics }: ServerContext): RequestHandl
     next();
   };
 }
+
+/** A browser gets a page, and any other client an API error. */
+const handleUnknownRoute: RequestHandler = (request, response) => {
+  if (request.accepts('json', 'html') !== 'html') {
+    throw new ApiError('not-found', `No route for ${request.method} ${request.path}`);
+  }
+  sendPage(response.status(404), { ...getPageTexts(request).notices.invalidLink, symbol: 'error' });
+};
 
 export function createExpressApp(context: ServerContext): Express {
   const { database, logger, router, settings } = context;
@@ -47,9 +57,7 @@ export function createExpressApp(context: ServerContext): Express {
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
   app.use(router);
-  app.use((request) => {
-    throw new ApiError('not-found', `No route for ${request.method} ${request.path}`);
-  });
+  app.use(handleUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;
 }

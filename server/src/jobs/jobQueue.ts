@@ -28,10 +28,6 @@ export interface Job<Payload> {
   enqueue(database: Queryable, payload: Payload, options?: EnqueueOptions): Promise<void>;
 }
 
-export async function cancelJob(database: Queryable, key: string): Promise<void> {
-  await database.execute('SELECT graphile_worker.remove_job($1)', [key]);
-}
-
 /** Cancels the jobs whose key names one of these devices or users. */
 export async function cancelJobsOf(database: Queryable, ids: string[]): Promise<void> {
   await database.execute(
@@ -80,6 +76,8 @@ export class JobQueue {
       events: this.createWorkerEvents(),
       logger: this.createWorkerLogger(),
       noHandleSignals: true,
+      // Unbatched, a result that cannot be recorded is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
     this.runner = runner;
     void runner.promise

@@ -38,7 +38,7 @@ export function buildPageLink(
     if (value === null) query.delete(name);
     else query.set(name, value);
   }
-  return `${path}?${query}`;
+  return `${path}?${query.toString()}`;
 }
 
 export function sendPage(response: Response, page: Page): void {

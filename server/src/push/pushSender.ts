@@ -11,7 +11,7 @@ export interface PushMessage {
   ts: number;
 }
 
-export type PushResult =
+type PushResult =
   | { outcome: 'delivered' }
   | { outcome: 'invalid-token' }
   | { outcome: 'failed'; reason: string; retryAfterMs?: number };

@@ -8,7 +8,7 @@ import { deleteScript, getScript, listScripts } from './scriptQueries';
 import { sendScript } from './sendScript';
 
 export function registerScriptRoutes(context: ServerContext): void {
-  const { api, appSockets, database } = context;
+  const { api, appSockets, checkLimiter, database } = context;
 
   function publishChange(userId: string, deviceId: string): void {
     appSockets.publish(userId, { type: 'changed', deviceId, resource: 'scripts' });
@@ -19,6 +19,7 @@ export function registerScriptRoutes(context: ServerContext): void {
   api.register(endpoints.listScripts, ({ params }) => listScripts(database, params.deviceId));
 
   api.register(endpoints.saveScript, async ({ userId, params: { deviceId }, body }) => {
+    await checkLimiter.consume(userId, body.content.length);
     const script = await saveScript(context, { ...body, deviceId });
     publishChange(userId, deviceId);
     return script;
@@ -34,6 +35,7 @@ export function registerScriptRoutes(context: ServerContext): void {
     if (script.revision !== revision) {
       throw new ApiError('script-conflict', `revision must be ${script.revision}, got ${revision}`);
     }
+    await checkLimiter.consume(userId, script.content.length);
     return sendScript(context, userId, script);
   });
 

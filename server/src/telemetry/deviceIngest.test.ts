@@ -115,6 +115,7 @@ test.each([
   ['a lone surrogate', { key: 'text', value: '\ud83c' }, 'frame-invalid'],
   ['null, as JSON writes NaN', { value: null }, 'frame-invalid'],
   ['a negative time', { ts: -1 }, 'frame-invalid'],
+  ['a fractional time', { ts: Date.now() + 0.5 }, 'frame-invalid'],
   ['an absurd time', { ts: 1e300 }, 'frame-invalid'],
   ['a time in 1970', { ts: 5000 }, 'point-too-old'],
   ['a value of another type', { value: 'warm' }, 'point-type-mismatch'],

@@ -29,7 +29,7 @@ export function createOAuthFlow(serverUrl: string) {
       code_challenge_method: 'S256',
       ...parameters,
     });
-    return `${serverUrl}/oauth/authorize?${query}`;
+    return `${serverUrl}/oauth/authorize?${query.toString()}`;
   }
 
   async function requestTokens(fields: Fields) {

@@ -42,5 +42,9 @@ export function buildSampleRequest(endpoint: Endpoint, ownFields: Fields) {
   const params = pickFields(endpoint.params, fields);
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) => String(params?.[name]));
   const query = new URLSearchParams(pickFields(endpoint.query, fields) as Record<string, string>);
-  return [endpoint.method, `${path}?${query}`, pickFields(endpoint.body, fields)] as const;
+  return [
+    endpoint.method,
+    `${path}?${query.toString()}`,
+    pickFields(endpoint.body, fields),
+  ] as const;
 }

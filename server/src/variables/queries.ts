@@ -33,9 +33,11 @@ export async function listVariables(database: Queryable, deviceId: string): Prom
 export async function listPreviewVariables(database: Queryable, deviceIds: string[]) {
   const variables = await database.queryRows<Variable>(
     `SELECT ${VARIABLE_COLUMNS}
-     FROM (SELECT device_id, variable_key AS key,
+     FROM (SELECT device_id, key,
                   row_number() OVER (PARTITION BY device_id ORDER BY "order") AS rank
-           FROM tiles WHERE device_id = ANY($1) AND kind <> 'map') AS ranked_tiles
+           FROM tiles JOIN variables USING (device_id)
+           WHERE device_id = ANY($1) AND key = variable_key AND declared AND kind <> 'map'
+          ) AS ranked_tiles
      JOIN current_variables USING (device_id, key)
      WHERE rank <= $2
      ORDER BY rank`,

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
+const POSTGRES_PORT = 5432;
+
 /** Forwards a loopback port to the host of `targetUrl`, and can fail as a network does. */
 export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   let target = new URL(targetUrl);
@@ -47,4 +49,8 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
       await once(server.close(), 'close');
     },
   };
+}
+
+export function startDatabaseProxy(databaseUrl: string) {
+  return startTcpProxy(databaseUrl, POSTGRES_PORT);
 }
