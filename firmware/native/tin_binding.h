@@ -10,6 +10,9 @@
 
 #include "esp_err.h"
 
+// The SDK turns this diagnostic off, so a missing header would compile to a call with wrong types.
+#pragma GCC diagnostic error "-Wimplicit-function-declaration"
+
 #define INTEGER_ARGUMENT(index) xsmcToInteger(xsArg(index))
 
 typedef struct {

@@ -7,6 +7,7 @@
 
 #include <sys/param.h>
 
+#include "driver/gpio.h"
 #include "esp_camera.h"
 
 #define CHUNK_BYTES 4096
@@ -57,6 +58,9 @@ void tin_start_camera(xsMachine *the) {
       .fb_location = FRAME_LOCATION,
       .grab_mode = CAMERA_GRAB_WHEN_EMPTY,
   };
+  // The driver would install this service with ESP_INTR_FLAG_IRAM. Every pin's handler would then
+  // run during flash writes, when it cannot call code in flash.
+  gpio_install_isr_service(0);
   xsmcSetBoolean(xsResult, esp_camera_init(&config) == ESP_OK);
 }
 

@@ -11,6 +11,10 @@ void tin_drive_pin(xsMachine *the) {
   throw_on_error(the, gpio_config(&config));
 }
 
+void tin_float_pin(xsMachine *the) {
+  throw_on_error(the, gpio_set_direction(INTEGER_ARGUMENT(0), GPIO_MODE_INPUT));
+}
+
 void tin_write_pin(xsMachine *the) {
   throw_on_error(the, gpio_set_level(INTEGER_ARGUMENT(0), INTEGER_ARGUMENT(1)));
 }

@@ -4,6 +4,7 @@
 #include <sys/param.h>
 
 #include "driver/i2s_std.h"
+#include "sdkconfig.h"
 
 // Ten DMA buffers of 10 ms.
 #define DMA_BUFFER_COUNT 10
@@ -14,6 +15,16 @@ typedef struct {
   int16_t left;
   int16_t right;
 } frame_t;
+
+static esp_err_t create_channel(i2s_chan_config_t config, i2s_chan_handle_t *channel) {
+#if CONFIG_IDF_TARGET_ESP32
+  // On this chip the camera's driver uses I2S0 without reserving it.
+  config.id = I2S_NUM_1;
+  if (i2s_new_channel(&config, channel, NULL) == ESP_OK) return ESP_OK;
+  config.id = I2S_NUM_0;
+#endif
+  return i2s_new_channel(&config, channel, NULL);
+}
 
 void tin_open_i2s(xsMachine *the) {
   int sample_rate_hz = INTEGER_ARGUMENT(0);
@@ -33,7 +44,7 @@ void tin_open_i2s(xsMachine *the) {
   channel_config.auto_clear = true;
 
   i2s_chan_handle_t channel;
-  throw_on_error(the, i2s_new_channel(&channel_config, &channel, NULL));
+  throw_on_error(the, create_channel(channel_config, &channel));
   esp_err_t error = i2s_channel_init_std_mode(channel, &config);
   if (error == ESP_OK) error = i2s_channel_enable(channel);
   if (error != ESP_OK) i2s_del_channel(channel);

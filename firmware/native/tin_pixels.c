@@ -3,6 +3,7 @@
 
 #include "driver/rmt_tx.h"
 #include "esp_rom_sys.h"
+#include "soc/soc_caps.h"
 
 // One tick is 0.1 µs.
 #define RESOLUTION_HZ 10000000

@@ -2,6 +2,7 @@
 #include "tin_binding.h"
 
 #include "driver/ledc.h"
+#include "soc/soc_caps.h"
 
 // On the classic chip this leaves the low-speed half to the camera's clock.
 #if SOC_LEDC_SUPPORT_HS_MODE

@@ -67,6 +67,8 @@ export const httpExchange = {
 export const gpio = {
   /** Takes the pin from any peripheral and makes it an output. */
   drivePin: native<(pin: number, level: PinLevel) => void>('tin_drive_pin'),
+  /** Also ends open-drain mode, which a later PWM, SPI, UART or RMT output on `pin` would inherit. */
+  floatPin: native<(pin: number) => void>('tin_float_pin'),
   writePin: native<(pin: number, level: PinLevel) => void>('tin_write_pin'),
   readPin: native<(pin: number) => PinLevel>('tin_read_pin'),
   readMillivolts: native<(pin: number) => number>('tin_read_millivolts'),

@@ -11,7 +11,7 @@ import type {
 } from '@tinwire/device-runtime';
 import I2C from 'embedded:io/i2c';
 import OneWire from 'onewire';
-import { NO_PIN, spi, uart } from '../bindings';
+import { gpio, NO_PIN, spi, uart } from '../bindings';
 import { startPolling } from '../system/clock';
 
 export function openI2cBus(options: I2cBusOptions): I2cBus {
@@ -40,6 +40,8 @@ class SharedI2cBus implements I2cBus {
 
   close(): void {
     for (const device of this.devices.values()) device.close();
+    gpio.floatPin(this.options.sdaPin);
+    gpio.floatPin(this.options.sclPin);
   }
 }
 
@@ -96,6 +98,9 @@ export function openOneWireBus({ pin }: { pin: number }): OneWireBus {
     search: () => bus.search().map((romCode) => new Uint8Array(romCode).reverse()),
     write: (bytes) => bytes.forEach((byte) => bus.write(byte)),
     read: (byteCount) => new Uint8Array(bus.read(byteCount)),
-    close: () => bus.close(),
+    close() {
+      bus.close();
+      gpio.floatPin(pin);
+    },
   };
 }

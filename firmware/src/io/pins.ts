@@ -51,6 +51,9 @@ export function openPulseReader(options: PulseReaderOptions): PulseReader {
   return {
     trigger: () => pulseRecorder.sendTrigger(recorder, triggerPin, triggerLevel, triggerUs),
     readPulses: () => new Uint16Array(pulseRecorder.getWidths(recorder)),
-    close: () => pulseRecorder.close(recorder),
+    close() {
+      pulseRecorder.close(recorder);
+      gpio.floatPin(inputPin);
+    },
   };
 }

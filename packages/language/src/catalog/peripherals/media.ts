@@ -61,7 +61,8 @@ sound.play_tone(523, 600ms)`,
     ],
     methods: { save_photo: { parameters: [PATH] } },
     chips: ['S3', 'CLASSIC'],
-    resources: { camera: 1, i2c: 1, pwm: 1 },
+    // The classic chip reads the pixels through an I2S controller.
+    resources: { camera: 1, i2c: 1, i2s: 1, pwm: 1 },
     related: ['button', 'speaker'],
     example: `config
   lens = camera(
