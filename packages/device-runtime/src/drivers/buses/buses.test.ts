@@ -73,16 +73,42 @@ describe('uart', () => {
     return simulation;
   }
 
+  function recordSentBytes(simulation) {
+    const sentBytes = [];
+    const receiveBytes = (bytes) => sentBytes.push(...bytes);
+    simulation.io.attachPart('modem', { kind: 'uart', pin: 18, emitText: () => '', receiveBytes });
+    return sentBytes;
+  }
+
+  /** Each text has a handler of its own, and all are written after one second. */
+  async function startWriting(texts) {
+    const handlers = texts.map((text) => `every 1h\nsleep(1s)\nserial.write_text("${text}")\nend`);
+    const simulation = await startSimulation(['config', SERIAL, 'end', ...handlers].join('\n'));
+    return { simulation, sentBytes: recordSentBytes(simulation) };
+  }
+
   test.each([
     ['write_text("°C")', [0xc2, 0xb0, 0x43]],
     ['write_bytes([0, 255])', [0, 255]],
   ])('%s sends %j', async (call, expected) => {
     const bench = wirePeripherals(SERIAL);
-    const received = [];
-    const receiveBytes = (bytes) => received.push(...bytes);
-    bench.io.attachPart('modem', { kind: 'uart', pin: 18, emitText: () => '', receiveBytes });
+    const sentBytes = recordSentBytes(bench);
     await bench.runLine(`serial.${call}`);
-    expect(received).toEqual(expected);
+    expect(sentBytes).toEqual(expected);
+  });
+
+  test('a long text is handed over just ahead of the 960 bytes a second of 9600 baud', async () => {
+    const { simulation, sentBytes } = await startWriting(['a'.repeat(3000)]);
+    await simulation.advanceBy(2000);
+    expect(sentBytes.length).toBeGreaterThan(960);
+    expect(sentBytes.length).toBeLessThan(960 + 512);
+  });
+
+  test('long texts of two handlers do not interleave', async () => {
+    const texts = ['a'.repeat(1000), 'b'.repeat(1000)];
+    const { simulation, sentBytes } = await startWriting(texts);
+    await simulation.advanceBy(5000);
+    expect(String.fromCharCode(...sentBytes)).toBe(texts.join(''));
   });
 
   test('on line runs once a line, however the bytes arrive', async () => {

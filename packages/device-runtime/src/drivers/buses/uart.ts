@@ -1,6 +1,7 @@
 import type { Driver, DriverOptions } from '../driver';
 import type { DriverContext } from '../driverContext';
 import { toBytes } from './bytes';
+import { PacedWriter } from './pacedWriter';
 import { LINE_FEED, ReceiveBuffer } from './receiveBuffer';
 
 const RECEIVE_CAPACITY_BYTES = 1024;
@@ -28,10 +29,11 @@ export function createUart(options: DriverOptions<'uart'>, context: DriverContex
       onReceive: receiveBytes,
     }),
   );
+  const writer = new PacedWriter(uart, options.baud_rate, context);
   return {
     methods: {
-      write_text: (text) => uart.write(context.encoding.encodeUtf8(text)),
-      write_bytes: (bytes) => uart.write(toBytes(bytes)),
+      write_text: (text) => writer.writeBytes(context.encoding.encodeUtf8(text)),
+      write_bytes: (bytes) => writer.writeBytes(toBytes(bytes)),
       read_line: readLine,
       read_bytes: (byteCount) => [...buffer.takeBytes(byteCount)],
     },
