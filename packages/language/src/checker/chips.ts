@@ -22,6 +22,9 @@ interface ChipProfile {
   readonly resources: Readonly<Record<ChipResource, number>>;
 }
 
+/** The same on every chip. Outputs of one frequency share a timer. */
+export const PWM_TIMER_COUNT = 4;
+
 function listRange(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }

@@ -113,3 +113,40 @@ test.each([
     { code: 'limit-exceeded', parameters: { resource } },
   ]);
 });
+
+describe('PWM timers', () => {
+  const FOUR_FREQUENCIES = [
+    'a = pwm(4, frequency: 100)',
+    'b = pwm(5, frequency: 440)',
+    'c = motor(6, 7)',
+    'd = servo(8)',
+  ];
+  const FREQUENCY_ERROR = {
+    code: 'limit-exceeded',
+    line: 6,
+    parameters: { reason: 'pwm-frequencies', limit: 4 },
+  };
+
+  test('a fifth frequency is an error', () => {
+    expect(checkConfig([...FOUR_FREQUENCIES, 'e = pwm(9, frequency: 200)'])).toMatchObject([
+      FREQUENCY_ERROR,
+    ]);
+  });
+
+  test.each([
+    ['a given frequency', 100],
+    ['the default frequency', 1000],
+    ["a servo's frequency", 50],
+  ])('an output shares the timer of %s', (_owner, frequency) => {
+    expect(checkConfig([...FOUR_FREQUENCIES, `e = pwm(9, frequency: ${frequency})`])).toEqual([]);
+  });
+
+  test('each buzzer needs a timer of its own', () => {
+    const buzzers = [4, 5, 6, 7, 8].map((pin) => `beeper_${pin} = buzzer(${pin})`);
+    expect(checkConfig(buzzers)).toMatchObject([FREQUENCY_ERROR]);
+  });
+
+  test('the frequency of a bus takes no timer', () => {
+    expect(checkConfig([...FOUR_FREQUENCIES, 'bus = i2c(9, 10, frequency: 100000)'])).toEqual([]);
+  });
+});

@@ -13,7 +13,7 @@ import { findNearestName } from '../findNearestName';
 import type { CallExpression, Identifier, PeripheralDeclaration } from '../parser/ast';
 import { abbreviateText } from '../parser/parseError';
 import { bindArguments, checkArgument, type Binding, type TypedArgument } from './arguments';
-import { CHIP_PROFILES } from './chips';
+import { CHIP_PROFILES, PWM_TIMER_COUNT } from './chips';
 import type { CheckContext } from './context';
 import { createReplacement } from './diagnostic';
 import { resolveVariable } from './names';
@@ -38,6 +38,8 @@ interface ConfigState {
   /** Keyed by bus name and address. */
   readonly addressOwners: Map<string, Identifier>;
   readonly resourceCounts: Map<ChipResource, number>;
+  /** One entry for each timer: its frequency, or the name of the peripheral that varies it. */
+  readonly pwmTimers: Set<number | string>;
 }
 
 export function checkConfig(context: CheckContext, declarations: readonly PeripheralDeclaration[]) {
@@ -45,6 +47,7 @@ export function checkConfig(context: CheckContext, declarations: readonly Periph
     argumentNames: new Map(),
     addressOwners: new Map(),
     resourceCounts: new Map(),
+    pwmTimers: new Set(),
   };
   for (const { name } of declarations) context.globalLines.set(name.name, name.line);
   const supported = declarations.filter((declaration) =>
@@ -107,6 +110,7 @@ function checkOptions(
     given.map(({ parameter }) => parameter.name),
   );
   claimAddress(context, state, name, definition, given);
+  claimPwmTimer(context, state, name, definition, given);
 }
 
 /** The bus that a part needs, if none is declared above and no argument of `call` names one. */
@@ -161,6 +165,12 @@ function checkBus(
   }
 }
 
+/** Without an argument, `node` is undefined and `value` is the default of `parameter`. */
+function getNumberArgument(parameter: ParameterDefinition, bindings: readonly ConfigBinding[]) {
+  const node = bindings.find((binding) => binding.parameter === parameter)?.argument.node;
+  return { node, value: Number(node?.kind === 'literal' ? node.value : parameter.default) };
+}
+
 function claimAddress(
   context: CheckContext,
   state: ConfigState,
@@ -172,9 +182,8 @@ function claimAddress(
   const bus = bindings.find((binding) => binding.parameter.type === 'bus')?.argument.node;
   if (!parameter || bus?.kind !== 'identifier') return;
 
-  const node = bindings.find((binding) => binding.parameter === parameter)?.argument.node;
-  const value = node?.kind === 'literal' ? node.value : parameter.default;
-  const address = formatLiteral(Number(value), parameter);
+  const { node, value } = getNumberArgument(parameter, bindings);
+  const address = formatLiteral(value, parameter);
   const key = `${bus.name} ${address}`;
   const owner = state.addressOwners.get(key);
   if (owner) {
@@ -182,6 +191,25 @@ function claimAddress(
     context.report('duplicate-address', node ?? name, { address, ...first });
   } else {
     state.addressOwners.set(key, name);
+  }
+}
+
+function claimPwmTimer(
+  context: CheckContext,
+  { pwmTimers }: ConfigState,
+  name: Identifier,
+  { parameters, pwmFrequency }: PeripheralDefinition,
+  bindings: readonly ConfigBinding[],
+): void {
+  if (pwmFrequency === undefined) return;
+  const parameter = parameters.find((candidate) => candidate.name === 'frequency');
+  const argument = parameter && getNumberArgument(parameter, bindings);
+  const key = pwmFrequency === 'variable' ? name.name : (argument?.value ?? pwmFrequency);
+  if (pwmTimers.has(key) || pwmTimers.size < PWM_TIMER_COUNT) {
+    pwmTimers.add(key);
+  } else {
+    const range = argument?.node ?? name;
+    context.report('limit-exceeded/pwm-frequencies', range, { limit: PWM_TIMER_COUNT });
   }
 }
 

@@ -116,6 +116,7 @@ const FAULTY_SCRIPTS = [
 const DIAGNOSTICS = [
   ...FAULTY_SCRIPTS.flatMap((source) => checkScript(source, 'CLASSIC')),
   ...checkScript(createConfig('a = camera()', 'b = output(18)'), 'C3'),
+  ...checkScript(createConfig(...[4, 5, 6, 7, 8].map((pin) => `a${pin} = buzzer(${pin})`)), 'S3'),
 ];
 
 function listPlaceholders(template) {

@@ -69,6 +69,7 @@ end`,
       turn_off: TURN_OFF,
     },
     resources: { pwm: 1 },
+    pwmFrequency: 'argument',
     related: ['output', 'motor', 'create_slider'],
     example: `config
   lamp = pwm(pin: 4)
@@ -93,6 +94,7 @@ end`,
       turn_off: TURN_OFF,
     },
     resources: { pwm: 1 },
+    pwmFrequency: 50,
     related: ['motor', 'pwm', 'map_range'],
     example: `config
   vent = servo(pin: 4)
@@ -109,6 +111,7 @@ end`,
     parameters: [OUTPUT_PIN, INVERTED],
     methods: { play_tone: PLAY_TONE, turn_off: TURN_OFF },
     resources: { pwm: 1 },
+    pwmFrequency: 'variable',
     related: ['speaker', 'pwm'],
     example: `config
   beeper = buzzer(pin: 4)
@@ -132,6 +135,7 @@ end`,
     },
     events: ['timeout'],
     resources: { pwm: 2 },
+    pwmFrequency: 'argument',
     related: ['servo', 'relay', 'pwm'],
     example: `config
   wheel = motor(

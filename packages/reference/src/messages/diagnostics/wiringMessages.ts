@@ -143,6 +143,13 @@ export const wiringMessages = {
     fr: 'L’{chip} n’a plus d’unité {resource} libre pour ce composant. Total disponible : {limit}.',
     pt: 'O {chip} não tem mais unidades {resource} para este componente. Total disponível: {limit}.',
   },
+  'limit-exceeded/pwm-frequencies': {
+    en: 'A board can make only {limit} different PWM frequencies. Servos take one together, and each buzzer takes one. Give several parts the same frequency, or remove a part.',
+    de: 'Ein Board kann nur {limit} verschiedene PWM-Frequenzen erzeugen. Servos belegen zusammen eine, jeder Summer eine eigene. Gib mehreren Bauteilen dieselbe Frequenz oder entferne ein Bauteil.',
+    es: 'Una placa solo puede generar {limit} frecuencias PWM distintas. Los servos comparten una y cada zumbador ocupa otra. Da la misma frecuencia a varios componentes o quita uno.',
+    fr: 'Une carte ne peut produire que {limit} fréquences PWM différentes. Les servos en partagent une et chaque buzzer en occupe une. Donnez la même fréquence à plusieurs composants ou retirez-en un.',
+    pt: 'Uma placa só consegue gerar {limit} frequências PWM diferentes. Os servos compartilham uma e cada buzzer ocupa outra. Use a mesma frequência em vários componentes ou remova um deles.',
+  },
   'missing-argument/bus': {
     en: '{name} needs a bus. Put “{declaration}” on the line above, and give this part “bus: bus”.',
     de: '{name} braucht einen Bus. Schreibe „{declaration}“ in die Zeile darüber und gib diesem Bauteil „bus: bus“.',
