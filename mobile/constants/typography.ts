@@ -17,7 +17,7 @@ export const typography = {
   body: { fontSize: fontSize.md, lineHeight: 21 },
   label: { fontSize: fontSize.md, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: fontSize.sm, lineHeight: 18 },
-  captionStrong: { fontSize: fontSize.sm, lineHeight: 18, fontWeight: '600' },
+  captionEmphasized: { fontSize: fontSize.sm, lineHeight: 18, fontWeight: '600' },
   footnote: { fontSize: fontSize.xs, lineHeight: 15 },
   code: { fontFamily: CODE_FONT_FAMILY, fontSize: fontSize.sm, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;

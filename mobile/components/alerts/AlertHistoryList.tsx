@@ -27,7 +27,7 @@ export function AlertHistoryList({ alerts, history }: AlertHistoryListProps) {
     return (
       <>
         {isFirstOfDay && (
-          <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.day}>
+          <Text role="heading" variant="captionEmphasized" color="textSecondary" style={styles.day}>
             {formatDay(alert.ts)}
           </Text>
         )}

@@ -42,7 +42,7 @@ export function KindPicker({ tile, kinds, onChange }: KindPickerProps) {
           >
             <Icon name={KIND_ICONS[name]} size={24} color={color} />
             <Text
-              variant="captionStrong"
+              variant="captionEmphasized"
               color={color}
               align="center"
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}

@@ -28,7 +28,7 @@ export function DeployStatus({ status, isBrief }: DeployStatusProps) {
         {kind === 'sending' ? <Spinner color="chartBlue" /> : <Icon {...TONES[tone]} />}
         <View style={styles.fill}>
           <Text
-            variant="captionStrong"
+            variant="captionEmphasized"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.title}
           >

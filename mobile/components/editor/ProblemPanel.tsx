@@ -48,7 +48,7 @@ export function ProblemPanel({ session, startsExpanded }: ProblemPanelProps) {
           />
         )}
         <Touchable {...toggleProps} style={styles.expandButton}>
-          {problems.length > 1 && <Text variant="captionStrong">{problems.length}</Text>}
+          {problems.length > 1 && <Text variant="captionEmphasized">{problems.length}</Text>}
           <Icon name="chevron-up" size={18} color="textSecondary" />
         </Touchable>
       </View>
@@ -57,7 +57,7 @@ export function ProblemPanel({ session, startsExpanded }: ProblemPanelProps) {
   return (
     <View style={panelStyle}>
       <Touchable {...toggleProps} style={styles.header}>
-        <Text variant="captionStrong" style={styles.fill}>
+        <Text variant="captionEmphasized" style={styles.fill}>
           {countLabel}
         </Text>
         <Icon name="chevron-down" size={18} color="textSecondary" />
@@ -102,7 +102,7 @@ function ProblemRow({ problem, numberOfLines, onGoToLine }: ProblemRowProps) {
     >
       <Icon size={ICON_SIZE} {...SEVERITY_ICONS[severity]} />
       <Text variant="caption" numberOfLines={numberOfLines} style={styles.fill}>
-        <Text variant="captionStrong">{lineLabel}</Text> {message}
+        <Text variant="captionEmphasized">{lineLabel}</Text> {message}
       </Text>
     </Touchable>
   );

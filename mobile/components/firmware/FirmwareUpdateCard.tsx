@@ -44,7 +44,7 @@ export function FirmwareUpdateCard({ device }: { device: Device }) {
           {t(`${state}.title`)}
         </Text>
         {state === 'sending' && (
-          <Text variant="captionStrong" color="textSecondary" style={styles.percent}>
+          <Text variant="captionEmphasized" color="textSecondary" style={styles.percent}>
             {(progress / 100).toLocaleString(i18n.language, { style: 'percent' })}
           </Text>
         )}

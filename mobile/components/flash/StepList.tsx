@@ -63,7 +63,7 @@ function StepMarker({ step: { number, status } }: { step: Step }) {
         <Icon name={status === 'done' ? 'checkmark' : 'close'} size={16} color="onAccent" />
       ) : (
         <Text
-          variant="captionStrong"
+          variant="captionEmphasized"
           color={status === 'active' ? 'onAccent' : 'textSecondary'}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >

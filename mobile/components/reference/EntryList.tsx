@@ -50,7 +50,7 @@ function SectionHeader({ section: { title, topic } }: { section: EntrySection })
       {topic && <IconDisc size={28} {...TOPIC_ICONS[topic]} />}
       <Text
         role="heading"
-        variant={topic ? 'headline' : 'captionStrong'}
+        variant={topic ? 'headline' : 'captionEmphasized'}
         color={topic ? 'textPrimary' : 'textSecondary'}
         style={styles.title}
       >

@@ -42,7 +42,7 @@ export function ExampleSection({ entry }: SectionProps) {
   const { t } = useTranslation('reference');
   return (
     <View style={styles.example}>
-      <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>
+      <Text role="heading" variant="captionEmphasized" color="textSecondary" style={styles.heading}>
         {t('sections.example')}
       </Text>
       <CodeBlock code={entry.example} />

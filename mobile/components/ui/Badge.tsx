@@ -26,7 +26,7 @@ export function Badge({ label, color = 'textSecondary', icon, dot }: BadgeProps)
       <View style={[styles.badge, { backgroundColor }]}>
         {dot && <Dot color={color} />}
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="captionStrong" color={color} style={styles.label}>
+        <Text variant="captionEmphasized" color={color} style={styles.label}>
           {label}
         </Text>
       </View>

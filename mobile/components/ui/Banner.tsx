@@ -44,7 +44,7 @@ export function Banner({ tone, message, icon = TONES[tone].icon, action, style }
       </Text>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="captionStrong" align="right" style={styles.actionLabel}>
+          <Text variant="captionEmphasized" align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

@@ -27,7 +27,7 @@ export function Chip({ label, onPress, icon, selected, disabled }: ChipProps) {
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="captionStrong" color={color} style={styles.label}>
+        <Text variant="captionEmphasized" color={color} style={styles.label}>
           {label}
         </Text>
       </View>

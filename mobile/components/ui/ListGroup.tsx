@@ -16,7 +16,12 @@ export function ListGroup({ title, footer, children }: ListGroupProps) {
   return (
     <View style={styles.group}>
       {title !== undefined && (
-        <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.caption}>
+        <Text
+          role="heading"
+          variant="captionEmphasized"
+          color="textSecondary"
+          style={styles.caption}
+        >
           {title}
         </Text>
       )}

@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text
-              variant="captionStrong"
+              variant="captionEmphasized"
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}

@@ -35,7 +35,7 @@ export function SwipeableCard({ onPress, actions, children }: SwipeableCardProps
         >
           <Icon name={action.icon} color="onAccent" />
           <Text
-            variant="captionStrong"
+            variant="captionEmphasized"
             color="onAccent"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >

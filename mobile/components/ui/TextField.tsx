@@ -28,7 +28,7 @@ export function TextField({
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <Text variant="captionStrong" color="textSecondary">
+      <Text variant="captionEmphasized" color="textSecondary">
         {label}
       </Text>
       <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
