@@ -8,13 +8,12 @@ import type {
   RefusalCode,
   ServerFrame,
 } from '@tinwire/protocol';
-import type { WebSocket } from 'ws';
 import { isDataError } from '../database/database';
 import type { Infrastructure } from '../infrastructure';
 import { DEVICE_FRAME_RATE_LIMIT } from '../limits';
 import { MINUTE_MS } from '../runtime/clock';
 import { TokenBucket } from '../runtime/tokenBucket';
-import { CLOSE_CODES, FrameSocket } from '../sockets/frameSocket';
+import { CLOSE_CODES, type FrameSocket } from '../sockets/frameSocket';
 import { parseDeviceFrame } from './parseDeviceFrame';
 import { createErrorResponse, PendingRequests } from './pendingRequests';
 
@@ -36,7 +35,6 @@ export class DeviceConnection implements DeviceIdentity {
   readonly connectionId = randomUUID();
   readonly deviceId: string;
   readonly ownerId: string;
-  readonly socket: FrameSocket;
   lastHeartbeatAt: number;
   private hasReceivedHello = false;
   private hasFailed = false;
@@ -46,17 +44,16 @@ export class DeviceConnection implements DeviceIdentity {
 
   constructor(
     private readonly infrastructure: Infrastructure,
-    webSocket: WebSocket,
+    readonly socket: FrameSocket,
     identity: DeviceIdentity,
     private readonly listener: DeviceConnectionListener,
   ) {
     this.deviceId = identity.deviceId;
     this.ownerId = identity.ownerId;
     this.lastHeartbeatAt = infrastructure.clock.now();
-    this.socket = new FrameSocket(webSocket);
-    this.socket.onFrame((input) => this.receiveFrame(input));
-    webSocket.on('close', () => this.pendingRequests.failAll('device-offline'));
-    webSocket.on('error', ({ message }) =>
+    socket.onFrame((input) => this.receiveFrame(input));
+    socket.webSocket.on('close', () => this.pendingRequests.failAll('device-offline'));
+    socket.webSocket.on('error', ({ message }) =>
       this.reportRefusal('frame-invalid', { reason: message }),
     );
   }

@@ -11,11 +11,10 @@ import {
   type ErrorCode,
   type ServerFrame,
 } from '@tinwire/protocol';
-import type { WebSocket } from 'ws';
 import { ApiError } from '../http/apiError';
 import type { Infrastructure } from '../infrastructure';
 import { SECOND_MS } from '../runtime/clock';
-import { CLOSE_CODES } from '../sockets/frameSocket';
+import { CLOSE_CODES, type FrameSocket } from '../sockets/frameSocket';
 import {
   DeviceConnection,
   type DeviceConnectionListener,
@@ -142,16 +141,11 @@ export class DeviceGateway {
     tasks.repeat('check-device-sockets', LIVENESS_CHECK_INTERVAL_MS, () => this.closeSilent());
   }
 
-  accept(webSocket: WebSocket, identity: DeviceIdentity): void {
+  accept(socket: FrameSocket, identity: DeviceIdentity): void {
     const { infrastructure, connectionListener } = this;
-    const connection = new DeviceConnection(
-      infrastructure,
-      webSocket,
-      identity,
-      connectionListener,
-    );
+    const connection = new DeviceConnection(infrastructure, socket, identity, connectionListener);
     this.connections.add(connection);
-    webSocket.on('close', () => {
+    socket.webSocket.on('close', () => {
       this.connections.delete(connection);
       if (this.findConnection(connection.deviceId) === connection) {
         this.connectionsByDevice.delete(connection.deviceId);

@@ -4,7 +4,6 @@ import {
   type AppEvent,
   type AppFrame,
 } from '@tinwire/protocol';
-import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { findSession, type Session } from '../auth/sessions';
 import { ApiError, describeValidationError } from '../http/apiError';
@@ -13,7 +12,7 @@ import type { Infrastructure } from '../infrastructure';
 import { APP_FRAME_RATE_LIMIT } from '../limits';
 import { SECOND_MS } from '../runtime/clock';
 import { TokenBucket } from '../runtime/tokenBucket';
-import { CLOSE_CODES, FrameSocket } from './frameSocket';
+import { CLOSE_CODES, type FrameSocket } from './frameSocket';
 
 export const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 export const PING_INTERVAL_MS = 30 * SECOND_MS;
@@ -33,7 +32,6 @@ export interface AppConnectionListener {
 
 /** One socket on /ws/app. */
 export class AppConnection {
-  readonly socket: FrameSocket;
   session: Session | undefined;
   private readonly frameLimiter = new TokenBucket(APP_FRAME_RATE_LIMIT);
   private readonly openedAt: number;
@@ -42,18 +40,17 @@ export class AppConnection {
 
   constructor(
     private readonly infrastructure: Infrastructure,
-    private readonly webSocket: WebSocket,
+    readonly socket: FrameSocket,
     private readonly listener: AppConnectionListener,
   ) {
     this.openedAt = this.pingedAt = infrastructure.clock.now();
-    this.socket = new FrameSocket(webSocket);
     this.socket.onFrame((frame) => {
       const receivedAt = infrastructure.clock.now();
       this.socket.enqueue(() =>
         this.handleFrame(frame, receivedAt).catch((error) => this.reportError(frame, error)),
       );
     });
-    webSocket.on('pong', () => (this.unansweredPingCount = 0));
+    socket.webSocket.on('pong', () => (this.unansweredPingCount = 0));
   }
 
   /** Closes a socket that never authenticated, or whose peer has stopped answering pings. */
@@ -63,8 +60,8 @@ export class AppConnection {
     }
     if (now - this.pingedAt < PING_INTERVAL_MS) return;
     this.pingedAt = now;
-    if (this.unansweredPingCount++ < MAX_UNANSWERED_PING_COUNT) this.webSocket.ping();
-    else this.webSocket.terminate();
+    if (this.unansweredPingCount++ < MAX_UNANSWERED_PING_COUNT) this.socket.webSocket.ping();
+    else this.socket.webSocket.terminate();
   }
 
   private async handleFrame(input: unknown, receivedAt: number): Promise<void> {

@@ -1,9 +1,8 @@
 import { UNAUTHORIZED_CLOSE_CODE, type AppEvent } from '@tinwire/protocol';
-import type { WebSocket } from 'ws';
 import type { Infrastructure } from '../infrastructure';
 import { MAX_APP_SOCKETS_PER_USER } from '../limits';
 import { AppConnection, AUTH_TIMEOUT_MS, type SetCommand } from './appConnection';
-import { CLOSE_CODES } from './frameSocket';
+import { CLOSE_CODES, type FrameSocket } from './frameSocket';
 
 /** The sockets on /ws/app. */
 export class AppSockets {
@@ -39,13 +38,13 @@ export class AppSockets {
     await Promise.all(sockets.map((socket) => socket.waitForQueuedTasks()));
   }
 
-  accept(webSocket: WebSocket): void {
-    const connection = new AppConnection(this.infrastructure, webSocket, {
+  accept(socket: FrameSocket): void {
+    const connection = new AppConnection(this.infrastructure, socket, {
       onAuthenticated: (authenticated, { userId }) => this.subscribe(authenticated, userId),
       onSet: async (command) => this.setHandler?.(command),
     });
     this.connections.add(connection);
-    webSocket.on('close', () => {
+    socket.webSocket.on('close', () => {
       this.connections.delete(connection);
       if (connection.session) this.unsubscribe(connection, connection.session.userId);
     });

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { MAX_UNSENT_BYTES } from '../limits';
 
@@ -27,7 +28,10 @@ export class FrameSocket {
   private lastTask = Promise.resolve();
   private queuedTaskCount = 0;
 
-  constructor(private readonly webSocket: WebSocket) {
+  constructor(
+    readonly webSocket: WebSocket,
+    private readonly stream: Duplex,
+  ) {
     // ws answers each ping by itself, so pongs can also pile up unread.
     webSocket.on('ping', () => this.enforceUnsentLimit());
   }
@@ -55,9 +59,15 @@ export class FrameSocket {
     return this.lastTask;
   }
 
+  /** The frames of one tick, such as a board's acknowledgements, share a system call. */
   sendText(text: string): void {
     this.enforceUnsentLimit();
-    if (this.isOpen) this.webSocket.send(text);
+    if (!this.isOpen) return;
+    if (this.stream.writableCorked === 0) {
+      this.stream.cork();
+      process.nextTick(() => this.stream.uncork());
+    }
+    this.webSocket.send(text);
   }
 
   close(code: number, reason: string): void {

@@ -9,6 +9,7 @@ import { authenticateDevice } from '../devices/deviceTokens';
 import { ApiError } from '../http/apiError';
 import { convertToApiError } from '../http/errorHandler';
 import { SECOND_MS } from '../runtime/clock';
+import { FrameSocket } from './frameSocket';
 
 const WEB_SOCKET_OPTIONS = {
   noServer: true,
@@ -42,14 +43,14 @@ async function authorizeUpgrade(
   limitConcurrency: LimitFunction,
   path: string,
   request: IncomingMessage,
-): Promise<(webSocket: WebSocket) => void> {
-  if (path === '/ws/app') return (webSocket) => appSockets.accept(webSocket);
+): Promise<(socket: FrameSocket) => void> {
+  if (path === '/ws/app') return (socket) => appSockets.accept(socket);
   if (path !== '/ws/device') throw new ApiError('not-found', `No WebSocket at ${path}`);
 
   const token = parseBearerToken(request.headers.authorization);
   const identity = token && (await limitConcurrency(authenticateDevice, database, token));
   if (!identity) throw new ApiError('unauthorized', 'The device token is missing or revoked');
-  return (webSocket) => gateway.accept(webSocket, identity);
+  return (socket) => gateway.accept(socket, identity);
 }
 
 function observeSocket({ logger, metrics }: ServerContext, path: string, webSocket: WebSocket) {
@@ -72,7 +73,7 @@ export function createUpgradeHandler(context: ServerContext) {
       socket.off('error', destroySocket);
       webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
         observeSocket(context, path, webSocket);
-        acceptSocket(webSocket);
+        acceptSocket(new FrameSocket(webSocket, socket));
       });
     } catch (error) {
       rejectUpgrade(socket, convertToApiError(error, context.logger));

@@ -7,7 +7,7 @@ import { PointStore, type StoredPoint } from './pointStore';
 /** Bounds the memory that points take while the database is slow or unreachable. */
 export const MAX_QUEUED_POINT_COUNT = 100_000;
 /** A commit costs as much CPU as dozens of points, so steady traffic is gathered for this long. */
-const MIN_COMMIT_INTERVAL_MS = 8;
+const MIN_COMMIT_INTERVAL_MS = 10;
 const RETRY_DELAY_MS = SECOND_MS / 2;
 
 export interface PointBatch {
@@ -15,6 +15,12 @@ export interface PointBatch {
   onCommitted(): void;
   /** The database rejected the values, so resending them cannot help. */
   onRejected(): void;
+}
+
+/** Waits until the next group has been sent, so that PostgreSQL works in the meantime. */
+async function acknowledgeBatches(batches: PointBatch[]): Promise<void> {
+  await waitForNextTurn();
+  for (const batch of batches) batch.onCommitted();
 }
 
 /** Commits the batches that arrive during one commit together in the next. */
@@ -55,7 +61,7 @@ export class GroupCommitter {
   /** Bisects a group that the database rejects, so that one board's batch fails alone. */
   private async commitBatches(batches: PointBatch[]): Promise<void> {
     if (await this.insertWithRetries(batches.flatMap((batch) => batch.points))) {
-      for (const batch of batches) batch.onCommitted();
+      this.infrastructure.tasks.run('acknowledge-points', () => acknowledgeBatches(batches));
     } else if (batches.length === 1) {
       batches[0]?.onRejected();
     } else {

@@ -27,6 +27,11 @@ function convertToNumber(value: VariableValue): number | null {
   return typeof value === 'number' || typeof value === 'boolean' ? Number(value) : null;
 }
 
+/** Returns a PostgreSQL array literal. pg would quote and escape each element, which is slow. */
+function formatNumberArray(numbers: (number | null)[]): string {
+  return `{${JSON.stringify(numbers).slice(1, -1)}}`;
+}
+
 /** Inserts raw points, and creates the partition of a day when its first point arrives. */
 export class PointStore {
   private readonly partitionedDays = new Set<number>();
@@ -41,9 +46,9 @@ export class PointStore {
       this.partitionedDays.add(day);
     }
     const result = await this.database.queryOptionalRow<{ pointCount: number }>(INSERT_POINTS, [
-      points.map(({ variableId }) => variableId),
-      points.map(({ ts }) => ts),
-      points.map(({ value }) => convertToNumber(value)),
+      formatNumberArray(points.map(({ variableId }) => variableId)),
+      formatNumberArray(points.map(({ ts }) => ts)),
+      formatNumberArray(points.map(({ value }) => convertToNumber(value))),
       points.map(({ value }) => (typeof value === 'number' ? null : JSON.stringify(value))),
     ]);
     return result?.pointCount ?? 0;
