@@ -4,7 +4,7 @@ import type { PushGateway, ReceivedPush } from '@tinwire/mobile/lib/services/pus
 /** Holds `granted` or `denied` once the user has answered. A denial is final, as on a phone. */
 const PERMISSION_KEY = 'tinwire.dev.pushPermission';
 
-function subscribe<Handler>(handlers: Set<Handler>, handler: Handler): () => void {
+function addHandler<Handler>(handlers: Set<Handler>, handler: Handler): () => void {
   handlers.add(handler);
   return () => handlers.delete(handler);
 }
@@ -31,11 +31,11 @@ export class FakePushGateway implements PushGateway {
   }
 
   onTokenChange(handler: (token: string) => void): () => void {
-    return subscribe(this.tokenHandlers, handler);
+    return addHandler(this.tokenHandlers, handler);
   }
 
   onReceive(handler: (push: ReceivedPush) => void): () => void {
-    return subscribe(this.pushHandlers, handler);
+    return addHandler(this.pushHandlers, handler);
   }
 
   emitPush(push: ReceivedPush): void {

@@ -49,7 +49,7 @@ export function createMax7219(
   }
 
   // The chip cannot be read, so each frame repeats the set-up in case noise or a brownout changed it.
-  function flush(): void {
+  function writeFrame(): void {
     writeRegister(DISPLAY_TEST_REGISTER, () => 0);
     writeRegister(DECODE_MODE_REGISTER, () => 0);
     writeRegister(SCAN_LIMIT_REGISTER, () => MODULE_SIZE - 1);
@@ -61,7 +61,7 @@ export function createMax7219(
     writeRegister(SHUTDOWN_REGISTER, () => Number(brightness > 0));
   }
 
-  const requestFlush = deferFlush(context, flush);
+  const requestFlush = deferFlush(context, writeFrame);
   const surface: Surface = {
     width,
     height: MODULE_SIZE,
@@ -82,7 +82,7 @@ export function createMax7219(
     },
     enterSafeState() {
       void methods.clear_pixels();
-      flush();
+      writeFrame();
     },
   };
 }
