@@ -107,7 +107,8 @@ test('an iPhone continues by itself once a computer has set the board up', async
   const computer = await browser.newPage();
   await attachSerialBoard(computer);
 
-  await computer.goto(await app.getByText('/flash').innerText());
+  // The screen is hidden until it fades in, and a hidden element's innerText is empty.
+  await computer.goto(await app.getByText('/flash').filter({ visible: true }).innerText());
   await pressButton(computer, 'Sign in');
   await submitSignInForm(computer, account);
   await pressButton(computer, 'Connect board');
