@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useClient } from '../api/client';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/queryClient';
 import { useServices } from '../services/services';
@@ -26,12 +26,15 @@ export function usePushRegistration(): { hasFailed: boolean } {
     },
   });
 
+  // The token can change while a registration is still in flight.
+  const [currentToken, setCurrentToken] = useState<string>();
+  useEffect(() => pushGateway.onTokenChange(setCurrentToken), [pushGateway]);
+
   useEffect(() => {
-    if (registeredToken === undefined) return;
-    return pushGateway.onTokenChange((token) => {
-      if (token !== registeredToken) void refetch({ cancelRefetch: false });
-    });
-  }, [pushGateway, registeredToken, refetch]);
+    if (currentToken && registeredToken && currentToken !== registeredToken) {
+      void refetch({ cancelRefetch: false });
+    }
+  }, [currentToken, registeredToken, refetch]);
 
   return { hasFailed: isError };
 }
