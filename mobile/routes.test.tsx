@@ -16,6 +16,7 @@ function renderApp(initialUrl, launchPush) {
   const pushGateway = {
     platform: 'ios',
     hasPermission: () => Promise.resolve(false),
+    onTokenChange: () => () => {},
     onReceive(handler) {
       if (launchPush) handler(launchPush);
       return () => {};
