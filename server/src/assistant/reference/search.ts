@@ -3,7 +3,7 @@ import { cacheByLocale, type ReferenceEntry } from '@tinwire/reference';
 import MiniSearch, { type SearchOptions } from 'minisearch';
 import { TEXTS } from '../texts';
 import { createDocuments, type SearchDocument } from './documents';
-import { createTermProcessor, splitWords } from './words';
+import { createTermProcessor, listTypedWords, splitWords } from './words';
 
 const PART_NUMBER_PATTERN = /^(?!esp|gpio|io\d|pin)[a-z]{2,}\d[a-z\d]*$/;
 /** A typo is tolerated in a long word, but not in a part number: a BME680 is not a BME280. */
@@ -21,10 +21,11 @@ export interface Match extends SearchDocument {
 
 const getIndex = cacheByLocale((locale) => {
   const documents = createDocuments(locale);
+  const processTerm = createTermProcessor(locale);
   const index = new MiniSearch<SearchDocument>({
     fields: Object.keys({ ...EXAMPLE_FIELD_BOOSTS, ...ENTRY_FIELD_BOOSTS }),
     tokenize: (text) => [...new Set(splitWords(text))],
-    processTerm: createTermProcessor(locale),
+    processTerm,
     searchOptions: {
       fuzzy: (term) => CORRECTABLE_TERM_PATTERN.test(term) && 1,
       // A long list of terms must not weaken each of them, so field lengths hardly count.
@@ -32,7 +33,11 @@ const getIndex = cacheByLocale((locale) => {
     },
   });
   index.addAll(documents);
-  return { index, documents: new Map(documents.map((document) => [document.id, document])) };
+  return {
+    index,
+    documents: new Map(documents.map((document) => [document.id, document])),
+    listTerms: (text: string) => splitWords(text).flatMap((word) => processTerm(word) ?? []),
+  };
 });
 
 /** Searches the fields of `boost`, best first. A weight of 0 excludes a document. */
@@ -54,23 +59,27 @@ function searchDocuments(
   });
 }
 
-/** Only some entries have an example that is of use as a script of its own. */
+/** Projects rank highest. Only some entries have an example that is of use as a script of its own. */
 function getExampleWeight(entry: ReferenceEntry | undefined): number {
   if (!entry) return 1.2;
   if (entry.kind === 'peripheral' || entry.id in TEXTS.en.entryTerms) return 1;
   return entry.topic === 'web' || entry.topic === 'storage' ? 0.5 : 0;
 }
 
-/** Finds scripts to start from. Those with the part numbers that `text` names come first. */
-export function searchExamples(text: string, locale: Locale): Match[] {
+/** Counts the parts of `example` whose part number is in `text`. */
+export function countNamedParts(example: Match, text: string): number {
   const partNumbers = splitWords(text).filter((word) => PART_NUMBER_PATTERN.test(word));
-  const countNamedParts = ({ parts }: Match) =>
-    parts.filter((part) => partNumbers.includes(part)).length;
-  return searchDocuments(text, locale, EXAMPLE_FIELD_BOOSTS, getExampleWeight)
-    .filter(({ hasKeyword, matchedTerms }) => hasKeyword || matchedTerms.length > 1)
-    .sort((a, b) => countNamedParts(b) - countNamedParts(a));
+  return example.parts.filter((part) => partNumbers.includes(part)).length;
 }
 
+/** Finds scripts to start from. Those with the part numbers that `text` names come first. */
+export function searchExamples(text: string, locale: Locale): Match[] {
+  return searchDocuments(text, locale, EXAMPLE_FIELD_BOOSTS, getExampleWeight)
+    .filter(({ hasKeyword, matchedTerms }) => hasKeyword || matchedTerms.length > 1)
+    .sort((a, b) => countNamedParts(b, text) - countNamedParts(a, text));
+}
+
+/** A part's methods and events rank below the part itself. */
 function getEntryWeight(entry: ReferenceEntry | undefined): number {
   if (!entry) return 0;
   return entry.parentId ? 0.3 : 1;
@@ -92,4 +101,20 @@ export function listUnknownNames(text: string, locale: Locale): string[] {
   return [...new Set(splitWords(text))]
     .filter((word) => PART_NUMBER_PATTERN.test(word) || word.includes('_'))
     .filter((word) => index.search(word, { fuzzy: false }).length === 0);
+}
+
+/** The words of `text`, as typed, by which the search found `example`. */
+export function listMatchedWords(example: Match, text: string, locale: Locale): string[] {
+  const { listTerms } = getIndex(locale);
+  return listTypedWords(text).filter((word) =>
+    listTerms(word).some((term) => example.matchedTerms.includes(term)),
+  );
+}
+
+/** The words of `text`, as typed, that are no stop words and that no document contains. */
+export function listUnknownWords(text: string, locale: Locale): string[] {
+  const { index, listTerms } = getIndex(locale);
+  return listTypedWords(text).filter(
+    (word) => listTerms(word).length > 0 && index.search(word).length === 0,
+  );
 }

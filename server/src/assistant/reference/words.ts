@@ -30,10 +30,17 @@ export function splitWords(text: string): string[] {
   );
 }
 
+/** The words of `text` as they were typed, each once. `e-paper` is one word. */
+export function listTypedWords(text: string): string[] {
+  return [...new Set(text.match(/[\p{L}\p{M}\d_-]+/gu))];
+}
+
 /** Returns a function that maps a word to its stem, or to null if a search should ignore it. */
 export function createTermProcessor(locale: Locale) {
   const { stemWord, stopWords } = LANGUAGES[locale];
   const ignoredWords = new Set(splitWords(`${stopWords.join(' ')} ${TEXTS[locale].stopWords}`));
-  return (word: string) =>
-    ignoredWords.has(word) || /^(\d|.$)/.test(word) ? null : stemWord(word);
+  return (word: string) => {
+    const isIgnored = ignoredWords.has(word) || word.length === 1 || /^\d/.test(word);
+    return isIgnored ? null : stemWord(word);
+  };
 }

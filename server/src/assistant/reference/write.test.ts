@@ -2,7 +2,7 @@ import { checkScript } from '@tinwire/language';
 import { CHIP_NAMES, LOCALES } from '@tinwire/protocol';
 import { findReferenceEntry } from '@tinwire/reference';
 import { findPastedScript, verifyAnswer } from '@tinwire/reference/answers';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { loadExamples } from '../../examples';
 import { createQuestion } from '../testing/createQuestion';
 import { TEXTS } from '../texts';
@@ -12,7 +12,8 @@ function writeScript(text, fields = {}) {
   return writeFromReference(createQuestion({ text, ...fields }));
 }
 
-test.each([
+const COVERED_QUESTIONS = [
+  ['en', 'Tell me when my freezer gets warm', 'freezer'],
   ['en', 'Tell me when my freezer is above −12 for 10 minutes. DS18B20 on pin 4.', 'freezer'],
   ['en', 'Blink an LED', 'blink'],
   ['en', 'Switch a lamp on at sunset', 'at'],
@@ -36,8 +37,44 @@ test.each([
   ['pt', 'Pisque um LED', 'blink'],
   ['pt', 'Acenda uma lâmpada ao pôr do sol', 'at'],
   ['pt', 'nível da caixa d’água', 'water_tank'],
-])('in %s, "%s" finds the example %s', (locale, text, expectedId) => {
+];
+
+test.each(COVERED_QUESTIONS)('in %s, "%s" finds the example %s', (locale, text, expectedId) => {
   expect(writeScript(text, { locale }).filename).toBe(expectedId);
+});
+
+test.each(COVERED_QUESTIONS)('in %s, "%s" gets no warning', (locale, text) => {
+  expect(writeScript(text, { locale }).text).not.toContain(TEXTS[locale].write.partialMatch);
+});
+
+test.each([
+  ['en', 'stepper motor', 'stepper'],
+  ['en', 'e-paper display', 'e-paper'],
+  ['en', 'BME680 temperature', 'BME680'],
+  ['de', 'Relais für die Markise', 'Markise'],
+  ['es', 'motor paso a paso', 'paso'],
+  ['fr', 'alarme de fumée', 'fumée'],
+  ['pt', 'motor de passo', 'passo'],
+])('in %s, the answer to "%s" first says that "%s" was not found', (locale, text, word) => {
+  const [firstLine] = writeScript(text, { locale }).text.split('\n');
+
+  expect(firstLine).toContain(TEXTS[locale].write.notFound(word));
+});
+
+describe('when unknown words outnumber the matched ones', () => {
+  test('the answer has no script', () => {
+    expect(writeScript('RFID door lock').text).not.toContain('```');
+  });
+
+  test('the answer says which words get the example', () => {
+    expect(writeScript('brushless motor for a drone').text).toContain(
+      'Ask for “motor” to get the example `motor`. A DC motor',
+    );
+  });
+
+  test('a part number in the question still gets its example', () => {
+    expect(writeScript('a DS18B20 in my grandmother’s cellar').filename).toBe('ds18b20');
+  });
 });
 
 test.each([

@@ -12,10 +12,17 @@ import { TEXTS, type AssistantTexts } from '../texts';
 import type { Answer, Question } from '../types';
 import { describeUnknownNames, summarizeEntry } from './descriptions';
 import { outlineScript, type OutlineItem } from './outline';
-import { searchExamples, type Match } from './search';
+import {
+  countNamedParts,
+  listMatchedWords,
+  listUnknownWords,
+  searchExamples,
+  type Match,
+} from './search';
 
 const MAX_ADJUSTMENT_COUNT = 8;
 const MAX_SUPPLEMENT_COUNT = 3;
+const MAX_UNKNOWN_WORD_COUNT = 12;
 
 type Adjustment = keyof AssistantTexts['write']['adjustments'];
 
@@ -50,21 +57,27 @@ function listSupplements(example: Match, otherMatches: Match[]): string[] {
   return supplements.slice(0, MAX_SUPPLEMENT_COUNT);
 }
 
-/** Answers with the closest example, on pins that suit the chip. */
-export function writeFromReference({ text, locale, chip }: Question): Answer {
-  const texts = TEXTS[locale];
-  const unknownNames = describeUnknownNames(text, locale);
-  const [example, ...otherMatches] = searchExamples(text, locale);
-  if (!example) return { text: joinBlocks([unknownNames, texts.write.noMatch]) };
+function formatTitle({ entry, title }: Match): string {
+  return entry ? formatInlineCode(title) : `**${title}**`;
+}
 
-  const title = example.entry ? formatInlineCode(example.title) : `**${example.title}**`;
-  const summary = example.entry ? `${example.summary}.` : example.summary;
-  const introduction = `${texts.write.closest(title)} ${summary}`;
+function formatSummary({ entry, summary }: Match): string {
+  return entry ? `${summary}.` : summary;
+}
+
+/** The script of `example` on pins that suit the chip, with what to adjust in it. */
+function describeExample(
+  example: Match,
+  otherMatches: Match[],
+  { locale, chip }: Question,
+): Answer {
+  const texts = TEXTS[locale];
+  const introduction = `${texts.write.closest(formatTitle(example))} ${formatSummary(example)}`;
   const source = adaptExample(example, chip);
   const error = checkScript(source, chip).find(({ severity }) => severity === 'error');
   if (error) {
     const reason = `${texts.write.unsupported} ${escapeMarkdown(formatMessage(error, locale))}`;
-    return { text: joinBlocks([unknownNames, introduction, reason]) };
+    return { text: joinBlocks([introduction, reason]) };
   }
 
   const adjustments = outlineScript(source)
@@ -73,7 +86,6 @@ export function writeFromReference({ text, locale, chip }: Question): Answer {
   return {
     filename: example.id,
     text: joinBlocks([
-      unknownNames,
       introduction,
       texts.write.notTailored(CHIP_NAMES[chip]),
       formatScript(source),
@@ -83,5 +95,31 @@ export function writeFromReference({ text, locale, chip }: Question): Answer {
         : example.parts.length > 1 && texts.write.deleteParts,
       formatSection(texts.seeAlso, listSupplements(example, otherMatches)),
     ]),
+  };
+}
+
+/**
+ * Answers with the closest example. A word search cannot tell whether an unknown word matters
+ * ("stepper motor") or not ("spin a motor"), so the answer starts by naming those words. When they
+ * outnumber the matched words, it has no script, unless the question names one of its parts.
+ */
+export function writeFromReference(question: Question): Answer {
+  const { text, locale } = question;
+  const { write } = TEXTS[locale];
+  const [example, ...otherMatches] = searchExamples(text, locale);
+  if (!example) return { text: joinBlocks([describeUnknownNames(text, locale), write.noMatch]) };
+
+  const answer = describeExample(example, otherMatches, question);
+  const unknownWords = listUnknownWords(text, locale).map(escapeMarkdown);
+  if (unknownWords.length === 0) return answer;
+
+  const notFound = `**${write.notFound(unknownWords.slice(0, MAX_UNKNOWN_WORD_COUNT).join(', '))}**`;
+  const matchedWords = listMatchedWords(example, text, locale).map(escapeMarkdown);
+  if (matchedWords.length >= unknownWords.length || countNamedParts(example, text) > 0) {
+    return { ...answer, text: joinBlocks([`${notFound} ${write.partialMatch}`, answer.text]) };
+  }
+  const suggestion = write.askInstead(matchedWords.join(' '), formatTitle(example));
+  return {
+    text: joinBlocks([`${notFound} ${write.notClose}`, `${suggestion} ${formatSummary(example)}`]),
   };
 }

@@ -41,6 +41,10 @@ export const de: AssistantTexts = {
     unsupported: 'Auf deinem Board läuft es nicht.',
     noMatch:
       'Dazu passt kein Beispiel. Nenne das Bauteil, etwa DS18B20, Relais oder Servo, oder sag, was gemessen oder geschaltet werden soll.',
+    notFound: (words) => `Zu „${words}“ hat die Suche nichts gefunden.`,
+    partialMatch: 'Das Beispiel tut vielleicht nicht, was du möchtest.',
+    notClose: 'Zu deiner Frage als Ganzes passt kein Beispiel.',
+    askInstead: (words, title) => `Frag nach „${words}“, um das Beispiel ${title} zu bekommen.`,
     adjust: 'Zeilen zum Anpassen',
     adjustments: {
       pins: 'die Pins deiner Verkabelung',

@@ -39,6 +39,10 @@ export const en = {
     unsupported: 'It cannot run on your board.',
     noMatch:
       'No example is close to that. Name the part, such as DS18B20, relay or servo, or say what to measure or switch.',
+    notFound: (words: string) => `The search found nothing for “${words}”.`,
+    partialMatch: 'The example may not do what you asked.',
+    notClose: 'No example is close to your question as a whole.',
+    askInstead: (words: string, title: string) => `Ask for “${words}” to get the example ${title}.`,
     adjust: 'Lines to adjust',
     adjustments: {
       pins: 'the pins that you wired',

@@ -2,7 +2,7 @@ import type { AssistantTexts } from './en';
 
 export const es: AssistantTexts = {
   stopWords:
-    'placa esp32 tin pin pines script codigo programa escribe haz crea quiero necesito favor ayuda explica explicame dime funciona significa sirve medir mide leer sensor telefono movil funcionan',
+    'placa esp32 tin pin pines script codigo programa escribe haz crea quiero necesito favor ayuda explica explicame dime avisame funciona significa sirve medir mide leer sensor telefono movil funcionan',
   entryTerms: {
     alert: 'alarma alerta notificación temperatura acuario',
     at: 'atardecer amanecer anochecer lámpara luz',
@@ -39,6 +39,10 @@ export const es: AssistantTexts = {
     unsupported: 'No funciona en tu placa.',
     noMatch:
       'Ningún ejemplo se parece a eso. Nombra el componente, como DS18B20, relé o servo, o di qué quieres medir o encender.',
+    notFound: (words) => `La búsqueda no encontró nada para «${words}».`,
+    partialMatch: 'Puede que el ejemplo no haga lo que pides.',
+    notClose: 'Ningún ejemplo se parece a tu pregunta en su conjunto.',
+    askInstead: (words, title) => `Pide «${words}» para obtener el ejemplo ${title}.`,
     adjust: 'Líneas que ajustar',
     adjustments: {
       pins: 'los pines que conectaste',

@@ -2,9 +2,9 @@ import type { AssistantTexts } from './en';
 
 export const fr: AssistantTexts = {
   stopWords:
-    'esp32 tin broche broches pin script code programme ecris fais fait faire cree veux voudrais besoin aide explique dis utiliser fonctionne signifie sert quoi quand comment si plus dire veut mesurer mesure lire capteur telephone depuis pendant fonctionnent',
+    'esp32 tin broche broches pin script code programme ecris fais fait faire cree veux voudrais besoin aide explique dis previens utiliser fonctionne signifie sert quoi quand comment si plus dire veut mesurer mesure lire capteur telephone depuis pendant fonctionnent',
   entryTerms: {
-    alert: 'alarme alerte notification température aquarium',
+    alert: 'alarme alerte notification température réchauffe aquarium',
     at: 'coucher lever soleil lampe lumière soir',
     is_time_between: 'minuterie horaire lampe lumière matin quotidien jour',
     format_time: 'horloge date heure',
@@ -40,6 +40,11 @@ export const fr: AssistantTexts = {
     unsupported: 'Il ne peut pas tourner sur votre carte.',
     noMatch:
       'Aucun exemple ne s’en approche. Nommez le composant, comme DS18B20, relais ou servo, ou dites quoi mesurer ou commander.',
+    notFound: (words) => `La recherche n’a rien trouvé pour «\u00a0${words}\u00a0».`,
+    partialMatch: 'L’exemple ne fait peut-être pas ce que vous demandez.',
+    notClose: 'Aucun exemple ne s’approche de votre question dans son ensemble.',
+    askInstead: (words, title) =>
+      `Demandez «\u00a0${words}\u00a0» pour obtenir l’exemple ${title}.`,
     adjust: 'Lignes à adapter',
     adjustments: {
       pins: 'les broches de votre câblage',

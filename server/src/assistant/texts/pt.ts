@@ -4,7 +4,7 @@ export const pt: AssistantTexts = {
   stopWords:
     'placa esp32 tin pino pinos script codigo programa escreva faca faz fazer crie quero preciso favor ajuda explique explica diga usar uso funciona significa serve cada medir meca ler sensor celular funcionam',
   entryTerms: {
-    alert: 'alarme alerta notificação temperatura aquário',
+    alert: 'alarme alerta notificação temperatura esquentar aquário',
     at: 'sol anoitecer amanhecer lâmpada luz',
     is_time_between: 'temporizador horário lâmpada luz manhã diário dia',
     format_time: 'relógio data hora',
@@ -39,6 +39,10 @@ export const pt: AssistantTexts = {
     unsupported: 'Ele não roda na sua placa.',
     noMatch:
       'Nenhum exemplo se aproxima disso. Cite o componente, como DS18B20, relé ou servo, ou diga o que medir ou ligar.',
+    notFound: (words) => `A busca não encontrou nada para “${words}”.`,
+    partialMatch: 'Talvez o exemplo não faça o que você pediu.',
+    notClose: 'Nenhum exemplo se aproxima da sua pergunta como um todo.',
+    askInstead: (words, title) => `Peça “${words}” para obter o exemplo ${title}.`,
     adjust: 'Linhas para ajustar',
     adjustments: {
       pins: 'os pinos que você ligou',
