@@ -5,6 +5,7 @@ import {
   startScriptedModel,
 } from '../../../../dev/server/src/assistant/scriptedModel';
 import { startTestServer, waitUntil } from '../../testing';
+import { formatScript } from '../markdown';
 import { loadLanguageModel } from './config';
 
 const VALID_REPLY = 'Here it is.\n\n```tin\nsleep(1s)\n```';
@@ -172,3 +173,18 @@ test.each([
     expect(body.filename).toBe(expectedFilename);
   },
 );
+
+test('offers no replacement when the repair saw only part of the script', async () => {
+  const device = await user.createDevice();
+  const script = 'sleep(1)\n'.repeat(300);
+  model.setReplies(formatScript('sleep(2)\n'.repeat(350)), VALID_REPLY);
+
+  const { body } = await askQuestion({
+    mode: 'fix',
+    deviceId: device.id,
+    filename: 'a.tin',
+    script,
+  });
+
+  expect(body).toMatchObject({ text: VALID_REPLY, filename: null });
+});

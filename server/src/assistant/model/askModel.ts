@@ -19,15 +19,16 @@ export async function askModel(
       return await model.generateReply(messages, signal);
     } catch (error) {
       if (error instanceof ApiError) throw error;
-      if (signal.aborted)
+      if (signal.aborted) {
         throw new ApiError('assistant-timeout', 'The model did not reply in time');
+      }
       logger.warn({ error }, 'Language model request failed');
       throw new ApiError('assistant-unavailable', 'The model gave no usable reply');
     }
   }
 
   const { mode, chip, script } = question;
-  const prompt = buildPrompt(question);
+  let prompt = buildPrompt(question);
   if (!prompt) {
     throw new ApiError('too-large', `text does not fit a prompt of ${MAX_PROMPT_TOKENS} tokens`);
   }
@@ -38,9 +39,11 @@ export async function askModel(
     const verification = verifyAnswer({ text, commands }, chip);
     if (verification.verified) break;
     const repairPrompt = buildPrompt(question, createRepairMessages(text, verification));
+    if (!repairPrompt) break;
     // An answer with a warning is of more use than the error of a failed repair.
-    const repairedText = repairPrompt && (await requestReply(repairPrompt).catch(() => undefined));
+    const repairedText = await requestReply(repairPrompt).catch(() => undefined);
     if (!repairedText) break;
+    prompt = repairPrompt;
     text = repairedText;
   }
 
