@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../testing';
 
 const server = await startTestServer();
@@ -35,4 +35,19 @@ test('sends a new time zone to the connected boards', async () => {
   await user.request('PATCH', '/me', { timeZone: 'Asia/Kolkata' });
   const { utcOffsets } = await board.waitForFrame('utc_offsets');
   expect(utcOffsets).toMatchObject([{ offsetMinutes: 330 }]);
+});
+
+test('lists a time zone by its current name with its offset', async () => {
+  const { body } = await user.request('GET', '/time-zones');
+  expect(body).toContainEqual({ name: 'Asia/Kolkata', offsetMinutes: 330 });
+});
+
+test('does not query the time zones again for a second request', async () => {
+  await user.request('GET', '/time-zones');
+  const queryRows = vi.spyOn(server.database, 'queryRows');
+  onTestFinished(() => queryRows.mockRestore());
+
+  await user.request('GET', '/time-zones');
+
+  expect(queryRows).not.toHaveBeenCalledWith(expect.stringContaining('pg_timezone_names'));
 });

@@ -1,21 +1,16 @@
 import { endpoints, type User } from '@tinwire/protocol';
+import { createCachedValue } from '../cachedValue';
 import type { ServerContext } from '../context';
 import { cleanUpDeletedDevices } from '../devices/cleanUp';
 import { listDevices } from '../devices/queries';
 import { listUtcOffsets } from '../gateway/utcOffsets';
-import { ApiError } from '../http/apiError';
 import { cancelJobsOf } from '../jobs/jobQueue';
+import { MINUTE_MS } from '../runtime/clock';
 import { deleteUser, getUser, updateUser } from './queries';
-import { listTimeZones } from './timeZones';
+import { assertTimeZone, listTimeZones } from './timeZones';
 
-function assertTimeZone(timeZone: string | undefined): void {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-  } catch {
-    const message = `timeZone must be an IANA name such as Europe/Berlin, got "${timeZone}"`;
-    throw new ApiError('invalid-request', message);
-  }
-}
+/** PostgreSQL reads a file for each zone, which takes about 45 ms for the list. */
+const TIME_ZONES_MAX_AGE_MS = 15 * MINUTE_MS;
 
 async function sendTimeZoneToBoards({ clock, database, gateway }: ServerContext, user: User) {
   const utcOffsets = listUtcOffsets(user.timeZone, clock.now());
@@ -26,10 +21,11 @@ async function sendTimeZoneToBoards({ clock, database, gateway }: ServerContext,
 
 export function registerAccountRoutes(context: ServerContext): void {
   const { api, bus, database } = context;
+  const timeZones = createCachedValue(TIME_ZONES_MAX_AGE_MS, () => listTimeZones(database));
 
   api.register(endpoints.getUser, ({ userId }) => getUser(database, userId));
 
-  api.register(endpoints.listTimeZones, () => listTimeZones(database));
+  api.register(endpoints.listTimeZones, timeZones.getValue);
 
   api.register(endpoints.updateUser, async ({ userId, body }) => {
     assertTimeZone(body.timeZone);

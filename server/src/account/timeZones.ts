@@ -1,5 +1,15 @@
 import type { TimeZone } from '@tinwire/protocol';
 import type { Queryable } from '../database/database';
+import { ApiError } from '../http/apiError';
+
+export function assertTimeZone(timeZone: string | undefined): void {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    const message = `timeZone must be an IANA name such as Europe/Berlin, got "${timeZone}"`;
+    throw new ApiError('invalid-request', message);
+  }
+}
 
 /** PostgreSQL knows each zone by its current name, whereas `Intl` lists only Calcutta and Kiev. */
 export function listTimeZones(database: Queryable): Promise<TimeZone[]> {

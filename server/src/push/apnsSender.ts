@@ -1,12 +1,13 @@
 import { createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { createCachedValue } from '../cachedValue';
+import { MINUTE_MS } from '../runtime/clock';
 import { createHttp2Client } from './http2Client';
 import { parseRetryAfter, type PushMessage, type PushSender } from './pushSender';
-import { createTokenCache } from './tokenCache';
 
 /** APNs accepts a provider token for an hour, and refuses a new one within 20 minutes. */
-const PROVIDER_TOKEN_MAX_AGE_MS = 40 * 60_000;
+const PROVIDER_TOKEN_MAX_AGE_MS = 40 * MINUTE_MS;
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'Unregistered', 'ExpiredToken'];
 
 const errorSchema = z.object({ reason: z.string() });
@@ -36,7 +37,7 @@ function buildPayload({ alertId, deviceId, title, body }: PushMessage) {
 export function createApnsSender(options: ApnsOptions): PushSender {
   const client = createHttp2Client(options.url);
   const privateKey = createPrivateKey(options.privateKey);
-  const providerTokens = createTokenCache(PROVIDER_TOKEN_MAX_AGE_MS, () =>
+  const providerToken = createCachedValue(PROVIDER_TOKEN_MAX_AGE_MS, () =>
     new SignJWT()
       .setProtectedHeader({ alg: 'ES256', kid: options.keyId })
       .setIssuer(options.teamId)
@@ -49,7 +50,7 @@ export function createApnsSender(options: ApnsOptions): PushSender {
       const response = await client.postRequest(
         `/3/device/${encodeURIComponent(token)}`,
         {
-          authorization: `bearer ${await providerTokens.getToken()}`,
+          authorization: `bearer ${await providerToken.getValue()}`,
           'apns-topic': options.bundleId,
           'apns-push-type': 'alert',
           'apns-priority': '10',
@@ -61,7 +62,7 @@ export function createApnsSender(options: ApnsOptions): PushSender {
 
       const { reason } = errorSchema.parse(JSON.parse(response.body));
       if (INVALID_TOKEN_REASONS.includes(reason)) return { outcome: 'invalid-token' };
-      if (reason === 'ExpiredProviderToken') providerTokens.clearToken();
+      if (reason === 'ExpiredProviderToken') providerToken.clearValue();
       return {
         outcome: 'failed',
         reason: `APNs responded ${response.status} ${reason}`,

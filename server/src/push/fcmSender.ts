@@ -2,19 +2,20 @@ import { createPrivateKey } from 'node:crypto';
 import { ALERT_CHANNEL_ID } from '@tinwire/protocol';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { createCachedValue } from '../cachedValue';
+import { MINUTE_MS } from '../runtime/clock';
 import {
   parseRetryAfter,
   PUSH_REQUEST_TIMEOUT_MS,
   type PushMessage,
   type PushSender,
 } from './pushSender';
-import { createTokenCache } from './tokenCache';
 
 /** Google's access tokens last an hour. */
-const ACCESS_TOKEN_MAX_AGE_MS = 50 * 60_000;
+const ACCESS_TOKEN_MAX_AGE_MS = 50 * MINUTE_MS;
 const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 
-/** The fields that we use of a Google service account key file. */
+/** The required fields of a Google service account key file. */
 export const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
@@ -79,20 +80,20 @@ function buildPayload(token: string, { alertId, deviceId, title, body, ts }: Pus
   };
 }
 
-/** INVALID_ARGUMENT means a bad token, unless the response blames another field of the message. */
+/** INVALID_ARGUMENT means a bad token, unless the response names another field of the message. */
 function isInvalidTokenError(status: number, body: string): boolean {
   if (status !== 400 && status !== 404) return false;
   const { details } = errorSchema.parse(JSON.parse(body)).error;
   const errorCode = details.find((detail) => detail.errorCode)?.errorCode;
-  const blamesOtherField = details
+  const namesOtherField = details
     .flatMap((detail) => detail.fieldViolations)
     .some(({ field }) => field !== 'message.token');
-  return errorCode === 'UNREGISTERED' || (errorCode === 'INVALID_ARGUMENT' && !blamesOtherField);
+  return errorCode === 'UNREGISTERED' || (errorCode === 'INVALID_ARGUMENT' && !namesOtherField);
 }
 
 export function createFcmSender({ url, serviceAccount }: FcmOptions): PushSender {
   const sendUrl = new URL(`/v1/projects/${serviceAccount.project_id}/messages:send`, url);
-  const accessTokens = createTokenCache(ACCESS_TOKEN_MAX_AGE_MS, () =>
+  const accessToken = createCachedValue(ACCESS_TOKEN_MAX_AGE_MS, () =>
     fetchAccessToken(serviceAccount),
   );
 
@@ -101,7 +102,7 @@ export function createFcmSender({ url, serviceAccount }: FcmOptions): PushSender
       const response = await fetch(sendUrl, {
         method: 'POST',
         headers: {
-          authorization: `Bearer ${await accessTokens.getToken()}`,
+          authorization: `Bearer ${await accessToken.getValue()}`,
           'content-type': 'application/json',
         },
         body: JSON.stringify(buildPayload(token, message)),
@@ -111,7 +112,7 @@ export function createFcmSender({ url, serviceAccount }: FcmOptions): PushSender
       if (response.ok) return { outcome: 'delivered' };
 
       if (isInvalidTokenError(response.status, body)) return { outcome: 'invalid-token' };
-      if (response.status === 401) accessTokens.clearToken();
+      if (response.status === 401) accessToken.clearValue();
       return {
         outcome: 'failed',
         reason: `FCM responded ${response.status} ${body}`,

@@ -11,7 +11,7 @@ import {
   type PushReference,
 } from './queries';
 
-/** Keeps a push under the 4 KB that both services allow, even with three bytes a character. */
+/** Keeps a push under the 4 KB that both services allow, even with four bytes a character. */
 const MAX_BODY_LENGTH = 500;
 
 type PushJob = PushReference & { deviceId: string };
@@ -59,8 +59,9 @@ export class PushQueue {
     if (result.outcome === 'invalid-token') {
       await deletePushToken(database, details.token);
     } else if (result.outcome === 'failed') {
-      if (!result.retryAfterMs)
+      if (!result.retryAfterMs) {
         throw new Error(`Push to ${details.platform} failed: ${result.reason}`);
+      }
       await this.enqueuePush(database, push, result.retryAfterMs);
     }
   }

@@ -1,6 +1,7 @@
 import type { PushToken } from '@tinwire/protocol';
+import { SECOND_MS } from '../runtime/clock';
 
-export const PUSH_REQUEST_TIMEOUT_MS = 10_000;
+export const PUSH_REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface PushMessage {
   /** Also the collapse key, so that a phone shows a push that was sent twice only once. */
@@ -27,6 +28,8 @@ export type PushSenders = Partial<Record<PushToken['platform'], PushSender>>;
 /** Converts a Retry-After header, in seconds or as an HTTP date, to milliseconds from now. */
 export function parseRetryAfter(header: string | null | undefined): number | undefined {
   if (!header) return undefined;
-  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  const delayMs = /^\d+$/.test(header)
+    ? Number(header) * SECOND_MS
+    : Date.parse(header) - Date.now();
   return delayMs > 0 ? delayMs : undefined;
 }
