@@ -22,8 +22,15 @@ test.each([
   [{ PUBLIC_URL: 'https://example.com/tinwire' }, 'PUBLIC_URL: must not have a path'],
   [{ PORT: '70000' }, 'PORT: Too big'],
   [{ SIGN_UP_CLOSED: 'perhaps' }, 'SIGN_UP_CLOSED: Invalid option'],
+  [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES: must be comma-separated addresses or subnets'],
+  [{ FIRMWARE_DIRECTORY: 'missing' }, 'FIRMWARE_DIRECTORY: must be an existing directory'],
 ])('names the problem with %j', (variables, expectedMessage) => {
   expect(() => parseConfig({ ...ENVIRONMENT, ...variables })).toThrow(expectedMessage);
+});
+
+test('accepts addresses and subnets of both IP versions as TRUSTED_PROXIES', () => {
+  const TRUSTED_PROXIES = '10.0.0.1, 172.16.0.0/12,::1 ,fd00::/8';
+  expect(parseConfig({ ...ENVIRONMENT, TRUSTED_PROXIES })).toMatchObject({ TRUSTED_PROXIES });
 });
 
 test('treats an empty variable as unset', () => {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -14,6 +15,15 @@ const publicUrlSchema = z
   .refine((url) => url.pathname === '/', 'must not have a path')
   .transform((url) => url.origin);
 
+const addressListSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).array();
+
+const trustedProxiesSchema = z
+  .string()
+  .refine(
+    (text) => addressListSchema.safeParse(text.split(/ *, */)).success,
+    'must be comma-separated addresses or subnets such as 10.0.0.0/8',
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('must be a URL such as postgres://tinwire@localhost/tinwire')
@@ -22,11 +32,11 @@ const environmentSchema = z.object({
   PORT: portSchema.default(3000),
   HOST: z.string().optional(),
   DATABASE_POOL_SIZE: z.coerce.number().pipe(z.int().min(2)).optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: trustedProxiesSchema.optional(),
   SIGN_UP_CLOSED: z.stringbool().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
   MAIL_FROM: z.string().optional(),
-  FIRMWARE_DIRECTORY: z.string().optional(),
+  FIRMWARE_DIRECTORY: z.string().refine(existsSync, 'must be an existing directory').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   METRICS_PORT: portSchema.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
