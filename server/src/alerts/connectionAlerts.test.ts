@@ -1,7 +1,8 @@
 import { OFFLINE_ALERT_DELAY_MS, OFFLINE_TIMEOUT_MS } from '@tinwire/protocol';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../runtime/clock';
-import { connectBoard, startTestServer } from '../testing';
+import { connectBoard, startTestServer, waitUntil } from '../testing';
+import { countBlockedQueries } from '../testing/countBlockedQueries';
 import { waitForDueJobs } from '../testing/waitForDueJobs';
 
 let server;
@@ -16,8 +17,8 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-/** The server marks the board offline on the way. */
-async function staySilent(durationMs) {
+/** The first step lets the server mark the board offline. */
+async function advanceWithoutHeartbeat(durationMs) {
   await server.advanceTime(OFFLINE_TIMEOUT_MS);
   await server.advanceTime(durationMs - OFFLINE_TIMEOUT_MS);
   await waitForDueJobs(server.database);
@@ -42,21 +43,37 @@ async function listAlertKindsAfterOutage() {
 }
 
 test('alerts when a board has been silent for five minutes', async () => {
-  await staySilent(OFFLINE_ALERT_DELAY_MS);
+  await advanceWithoutHeartbeat(OFFLINE_ALERT_DELAY_MS);
 
   expect(await listAlertKinds()).toEqual(['offline']);
 });
 
 test('alerts again when that board is back', async () => {
-  await staySilent(OFFLINE_ALERT_DELAY_MS);
+  await advanceWithoutHeartbeat(OFFLINE_ALERT_DELAY_MS);
 
   await device.connect();
 
   expect(await listAlertKinds()).toEqual(['offline', 'online']);
 });
 
+test('alerts again for a board that is back while its offline alert is being stored', async () => {
+  const { database } = server;
+  let connecting;
+  await database.runTransaction(async (transaction) => {
+    await transaction.execute('LOCK alerts IN SHARE MODE');
+    await server.advanceTime(OFFLINE_TIMEOUT_MS);
+    await server.advanceTime(OFFLINE_ALERT_DELAY_MS);
+    await waitUntil(async () => (await countBlockedQueries(database)) === 1);
+    connecting = device.connect();
+    await waitUntil(async () => (await countBlockedQueries(database)) === 2);
+  });
+  await connecting;
+
+  expect(await listAlertKinds()).toEqual(['offline', 'online']);
+});
+
 test('raises nothing for a board that is back within five minutes', async () => {
-  await staySilent(4 * MINUTE_MS);
+  await advanceWithoutHeartbeat(4 * MINUTE_MS);
 
   await device.connect();
   await server.advanceTime(MINUTE_MS);
@@ -67,7 +84,7 @@ test('raises nothing for a board that is back within five minutes', async () => 
 test('raises nothing for a board that has these alerts turned off', async () => {
   await user.request('PATCH', device.path, { offlineAlertsEnabled: false });
 
-  await staySilent(OFFLINE_ALERT_DELAY_MS);
+  await advanceWithoutHeartbeat(OFFLINE_ALERT_DELAY_MS);
 
   expect(await listAlertKinds()).toEqual([]);
 });
@@ -77,7 +94,7 @@ test('raises nothing for a server outage', async () => {
 });
 
 test('lets a board reconnect when its alert became due during a server outage', async () => {
-  await staySilent(OFFLINE_ALERT_DELAY_MS - MINUTE_MS / 2);
+  await advanceWithoutHeartbeat(OFFLINE_ALERT_DELAY_MS - MINUTE_MS / 2);
 
   expect(await listAlertKindsAfterOutage()).toEqual([]);
 });

@@ -11,14 +11,17 @@ interface ConnectionState extends DeviceIdentity {
   openAlertId: string | null;
 }
 
-/** Returns undefined for a device that is deleted or has these alerts turned off. */
-function findConnectionState(database: Queryable, deviceId: string) {
-  return database.queryOptionalRow<ConnectionState>(
+/**
+ * The lock delays a status change until the commit, so that its own check sees the alert. Returns
+ * undefined for a device that is deleted or has these alerts turned off.
+ */
+function lockConnectionState(transaction: Queryable, deviceId: string) {
+  return transaction.queryOptionalRow<ConnectionState>(
     `SELECT id AS device_id, owner_id, status, last_seen_at,
             (SELECT CASE kind WHEN 'offline' THEN id END FROM alerts
              WHERE device_id = $1 AND kind IN ('offline', 'online')
              ORDER BY ts DESC, creation_order DESC LIMIT 1) AS open_alert_id
-     FROM devices WHERE id = $1 AND offline_alerts_enabled`,
+     FROM devices WHERE id = $1 AND offline_alerts_enabled FOR SHARE`,
     [deviceId],
   );
 }
@@ -30,16 +33,30 @@ export function registerConnectionAlerts(context: ServerContext, alerts: AlertRe
   const reconnectDeadline = clock.now() + OFFLINE_TIMEOUT_MS;
 
   const job = jobs.define('check-connection', async ({ deviceId }: { deviceId: string }) => {
-    const device = await findConnectionState(database, deviceId);
-    if (device?.status === 'online' && device.openAlertId) {
-      await alerts.recordAlert(device, { id: `online:${device.openAlertId}`, kind: 'online' });
-    } else if (device?.status === 'offline') {
-      const dueAt = Math.max(device.lastSeenAt + OFFLINE_ALERT_DELAY_MS, reconnectDeadline);
-      if (clock.now() < dueAt) await scheduleCheck(database, deviceId, dueAt - clock.now());
-      else
-        await alerts.recordAlert(device, { id: `offline:${device.lastSeenAt}`, kind: 'offline' });
-    }
+    const stored = await database.runTransaction(async (transaction) => {
+      const device = await lockConnectionState(transaction, deviceId);
+      return device && { ownerId: device.ownerId, alert: await storeDueAlert(transaction, device) };
+    });
+    if (stored?.alert) alerts.publishAlert(stored.ownerId, stored.alert);
   });
+
+  /** Schedules another check when the `offline` alert is not due yet. */
+  async function storeDueAlert(transaction: Queryable, device: ConnectionState) {
+    const { deviceId, status, lastSeenAt, openAlertId } = device;
+    if (status === 'online' && openAlertId) {
+      const id = `online:${openAlertId}`;
+      return alerts.storeAlert(transaction, deviceId, { id, kind: 'online' });
+    }
+    if (status !== 'offline') return undefined;
+
+    const delayMs = Math.max(lastSeenAt + OFFLINE_ALERT_DELAY_MS, reconnectDeadline) - clock.now();
+    if (delayMs > 0) {
+      await scheduleCheck(transaction, deviceId, delayMs);
+      return undefined;
+    }
+    const id = `offline:${lastSeenAt}`;
+    return alerts.storeAlert(transaction, deviceId, { id, kind: 'offline' });
+  }
 
   function scheduleCheck(queryable: Queryable, deviceId: string, delayMs: number): Promise<void> {
     return job.enqueue(queryable, { deviceId }, { delayMs, key: `check-connection:${deviceId}` });

@@ -12,7 +12,7 @@ export function registerAlerts(context: ServerContext, alerts: AlertRecorder): v
 
   gateway.onFrame('alert', async (frame, connection) => {
     if (admitAlert(connection)) await alerts.recordAlert(connection, frame);
-    connection.send({ type: 'ack', sequenceNumber: frame.sequenceNumber });
+    connection.acknowledgeFrame(frame.sequenceNumber);
   });
 
   registerConnectionAlerts(context, alerts);
