@@ -33,6 +33,14 @@ test('echoes the value that the control really took', async () => {
   expect(bench.server.getFrames('echo')).toMatchObject([{ value: 30 }]);
 });
 
+test('accepts a text of 256 emoji, which the server counts as 256 characters', async () => {
+  const bench = await startTestBench();
+  const value = '🌱'.repeat(256);
+  await bench.deployScript('control text = create_text_input()');
+  await bench.setControl('text', value);
+  expect(bench.server.getFrames('echo')).toMatchObject([{ value }]);
+});
+
 test('sends no echo for an unknown control', async () => {
   const bench = await startThermostat();
   await bench.setControl('pump', true);

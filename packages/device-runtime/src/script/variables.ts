@@ -1,4 +1,4 @@
-import { RuntimeError } from '@tinwire/language/board';
+import { countCharacters, RuntimeError } from '@tinwire/language/board';
 import type { VariableDeclaration, VariableType, VariableValue } from '@tinwire/protocol';
 import {
   MAX_STRING_VALUE_LENGTH,
@@ -16,7 +16,7 @@ export function getVariableType(value: VariableValue): VariableType {
   return typeof value === 'string' ? 'string' : 'position';
 }
 
-/** The dashboard variables of a script. Nothing that the server would refuse gets past it. */
+/** The dashboard variables of a script. It enforces the server's limits, which count code points. */
 export class Variables {
   private readonly declarations = new Map<string, VariableDeclaration>();
 
@@ -39,7 +39,7 @@ export class Variables {
   }
 
   publishValue(key: string, value: VariableValue): void {
-    if (typeof value === 'string' && value.length > MAX_STRING_VALUE_LENGTH) {
+    if (typeof value === 'string' && countCharacters(value) > MAX_STRING_VALUE_LENGTH) {
       throw new RuntimeError('string-too-long', { max: MAX_STRING_VALUE_LENGTH });
     }
     this.host.publishValue(key, value);
@@ -49,7 +49,7 @@ export class Variables {
 function validateDeclaration(command: string, declaration: VariableDeclaration): void {
   const { key, unit, min, max } = declaration;
   const validateLength = (argument: string, text: string, maxLength: number) => {
-    if (text.length === 0 || text.length > maxLength) {
+    if (text.length === 0 || countCharacters(text) > maxLength) {
       throw new RuntimeError('argument-length', { command, argument, max: maxLength });
     }
   };
