@@ -5,7 +5,7 @@ import {
   forEachPowerCut,
   startTestBench,
 } from '@tinwire/simulator/testing';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const LONG_TEXT = 'x'.repeat(3 * CHUNK_BYTES);
 
@@ -27,6 +27,13 @@ test('lists an uploaded file with its size and time', async () => {
   expect(await listFiles(bench)).toEqual([
     { path: 'café.txt', sizeBytes: 5, modifiedAt: expect.closeTo(bench.server.getTime(), -3) },
   ]);
+});
+
+test('accepts a name of 48 emoji, which the server counts as 48 characters', async () => {
+  const bench = await startTestBench();
+  const path = '🌱'.repeat(48);
+  await bench.sendRequests(createUpload(path, 'hello'));
+  expect(await listFiles(bench)).toMatchObject([{ path }]);
 });
 
 test('hides its own files from the list', async () => {
@@ -133,9 +140,25 @@ test('holds the whole old or the whole new file after a power cut during an uplo
     },
   }));
 
-test('accepts a deploy after a script has filled the disk', async () => {
-  const bench = await startTestBench({ diskCapacityBytes: 34_000 });
-  await bench.deployScript(`every 100ms\n append_file("log.csv", "${'x'.repeat(200)}")\nend`);
-  await bench.advanceBy(20_000);
-  expect(await bench.deployScript(`# ${LONG_TEXT}`)).not.toHaveProperty('failure');
+describe('after a script has filled the disk with a log', () => {
+  const ROW = 'x'.repeat(200);
+
+  async function fillDisk() {
+    const bench = await startTestBench({ diskCapacityBytes: 34_000 });
+    await bench.deployScript(`every 100ms\n append_file("log.csv", "${ROW}")\nend`);
+    await bench.advanceBy(20_000);
+    return bench;
+  }
+
+  test('a deploy succeeds', async () => {
+    const bench = await fillDisk();
+    expect(await bench.deployScript(`# ${LONG_TEXT}`)).not.toHaveProperty('failure');
+  });
+
+  test('write_file can replace the log with a shorter text', async () => {
+    const bench = await fillDisk();
+    await bench.sendCommand('stop_script');
+    await bench.evaluateLine(`write_file("log.csv", "${ROW}")`);
+    expect(bench.readFileText('log.csv')).toBe(ROW);
+  });
 });

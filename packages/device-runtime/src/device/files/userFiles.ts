@@ -1,3 +1,4 @@
+import { countCharacters } from '@tinwire/language/board';
 import type { FileEntry } from '@tinwire/protocol';
 import {
   FORBIDDEN_FILE_NAME_PATTERN,
@@ -52,7 +53,7 @@ export class UserFiles implements FileSystem {
   }
 
   write(path: string, bytes: Uint8Array): void {
-    this.checkWritable(path, bytes.length);
+    this.checkWritable(path, bytes.length - (this.getSize(path) ?? 0));
     this.disk.write(path, bytes);
     this.setModifiedTime(path);
   }
@@ -79,9 +80,9 @@ export class UserFiles implements FileSystem {
     return Math.max(0, this.disk.getFreeBytes() - DEPLOY_RESERVE_BYTES);
   }
 
-  checkWritable(path: string, sizeBytes: number): void {
+  checkWritable(path: string, growthBytes: number): void {
     this.checkInactive(path);
-    if (sizeBytes > this.getFreeBytes()) throw new FileError('disk-full', path);
+    if (growthBytes > this.getFreeBytes()) throw new FileError('disk-full', path);
     if (this.disk.getSize(path) === null && this.listPaths().length >= MAX_FILE_COUNT) {
       throw new FileError('limit-reached', path);
     }
@@ -108,7 +109,7 @@ export class UserFiles implements FileSystem {
 }
 
 function isValidPath(path: string): boolean {
-  const hasValidLength = path.length > 0 && path.length <= MAX_FILE_NAME_LENGTH;
+  const hasValidLength = path.length > 0 && countCharacters(path) <= MAX_FILE_NAME_LENGTH;
   return hasValidLength && path === path.trim() && !FORBIDDEN_FILE_NAME_PATTERN.test(path);
 }
 
