@@ -34,6 +34,13 @@ test('drops the declarations of the previous script at a deploy', async () => {
   expect(variables.map(({ key }) => key)).toEqual(['temp']);
 });
 
+test('declares only the newest 100 variables when a restart brings other keys', async () => {
+  const bench = await startTestBench();
+  await bench.deployScript('for i in 1 to 60\n publish_value("{random() * 1e9}", i)\nend');
+  await bench.sendCommand('restart_script');
+  expect(bench.server.getFrames('declare_variables').at(-1).variables).toHaveLength(100);
+});
+
 test('delivers every point of an outage with its original time', async () => {
   const bench = await startCounter();
   bench.board.network.cut();

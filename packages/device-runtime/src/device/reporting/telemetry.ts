@@ -1,4 +1,5 @@
 import type { VariableDeclaration, VariableValue } from '@tinwire/protocol';
+import { MAX_VARIABLE_COUNT } from '@tinwire/protocol/limits';
 import type { System } from '../../hardware/system';
 import type { Session } from '../connection/session';
 import { createMessage } from '../messages';
@@ -23,7 +24,7 @@ export class Telemetry {
   private readonly buffer: TelemetryBuffer;
   private readonly sentBatches = new Set<Batch>();
   /** Null until a script starts, so that a stopped board leaves the server's declarations alone. */
-  private declarations: Map<string, VariableDeclaration> | null = null;
+  private declarations: VariableDeclaration[] | null = null;
   private hasUnsentDeclarations = false;
   private readonly frameBudget: TokenBucket;
   private readonly sending: DeferredCall;
@@ -49,14 +50,15 @@ export class Telemetry {
   }
 
   resetDeclarations(): void {
-    this.declarations = new Map();
+    this.declarations = [];
     this.hasUnsentDeclarations = true;
     this.sending.schedule(0);
   }
 
+  /** Declarations outlast a restart of the script, so past the limit the least recent is evicted. */
   declareVariable(declaration: VariableDeclaration): void {
-    this.declarations ??= new Map();
-    this.declarations.set(declaration.key, declaration);
+    const others = this.declarations?.filter(({ key }) => key !== declaration.key) ?? [];
+    this.declarations = [...others, declaration].slice(-MAX_VARIABLE_COUNT);
     this.hasUnsentDeclarations = true;
     this.sending.schedule(0);
   }
@@ -70,7 +72,7 @@ export class Telemetry {
     const { session } = this;
     if (!session) return;
     if (this.declarations && this.hasUnsentDeclarations) {
-      session.sendFrame({ type: 'declare_variables', variables: [...this.declarations.values()] });
+      session.sendFrame({ type: 'declare_variables', variables: this.declarations });
       this.hasUnsentDeclarations = false;
     }
     for (const batch of this.buffer.getOldestBatches(MAX_UNACKNOWLEDGED_BATCHES)) {
