@@ -8,6 +8,8 @@ import { expect, test } from 'vitest';
 
 const OLD_SCRIPT = 'let version = 1';
 const NEW_SCRIPT = `${'# a comment that makes the script span several chunks\n'.repeat(150)}let version = 2`;
+/** A C3 cannot compile it beside a running script. */
+const LARGE_SCRIPT = 'print("a line of the script")\n'.repeat(400);
 
 async function startOldScript(options) {
   const bench = await startTestBench(options);
@@ -73,10 +75,10 @@ test('refuses a script that is too large for its memory', async () => {
   });
 });
 
-test('frees the old script before it compiles a large one, and restarts it if that fails', async () => {
+test('restarts the old script when a large one, for which it was halted, does not compile', async () => {
   const bench = await startOldScript({ chip: 'C3' });
   await bench.evaluateLine('version = 5');
-  await bench.deployScript(`${'print("a line of the script")\n'.repeat(400)}if`);
+  await bench.deployScript(`${LARGE_SCRIPT}if`);
   expect(await getRunningVersion(bench)).toBe('1');
 });
 
@@ -85,6 +87,15 @@ test('refuses a script that does not fit on its disk', async () => {
   expect(await bench.sendRequests(createDeployRequests(NEW_SCRIPT))).toMatchObject({
     code: 'disk-full',
   });
+});
+
+test('keeps the old script running when the disk fills up during a large transfer', async () => {
+  const bench = await startOldScript({ chip: 'C3' });
+  const requests = createDeployRequests(LARGE_SCRIPT);
+  await bench.sendRequests(requests.slice(0, -1));
+  bench.board.files.write('log.csv', new Uint8Array(bench.board.files.getFreeBytes()));
+  await bench.sendRequest(requests.at(-1));
+  expect(await getRunningVersion(bench)).toBe('1');
 });
 
 test('keeps the old script when a chunk arrives corrupted', async () => {

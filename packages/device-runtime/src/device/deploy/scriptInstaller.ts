@@ -37,14 +37,16 @@ export class ScriptInstaller {
 
   openSink(path: string, deployId: string, sizeBytes: number): TransferSink {
     const disk = this.options.system.files;
-    const { active } = this.options.store.state;
     checkPath(path);
-    const fallbackBytes = active ? (disk.getSize(active.path) ?? 0) : 0;
-    if (sizeBytes + fallbackBytes > disk.getFreeBytes()) throw new FileError('disk-full', path);
+    this.checkFreeSpace(path, sizeBytes);
     disk.write(INCOMING_PATH, new Uint8Array());
     return {
       write: (bytes) => disk.append(INCOMING_PATH, bytes),
-      commit: () => this.deployScript(path, deployId),
+      commit: () => {
+        // The running script or an upload may have taken the space during the transfer.
+        this.checkFreeSpace(path, 0);
+        this.deployScript(path, deployId);
+      },
       discard: () => disk.remove(INCOMING_PATH),
     };
   }
@@ -57,6 +59,14 @@ export class ScriptInstaller {
     files.moveModifiedTime(path, newPath);
     supervisor.sendStatus();
     return true;
+  }
+
+  /** The disk must hold `pendingBytes` and a fallback copy of the active script. */
+  private checkFreeSpace(path: string, pendingBytes: number): void {
+    const disk = this.options.system.files;
+    const { active } = this.options.store.state;
+    const fallbackBytes = active ? (disk.getSize(active.path) ?? 0) : 0;
+    if (pendingBytes + fallbackBytes > disk.getFreeBytes()) throw new FileError('disk-full', path);
   }
 
   private deployScript(path: string, deployId: string): void {

@@ -69,6 +69,15 @@ test('Stop ends an endless loop', async () => {
   expect(isPumpOn(bench)).toBe(false);
 });
 
+test('reports the deploy of a script that is stopped during its top-level code', async () => {
+  const bench = await startTestBench();
+  await bench.deployScript('sleep(5s)');
+  await bench.sendCommand('stop_script');
+  expect(bench.server.getFrames('deploy')).toEqual([
+    { type: 'deploy', deployId: expect.any(String) },
+  ]);
+});
+
 test('Restart runs a stopped script again', async () => {
   const bench = await startPump();
   await bench.sendCommand('stop_script');

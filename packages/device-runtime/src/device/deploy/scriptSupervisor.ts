@@ -58,8 +58,11 @@ export class ScriptSupervisor {
   }
 
   stopScript(): void {
+    const { trial, deployResult } = this.store.state;
     this.halt();
     this.store.update({ isStopped: true });
+    // The server keeps a deploy pending until it has a result, also if Stop interrupts the start.
+    if (trial && !deployResult) this.markStarted(trial);
     this.options.terminal.writeNotice(createMessage('script-stopped'));
     this.sendStatus();
   }
@@ -127,9 +130,13 @@ export class ScriptSupervisor {
   private handleStarted(): void {
     const { trial, hasStarted } = this.store.state;
     if (!trial) return;
-    if (!hasStarted) this.reportDeployResult(trial.deployId);
-    this.store.update({ hasStarted: true });
+    if (!hasStarted) this.markStarted(trial);
     this.continueTrial(trial);
+  }
+
+  private markStarted({ deployId }: Trial): void {
+    this.reportDeployResult(deployId);
+    this.store.update({ hasStarted: true });
   }
 
   private continueTrial(trial: Trial): void {
