@@ -65,6 +65,7 @@ describe('spi', () => {
 
 describe('uart', () => {
   const SERIAL = 'serial = uart(rx: 18, tx: 17)';
+  const PRINT_LINES = `config\n${SERIAL}\nend\non serial.line\nprint(serial.read_line())\nend`;
 
   async function receiveTexts(simulation, texts) {
     const durationMs = texts.length * 1000 + 100;
@@ -112,9 +113,16 @@ describe('uart', () => {
   });
 
   test('on line runs once a line, however the bytes arrive', async () => {
-    const source = `config\n${SERIAL}\nend\non serial.line\nprint(serial.read_line())\nend`;
-    const simulation = await receiveTexts(await startSimulation(source), ['O', 'K\r\n\nREADY\n']);
+    const simulation = await startSimulation(PRINT_LINES);
+    await receiveTexts(simulation, ['O', 'K\r\n\nREADY\n']);
     expect(simulation.getPrintedTexts()).toEqual(['OK', '', 'READY']);
+  });
+
+  test('on line runs for each line of a burst that overflows the event queue', async () => {
+    const lines = Array.from({ length: 40 }, (_item, index) => String(index));
+    const simulation = await startSimulation(PRINT_LINES);
+    await receiveTexts(simulation, [`${lines.join('\n')}\n`]);
+    expect(simulation.getPrintedTexts()).toEqual(lines);
   });
 
   test('read_line is null until a line is complete', async () => {
@@ -132,5 +140,10 @@ describe('uart', () => {
   test('a full buffer keeps the newest bytes', async () => {
     const bench = await receiveTexts(wirePeripherals(SERIAL), [`${'-'.repeat(5000)}end\n`]);
     expect(await bench.runLine('serial.read_line()')).toMatch(/^-{1,1020}end$/);
+  });
+
+  test('a full buffer discards whole lines, so that no reading loses its first digits', async () => {
+    const bench = await receiveTexts(wirePeripherals(SERIAL), ['1013.2\n'.repeat(200)]);
+    expect(await bench.runLine('serial.read_line()')).toBe('1013.2');
   });
 });

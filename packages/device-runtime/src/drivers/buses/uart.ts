@@ -1,5 +1,5 @@
 import type { Driver, DriverOptions } from '../driver';
-import type { DriverContext } from '../driverContext';
+import { type DriverContext, MAX_QUEUED_EVENT_COUNT } from '../driverContext';
 import { toBytes } from './bytes';
 import { PacedWriter } from './pacedWriter';
 import { LINE_FEED, ReceiveBuffer } from './receiveBuffer';
@@ -18,6 +18,8 @@ export function createUart(options: DriverOptions<'uart'>, context: DriverContex
 
   function readLine(): string | null {
     const line = buffer.takeLine();
+    // Replaces an event that the full queue dropped, or `on line` would lag by that line forever.
+    if (buffer.countLines() >= MAX_QUEUED_EVENT_COUNT) context.emitEvent('line');
     return line && context.encoding.decodeUtf8(line);
   }
 
