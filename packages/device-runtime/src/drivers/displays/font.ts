@@ -57,18 +57,30 @@ function findGlyphIndex(character: string): number {
   return CHARACTERS.indexOf(substitute ?? '?');
 }
 
-/** Returns one byte for each column of pixels, with bit 0 at the top. */
-export function renderText(text: string): Uint8Array {
-  const columns = new Uint8Array(text.length * CELL_WIDTH);
-  let cellOffset = 0;
+/** Returns one byte for each visible character. */
+export function listGlyphIndexes(text: string): Uint8Array {
+  const glyphIndexes = new Uint8Array(text.length);
+  let cellCount = 0;
   for (const character of text) {
     if (INVISIBLE_CHARACTERS.includes(character)) continue;
-    const glyphOffset = findGlyphIndex(character) * GLYPH_WIDTH;
-    for (let index = 0; index < GLYPH_WIDTH; index++) {
-      const digitOffset = (glyphOffset + index) * 2;
-      columns[cellOffset + index] = parseInt(GLYPH_COLUMNS.slice(digitOffset, digitOffset + 2), 16);
-    }
-    cellOffset += CELL_WIDTH;
+    glyphIndexes[cellCount++] = findGlyphIndex(character);
   }
-  return columns.subarray(0, cellOffset);
+  return glyphIndexes.subarray(0, cellCount);
+}
+
+/** Returns one byte for each column of pixels, with bit 0 at the top. */
+export function renderGlyphs(glyphIndexes: Uint8Array): Uint8Array {
+  const columns = new Uint8Array(glyphIndexes.length * CELL_WIDTH);
+  glyphIndexes.forEach((glyphIndex, cellIndex) => {
+    for (let column = 0; column < GLYPH_WIDTH; column++) {
+      const digitOffset = (glyphIndex * GLYPH_WIDTH + column) * 2;
+      const digits = GLYPH_COLUMNS.slice(digitOffset, digitOffset + 2);
+      columns[cellIndex * CELL_WIDTH + column] = parseInt(digits, 16);
+    }
+  });
+  return columns;
+}
+
+export function renderText(text: string): Uint8Array {
+  return renderGlyphs(listGlyphIndexes(text));
 }

@@ -1,5 +1,5 @@
 import { wirePeripherals } from '@tinwire/simulator';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 function wireLeds(declaration) {
   const bench = wirePeripherals(`leds = ${declaration}`);
@@ -105,6 +105,28 @@ describe('led_matrix', () => {
     await bench.runLine(SCROLL_LINE);
     await bench.advanceBy(450);
     expect(frames.flatMap(listLitIndexes)).toEqual([8, 7, 6]);
+  });
+
+  test('a later character crosses every column, also after the first has left', async () => {
+    const { bench, frames } = wireLeds(ONE_ROW);
+    await bench.runLine('leds.scroll_text("  |", scroll_speed: 10)');
+    await bench.advanceBy(2_600);
+    expect(frames.flatMap(listLitIndexes)).toEqual([8, 7, 6, 5, 4, 3, 2, 1, 0]);
+  });
+
+  test('scrolling a text of 8,000 characters allocates no buffer above 8,000 bytes', async () => {
+    const { bench } = wireLeds(ONE_ROW);
+    const lengths = [];
+    class RecordedArray extends Uint8Array {
+      constructor(...parameters) {
+        super(...parameters);
+        lengths.push(this.length);
+      }
+    }
+    vi.stubGlobal('Uint8Array', RecordedArray);
+    onTestFinished(() => vi.unstubAllGlobals());
+    await bench.runLine(`leds.scroll_text("${'x'.repeat(8_000)}")`);
+    expect(Math.max(...lengths)).toBeLessThanOrEqual(8_000);
   });
 
   test('scrolling the same text again keeps its position', async () => {

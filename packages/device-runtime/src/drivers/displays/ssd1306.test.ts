@@ -64,3 +64,13 @@ test('each frame repeats the set-up, for a display that was plugged in again', a
   await bench.runLine('screen.clear_pixels()');
   expect(writes[0]).toEqual(setup);
 });
+
+test('an animation that never lets a frame end repeats the set-up too', async () => {
+  const { bench, writes } = await drawFrame('clear_pixels()');
+  const [setup] = writes;
+  void bench.script.evaluateLine('while true\nscreen.clear_pixels()\nsleep(2ms)\nend');
+  await bench.advanceBy(FRAME_MS);
+  writes.length = 0;
+  await bench.advanceBy(FRAME_MS);
+  expect(writes).toContainEqual(setup);
+});

@@ -64,12 +64,18 @@ export function createSsd1306(
       pageIndex,
     ]);
     writeUnchecked(DATA_STREAM, bitmap.getPage(pageIndex));
-    const nextIndex = (pageIndex + 1) % pageCount;
-    if (nextIndex === 0)
-      writeUnchecked(COMMAND_STREAM, [brightness > 0 ? DISPLAY_ON : DISPLAY_OFF]);
     pendingPageCount--;
+    const nextIndex = (pageIndex + 1) % pageCount;
+    if (nextIndex === 0) finishFrame();
     flushTimer =
       pendingPageCount > 0 ? context.setTimeout(() => flushPage(nextIndex), 0) : undefined;
+  }
+
+  function finishFrame(): void {
+    writeUnchecked(COMMAND_STREAM, [brightness > 0 ? DISPLAY_ON : DISPLAY_OFF]);
+    // During an animation the next frame follows without a set-up from `requestFlush`.
+    if (pendingPageCount > 0)
+      writeUnchecked(COMMAND_STREAM, listSetupCommands(options, brightness));
   }
 
   // Each frame repeats the set-up, so that a display which is plugged in again recovers.
