@@ -29,10 +29,9 @@ export interface SimulatedBoardOptions {
   diskCapacityBytes?: number;
   /** Keeps the flash between runs. Stored flash takes precedence over the firmware and `files`. */
   storageDirectory?: string;
-  /** Varies the simulated sensors. */
-  seed?: number;
-  /** These three default to real time and the real network. */
+  /** These four default to real time, `Math.random` and the real network. */
   clock?: Clock;
+  getRandom?: System['getRandom'];
   http?: HttpClient;
   openSocket?: System['openSocket'];
 }

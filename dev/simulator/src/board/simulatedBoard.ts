@@ -46,7 +46,7 @@ export class SimulatedBoard {
 
   constructor(private readonly options: SimulatedBoardOptions) {
     this.flash = prepareFlash(options);
-    this.io = createSimulatedIo({ clock: options.clock ?? realClock, seed: options.seed });
+    this.io = createSimulatedIo({ clock: options.clock ?? realClock });
     this.network = new SimulatedNetwork(options.openSocket ?? openNodeSocket);
   }
 
@@ -135,7 +135,7 @@ export class SimulatedBoard {
         const failure = clock.setTimeout(socketOptions.onClose, 0);
         return { send: () => {}, close: () => failure.cancel() };
       },
-      getRandom: Math.random,
+      getRandom: this.options.getRandom ?? Math.random,
       getFreeMemoryBytes: () => FREE_MEMORY_BYTES[hasPsram ? 'withPsram' : 'withoutPsram'],
       feedWatchdog: () => {},
       reboot: () => this.reset('software'),
