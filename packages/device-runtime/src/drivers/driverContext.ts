@@ -5,6 +5,9 @@ import type { Timer } from '../hardware/system';
 import { TimerGroup } from '../hardware/timerGroup';
 import { DriverFault } from './driverFault';
 
+/** How many events wait for a handler that is running. Further ones are dropped. */
+export const MAX_QUEUED_EVENT_COUNT = 16;
+
 export interface PeripheralHost extends Pick<Hardware, 'io' | 'clock' | 'files' | 'encoding'> {
   onEvent: (peripheralName: string, eventName: string) => void;
 }

@@ -1,8 +1,7 @@
 import { Task, type CompiledHandler, type Environment } from '@tinwire/language/board';
 import type { CodedMessage } from '@tinwire/protocol';
+import { MAX_QUEUED_EVENT_COUNT } from '../drivers/driverContext';
 import type { Scheduler } from './scheduler';
-
-const MAX_QUEUED_EVENT_COUNT = 16;
 
 interface HandlerOptions {
   compiled: CompiledHandler;
