@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { idSchema, localeSchema, textSchema, timestampSchema } from './common';
+import { idSchema, textSchema, timestampSchema } from './common';
 import type { Endpoint } from './endpoint';
+import { localeSchema } from './locales';
 
 export const MOBILE_CLIENT_ID = 'tinwire-mobile';
 export const MOBILE_REDIRECT_URI = 'tinwire://auth';

@@ -1,18 +1,5 @@
 import { z } from 'zod';
 
-export const LOCALES = ['en', 'de', 'es', 'fr', 'pt'] as const;
-export const localeSchema = z.enum(LOCALES);
-export type Locale = z.infer<typeof localeSchema>;
-
-/** Each language in its own words. */
-export const LANGUAGE_NAMES: Record<Locale, string> = {
-  en: 'English',
-  de: 'Deutsch',
-  es: 'Español',
-  fr: 'Français',
-  pt: 'Português',
-};
-
 /** Epoch milliseconds. Every time in the protocol has this form. */
 export const timestampSchema = z.int().nonnegative();
 

@@ -11,39 +11,6 @@ import { telemetryPointSchema } from './telemetry';
 import { terminalOutputSchema } from './terminal';
 import { variableDeclarationSchema } from './variables';
 
-export type FileErrorCode =
-  | 'disk-full'
-  | 'file-not-found'
-  | 'file-exists'
-  | 'invalid-path'
-  | 'limit-reached'
-  | 'script-active';
-
-/** Codes of the messages about a board itself. The reference package has their texts. */
-export type DeviceMessageCode =
-  | FileErrorCode
-  | 'alerts-dropped'
-  | 'board-crashed'
-  | 'device-busy'
-  | 'device-timeout'
-  | 'firmware-interrupted'
-  | 'firmware-invalid'
-  | 'firmware-no-reconnect'
-  | 'firmware-signature-invalid'
-  | 'firmware-too-large'
-  | 'firmware-wrong-build'
-  | 'internal-error'
-  | 'lines-dropped'
-  | 'no-script'
-  | 'points-dropped'
-  | 'script-crashed'
-  | 'script-exceeds-memory'
-  | 'script-rolled-back'
-  | 'script-started'
-  | 'script-stopped'
-  | 'transfer-failed'
-  | 'unsupported-request';
-
 const sequenceNumberSchema = z.int().nonnegative();
 
 /**

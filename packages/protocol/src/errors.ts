@@ -31,16 +31,3 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export const errorResponseSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
 });
-
-/** Why the server refused data from a board. Each reaches the board's terminal as a message. */
-export type RefusalCode =
-  | 'protocol-unsupported'
-  | 'frame-invalid'
-  | 'frame-rate-exceeded'
-  | 'point-rate-exceeded'
-  | 'alert-rate-exceeded'
-  | 'line-rate-exceeded'
-  | 'point-too-old'
-  | 'point-type-mismatch'
-  | 'point-out-of-range'
-  | 'tile-limit-reached';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { localeSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { chipSchema } from './firmware';
+import { localeSchema } from './locales';
 
 const localizedTextSchema = z.record(localeSchema, z.string());
 

@@ -1,8 +1,5 @@
 import { textSchema } from './common';
-import { MAX_FILE_NAME_LENGTH } from './limits';
-
-// eslint-disable-next-line no-control-regex -- control characters are what this rejects
-const FORBIDDEN_PATTERN = /^\.|\.\.|[/\\\x00-\x1f]/;
+import { FORBIDDEN_FILE_NAME_PATTERN, MAX_FILE_NAME_LENGTH } from './limits';
 
 /** A board has no directories, so the path of a file is its name. */
 export const fileNameSchema = textSchema
@@ -11,6 +8,6 @@ export const fileNameSchema = textSchema
   .min(1)
   .max(MAX_FILE_NAME_LENGTH)
   .refine(
-    (name) => !FORBIDDEN_PATTERN.test(name),
+    (name) => !FORBIDDEN_FILE_NAME_PATTERN.test(name),
     'must not start with "." or contain "..", a slash or a control character',
   );

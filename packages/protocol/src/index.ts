@@ -13,6 +13,8 @@ export * from './fileName';
 export * from './files';
 export * from './firmware';
 export * from './limits';
+export * from './locales';
+export * from './messageCodes';
 export * from './scripts';
 export * from './telemetry';
 export * from './terminal';

@@ -5,7 +5,7 @@ const EARTH_RADIUS_METRES = 6_371_000;
 const MAX_JUMP_METRES = 5000;
 const JUMP_WINDOW_MS = 10_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-/** The number of points at the start of a track among which its first sound point is sought. */
+/** The number of points at the start of a track that are searched for its first valid point. */
 const START_SAMPLE_COUNT = 10;
 
 /** The great-circle distance, by the haversine formula. */
@@ -24,7 +24,7 @@ function isJump(from: TrackPoint, to: TrackPoint): boolean {
   );
 }
 
-/** The first point has no predecessor to be checked against, so its neighbours vote on it. */
+/** The first point has no predecessor to be checked against, so it must be near half of the sample. */
 function findStartIndex(points: TrackPoint[]): number {
   const sample = points.slice(0, START_SAMPLE_COUNT);
   const startIndex = sample.findIndex((candidate) => {
