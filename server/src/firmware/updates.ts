@@ -1,6 +1,6 @@
 import type { CodedMessage, FirmwareBuild, FirmwareUpdate } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
-import { DeviceRequestError } from '../gateway/deviceGateway';
+import { DeviceRequestError } from '../gateway/deviceRequestError';
 import { sendTransfer } from '../gateway/sendTransfer';
 import { ApiError } from '../http/apiError';
 import { MINUTE_MS } from '../runtime/clock';
@@ -22,7 +22,7 @@ const NO_RECONNECT: CodedMessage = { code: 'firmware-no-reconnect', parameters: 
 const STALLS = [
   // The instance that was sending has died.
   { state: 'sending', timeoutMs: 2 * MINUTE_MS, error: INTERRUPTED },
-  // A board gives up new firmware after 5 minutes, so it should be back by now with either version.
+  // A board rolls back after 5 minutes, so by now it should have connected with either version.
   { state: 'restarting', timeoutMs: 7 * MINUTE_MS, error: NO_RECONNECT },
 ] as const;
 
@@ -38,11 +38,11 @@ export class FirmwareUpdates {
 
   async getUpdate(deviceId: string): Promise<FirmwareUpdate> {
     const { database } = this.context;
-    const offer = await this.findNewerBuild(await getDeviceFirmware(database, deviceId));
+    const newerBuild = await this.findNewerBuild(await getDeviceFirmware(database, deviceId));
     const latest = await findUpdate(database, deviceId);
-    if (latest && this.isRelevant(latest, offer)) return pickPublicFields(latest);
-    const state = offer ? 'available' : 'current';
-    return { state, version: offer?.version ?? null, progress: 0, error: null };
+    if (latest && this.isRelevant(latest, newerBuild)) return pickPublicFields(latest);
+    const state = newerBuild ? 'available' : 'current';
+    return { state, version: newerBuild?.version ?? null, progress: 0, error: null };
   }
 
   /** Does nothing when there is no newer build, or an update is in progress. */
@@ -81,17 +81,21 @@ export class FirmwareUpdates {
     return builds.find(({ name, version }) => name === device.firmwareBuild && isNewer(version));
   }
 
-  /** A failure is reported for as long as its version is on offer. */
-  private isRelevant({ state, version, updatedAt }: UpdateRow, offer?: FirmwareBuild): boolean {
+  /** A failure is reported for as long as its version is the newer build's. */
+  private isRelevant(
+    { state, version, updatedAt }: UpdateRow,
+    newerBuild?: FirmwareBuild,
+  ): boolean {
     if (state === 'sending' || state === 'restarting') return true;
-    if (state === 'done') return !offer && this.context.clock.now() - updatedAt < DONE_DURATION_MS;
-    return version === offer?.version;
+    if (state === 'done')
+      return !newerBuild && this.context.clock.now() - updatedAt < DONE_DURATION_MS;
+    return version === newerBuild?.version;
   }
 
   private async sendImage(deviceId: string, build: FirmwareBuild, data: Buffer): Promise<void> {
     const { gateway, database, clock } = this.context;
     const { name, version, signature } = build;
-    const advance = async (changes: Partial<FirmwareUpdate>) =>
+    const advanceUpdate = async (changes: Partial<FirmwareUpdate>) =>
       this.publishRows(await advanceSendingUpdate(database, deviceId, changes, clock.now()));
     try {
       await sendTransfer(gateway, {
@@ -100,13 +104,16 @@ export class FirmwareUpdates {
         data,
         // 100 is reserved for an image that the board has verified and activated.
         onProgress: (sentBytes) =>
-          advance({ progress: Math.floor((99 * sentBytes) / data.length) }),
+          advanceUpdate({ progress: Math.floor((99 * sentBytes) / data.length) }),
       });
-      await advance({ state: 'restarting', progress: 100 });
+      await advanceUpdate({ state: 'restarting', progress: 100 });
     } catch (error) {
       if (!(error instanceof DeviceRequestError)) throw error;
       const wasInterrupted = error.code === 'device-offline' || error.code === 'device-timeout';
-      await advance({ state: 'failed', error: wasInterrupted ? INTERRUPTED : error.deviceError });
+      await advanceUpdate({
+        state: 'failed',
+        error: wasInterrupted ? INTERRUPTED : error.deviceError,
+      });
     }
   }
 

@@ -62,6 +62,11 @@ export class DeviceConnection implements DeviceIdentity {
     this.socket.sendText(JSON.stringify(frame));
   }
 
+  /** Tells the board to stop resending a frame: it is committed, or it is refused for good. */
+  acknowledgeFrame(sequenceNumber: number): void {
+    this.send({ type: 'ack', sequenceNumber });
+  }
+
   async sendRequest(
     request: DeviceRequest & { requestId: string },
     timeoutMs: number,
@@ -95,8 +100,7 @@ export class DeviceConnection implements DeviceIdentity {
     const { frame, problem, sequenceNumber } = parseDeviceFrame(input);
     if (problem) this.reportRefusal('frame-invalid', { reason: problem });
     if (frame) this.dispatchFrame(frame, now);
-    // Without an acknowledgement the board would resend the invalid frame for ever.
-    else if (sequenceNumber !== undefined) this.send({ type: 'ack', sequenceNumber });
+    else if (sequenceNumber !== undefined) this.acknowledgeFrame(sequenceNumber);
   }
 
   /** Responses and heartbeats bypass the queue, because a queued handler may be waiting for one. */
@@ -124,9 +128,7 @@ export class DeviceConnection implements DeviceIdentity {
       this.infrastructure.logger.error(details, 'Device frame failed');
       if (isDataError(error)) {
         this.reportRefusal('frame-invalid', { reason: `${frame.type}: cannot be stored` });
-        if ('sequenceNumber' in frame) {
-          this.send({ type: 'ack', sequenceNumber: frame.sequenceNumber });
-        }
+        if ('sequenceNumber' in frame) this.acknowledgeFrame(frame.sequenceNumber);
       } else {
         // The board reconnects and resends everything that is unacknowledged.
         this.hasFailed = true;

@@ -20,10 +20,14 @@ afterAll(() => server.close());
 const openSocket = () => new TestBoard(server.url, device.token).waitForOpen();
 
 describe('hello', () => {
-  test("is answered with the clock and the owner's time zone", async () => {
+  test("is answered with the server's time", async () => {
     const startTs = Date.now();
     const { helloAck } = await device.connect();
     expect(helloAck.serverTime).toBeGreaterThanOrEqual(startTs);
+  });
+
+  test("is answered with the offsets of the owner's time zone", async () => {
+    const { helloAck } = await device.connect();
     expect(helloAck.utcOffsets).toMatchObject([{ offsetMinutes: 540 }]);
   });
 

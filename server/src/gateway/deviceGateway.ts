@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  ERROR_STATUSES,
   OFFLINE_TIMEOUT_MS,
   PROTOCOL_VERSION,
   UNAUTHORIZED_CLOSE_CODE,
@@ -8,10 +7,8 @@ import {
   type DeviceFrame,
   type DeviceRequest,
   type DeviceResponse,
-  type ErrorCode,
   type ServerFrame,
 } from '@tinwire/protocol';
-import { ApiError } from '../http/apiError';
 import type { Infrastructure } from '../infrastructure';
 import { SECOND_MS } from '../runtime/clock';
 import { CLOSE_CODES, type FrameSocket } from '../sockets/frameSocket';
@@ -20,6 +17,7 @@ import {
   type DeviceConnectionListener,
   type DeviceIdentity,
 } from './deviceConnection';
+import { DeviceRequestError } from './deviceRequestError';
 import type { HelloFrame, Presence } from './presence';
 import { RequestRouter } from './requestRouter';
 import { listUtcOffsets } from './utcOffsets';
@@ -30,22 +28,7 @@ const LIVENESS_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 type Handler<Input> = (input: Input, connection: DeviceConnection) => Promise<void> | void;
 type FeatureFrameType = Exclude<DeviceFrame['type'], 'hello' | 'heartbeat' | 'response'>;
 
-function isErrorCode(code: string): code is ErrorCode {
-  return Object.hasOwn(ERROR_STATUSES, code);
-}
-
-/** A failed request. `code` is `transfer-failed` when the board's own code is no REST code. */
-export class DeviceRequestError extends ApiError {
-  constructor(
-    request: DeviceRequest,
-    readonly deviceError: CodedMessage,
-  ) {
-    const { code } = deviceError;
-    super(isErrorCode(code) ? code : 'transfer-failed', `${request.type} failed: ${code}`);
-  }
-}
-
-/** Talks to boards, whichever instance holds their sockets. */
+/** Exchanges frames with boards, whichever instance holds their sockets. */
 export class DeviceGateway {
   private readonly connections = new Set<DeviceConnection>();
   /** The connections that have completed `hello`. */
@@ -136,9 +119,13 @@ export class DeviceGateway {
       this.connectionsByDevice.delete(deviceId);
       connection.close(CLOSE_CODES.replaced, 'The board connected again');
     });
-    bus.subscribe('devices-deleted', ({ deviceIds }) => this.closeDeleted(new Set(deviceIds)));
+    bus.subscribe('devices-deleted', ({ deviceIds }) =>
+      this.closeDeletedDevices(new Set(deviceIds)),
+    );
     bus.subscribe('messages-lost', () => void this.closeAll());
-    tasks.repeat('check-device-sockets', LIVENESS_CHECK_INTERVAL_MS, () => this.closeSilent());
+    tasks.repeat('check-device-sockets', LIVENESS_CHECK_INTERVAL_MS, () =>
+      this.closeTimedOutConnections(),
+    );
   }
 
   accept(socket: FrameSocket, identity: DeviceIdentity): void {
@@ -179,7 +166,7 @@ export class DeviceGateway {
     for (const hook of this.connectHooks) await hook(hello, connection);
   }
 
-  private closeDeleted(deviceIds: Set<string>): void {
+  private closeDeletedDevices(deviceIds: Set<string>): void {
     for (const connection of this.connections) {
       if (deviceIds.has(connection.deviceId)) {
         connection.close(UNAUTHORIZED_CLOSE_CODE, 'The device was deleted');
@@ -187,7 +174,7 @@ export class DeviceGateway {
     }
   }
 
-  private closeSilent(): void {
+  private closeTimedOutConnections(): void {
     const now = this.infrastructure.clock.now();
     for (const connection of this.connections) {
       if (now - connection.lastHeartbeatAt >= OFFLINE_TIMEOUT_MS) {

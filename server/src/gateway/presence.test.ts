@@ -28,10 +28,14 @@ async function connectToServerThatStops() {
   await otherServer.stop();
 }
 
-test('hello makes a board online and records its firmware', async () => {
+test('hello makes a board online', async () => {
+  await device.connect();
+  expect((await getDevice()).status).toBe('online');
+});
+
+test("hello records the board's firmware", async () => {
   await device.connect({ firmwareVersion: '1.2.3', firmwareBuild: 's3-octal' });
   expect(await getDevice()).toMatchObject({
-    status: 'online',
     firmwareVersion: '1.2.3',
     firmwareBuild: 's3-octal',
   });

@@ -38,7 +38,7 @@ export class Presence {
   start(): void {
     this.infrastructure.tasks.repeat('update-presence', UPDATE_INTERVAL_MS, async () => {
       await this.saveHeartbeats();
-      await this.markSilentDevicesOffline();
+      await this.markTimedOutDevicesOffline();
     });
   }
 
@@ -85,7 +85,7 @@ export class Presence {
     }
   }
 
-  private async markSilentDevicesOffline(): Promise<void> {
+  private async markTimedOutDevicesOffline(): Promise<void> {
     await this.updateStatuses(
       `UPDATE devices SET status = 'offline'
        WHERE id IN (SELECT id FROM devices WHERE status = 'online' AND last_seen_at <= $1

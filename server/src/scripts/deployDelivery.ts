@@ -2,7 +2,7 @@ import type { ErrorCode } from '@tinwire/protocol';
 import type { AlertRecorder } from '../alerts/alertRecorder';
 import type { ServerContext } from '../context';
 import type { DeviceConnection } from '../gateway/deviceConnection';
-import { DeviceRequestError } from '../gateway/deviceGateway';
+import { DeviceRequestError } from '../gateway/deviceRequestError';
 import { sendTransfer } from '../gateway/sendTransfer';
 import { SECOND_MS } from '../runtime/clock';
 import {
@@ -25,11 +25,11 @@ class DeployCancelledError extends Error {}
 interface DeliveryState {
   /** The latest deploy that the board received whole. */
   lastDeployId: string | undefined;
-  /** Settles when the latest attempt has ended. The attempts of one connection run in turn. */
+  /** Settles when the latest attempt has ended. The attempts of one connection run sequentially. */
   lastAttempt: Promise<void>;
 }
 
-/** Carries each pending deploy to its board, from the instance that holds the board's socket. */
+/** Delivers each pending deploy to its board, from the instance that holds the board's socket. */
 export function registerDeployDelivery(context: ServerContext, alerts: AlertRecorder): void {
   const { bus, database, gateway, tasks } = context;
   const states = new WeakMap<DeviceConnection, DeliveryState>();

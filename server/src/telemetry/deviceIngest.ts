@@ -1,82 +1,44 @@
-import type {
-  AppEvent,
-  DeviceFrame,
-  TelemetryPoint,
-  VariableDeclaration,
-  VariableType,
-} from '@tinwire/protocol';
+import type { AppEvent, DeviceFrame, TelemetryPoint } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
 import type { DeviceConnection } from '../gateway/deviceConnection';
-import { MAX_NUMBER_MAGNITUDE, MAX_STORED_VARIABLE_COUNT, RAW_RETENTION_MS } from '../limits';
+import { MAX_NUMBER_MAGNITUDE, RAW_RETENTION_MS } from '../limits';
 import { DAY_MS } from '../runtime/clock';
 import { CLOSE_CODES } from '../sockets/frameSocket';
-import { saveVariables } from '../variables/declarations';
 import { getValueType } from '../variables/valueType';
 import { isFutureTimestamp, TimestampClamp } from './clampTimestamps';
+import { DeviceVariables, type CachedVariable } from './deviceVariables';
 import type { GroupCommitter } from './groupCommitter';
 import type { StoredPoint } from './pointStore';
 
 type TelemetryFrame = Extract<DeviceFrame, { type: 'telemetry' }>;
 type AcceptedPoint = StoredPoint & { variable: CachedVariable };
 
-interface CachedVariable {
-  id: number;
-  key: string;
-  type: VariableType;
-  lastAt: number;
-}
-
-/** Takes in the declarations and points of one board connection. */
+/** Validates, stores and forwards the points of one board connection. */
 export class DeviceIngest {
-  private variablesByKey: Map<string, CachedVariable> | undefined;
-  /** Set only for a board whose clock has been wrong, because it costs a query for each frame. */
+  readonly variables: DeviceVariables;
   private timestampClamp: TimestampClamp | undefined;
 
   constructor(
     private readonly context: ServerContext,
     private readonly committer: GroupCommitter,
     private readonly connection: DeviceConnection,
-  ) {}
-
-  clearVariableCache(): void {
-    this.variablesByKey = undefined;
-  }
-
-  async saveVariables(declarations: VariableDeclaration[], options?: { isDeclared: boolean }) {
-    const { appSockets, database } = this.context;
-    const { deviceId, ownerId } = this.connection;
-    const { hasChanged, refusedKeys } = await saveVariables(
-      database,
-      deviceId,
-      declarations,
-      options,
-    );
-    const [key] = refusedKeys;
-    if (key) {
-      this.connection.reportRefusal('tile-limit-reached', {
-        key,
-        limit: MAX_STORED_VARIABLE_COUNT,
-      });
-    }
-    if (!hasChanged) return;
-    this.clearVariableCache();
-    appSockets.publish(ownerId, { type: 'changed', deviceId, resource: 'variables' });
+  ) {
+    this.variables = new DeviceVariables(context, connection);
   }
 
   /** Resolves once the points are queued. The acknowledgement follows their commit. */
   async receiveTelemetry(frame: TelemetryFrame): Promise<void> {
     const { connection } = this;
     const points = await this.acceptPoints(frame.points);
-    const ack = { type: 'ack', sequenceNumber: frame.sequenceNumber } as const;
     const isQueued = this.committer.tryEnqueue({
       points,
       onCommitted: () => {
-        connection.send(ack);
+        connection.acknowledgeFrame(frame.sequenceNumber);
         this.publishCurrentValues(points);
       },
       onRejected: () => {
         connection.reportRefusal('frame-invalid', { reason: 'points: cannot be stored' });
-        connection.send(ack);
+        connection.acknowledgeFrame(frame.sequenceNumber);
       },
     });
     if (!isQueued) connection.close(CLOSE_CODES.tryAgainLater, 'The server is overloaded');
@@ -85,17 +47,21 @@ export class DeviceIngest {
   private async acceptPoints(points: TelemetryPoint[]): Promise<AcceptedPoint[]> {
     const { clock, database } = this.context;
     const now = clock.now();
-    const variablesByKey = await this.resolveVariables(points);
+    const variablesByKey = await this.variables.resolveVariables(points);
     const accepted: AcceptedPoint[] = [];
     for (const point of points) {
       const variable = variablesByKey.get(point.key);
       if (!variable || !this.checkPoint(point, variable, now)) continue;
-      if (isFutureTimestamp(point.ts, now)) this.timestampClamp ??= new TimestampClamp(database);
+      if (isFutureTimestamp(point.ts, now)) variable.hasClampedPoints = true;
       accepted.push({ variable, variableId: variable.id, ts: point.ts, value: point.value });
     }
-    return this.timestampClamp?.clampPoints(accepted, now) ?? accepted;
+    // Clamping costs a query for each frame, so a board with a correct clock skips it.
+    if (!accepted.some(({ variable }) => variable.hasClampedPoints)) return accepted;
+    this.timestampClamp ??= new TimestampClamp(database);
+    return this.timestampClamp.clampPoints(accepted, now);
   }
 
+  /** Returns false, and reports the cause to the terminal, for a point that cannot be stored. */
   private checkPoint({ key, value, ts }: TelemetryPoint, variable: CachedVariable, now: number) {
     if (getValueType(value) !== variable.type) {
       this.connection.reportRefusal('point-type-mismatch', { key });
@@ -107,35 +73,6 @@ export class DeviceIngest {
       return true;
     }
     return false;
-  }
-
-  /** Creates the variables that were never declared, such as those of a script replaced offline. */
-  private async resolveVariables(points: TelemetryPoint[]): Promise<Map<string, CachedVariable>> {
-    const variablesByKey = this.variablesByKey ?? (await this.loadVariables());
-    const inferred = points
-      .filter(({ key }) => !variablesByKey.has(key))
-      .map(({ key, value }) => ({ key, type: getValueType(value), writable: false }));
-    if (inferred.length === 0) return variablesByKey;
-    await this.saveVariables(inferred, { isDeclared: false });
-    return this.loadVariables();
-  }
-
-  private async loadVariables(): Promise<Map<string, CachedVariable>> {
-    const { database } = this.context;
-    const variables = await database.queryRows<CachedVariable & { wasClamped: boolean }>(
-      {
-        name: 'load-ingest-variables',
-        text: `SELECT id, key, type, coalesce(last_at, 0) AS last_at,
-                 EXISTS (SELECT FROM clamped_timestamps WHERE variable_id = id) AS was_clamped
-               FROM current_variables WHERE device_id = $1`,
-      },
-      [this.connection.deviceId],
-    );
-    if (variables.some(({ wasClamped }) => wasClamped)) {
-      this.timestampClamp ??= new TimestampClamp(database);
-    }
-    this.variablesByKey = new Map(variables.map((variable) => [variable.key, variable]));
-    return this.variablesByKey;
   }
 
   /** A late or resent point enters the history without replacing the value on the dashboard. */

@@ -24,16 +24,16 @@ function registerIngest(context: ServerContext): void {
   }
 
   gateway.onFrame('declare_variables', ({ variables }, connection) =>
-    getIngest(connection).saveVariables(variables),
+    getIngest(connection).variables.saveDeclarations(variables),
   );
   gateway.onFrame('telemetry', (frame, connection) =>
     admitPoints(connection, frame.points.length)
       ? getIngest(connection).receiveTelemetry(frame)
-      : connection.send({ type: 'ack', sequenceNumber: frame.sequenceNumber }),
+      : connection.acknowledgeFrame(frame.sequenceNumber),
   );
   bus.subscribe('variable-deleted', ({ deviceId }) => {
     const connection = gateway.findConnection(deviceId);
-    if (connection) getIngest(connection).clearVariableCache();
+    if (connection) getIngest(connection).variables.clearCache();
   });
 }
 

@@ -121,7 +121,7 @@ describe('the track', () => {
   const PARIS = { lat: 48.857, lon: 2.352 };
   const getTrack = async (windowMs) => (await requestRange('track', windowMs)).body;
 
-  test('leaves out jumps and positions at 0,0', async () => {
+  test('leaves out noise', async () => {
     const positions = [{ lat: 0, lon: 0 }, BERLIN, PARIS, BERLIN];
     await board.publishPoints(...createPoints(positions, SECOND_MS));
     expect(await getTrack()).toMatchObject([BERLIN, BERLIN]);
