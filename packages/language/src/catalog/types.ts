@@ -13,7 +13,8 @@ export type ValueType =
 /** `output` covers every pin that the chip drives, including two-way data lines. */
 export type PinRole = 'input' | 'output' | 'analog';
 
-export type BusKind = 'i2c' | 'spi' | 'uart';
+/** A bus that other peripherals attach to. */
+export type BusKind = 'i2c' | 'spi';
 
 export type Topic =
   | 'dashboard'
@@ -109,4 +110,4 @@ export interface PeripheralDefinition extends ReferenceFields {
   readonly pwmFrequency?: number | 'argument' | 'variable';
 }
 
-export type ChipResource = BusKind | 'i2s' | 'pwm' | 'rmt' | 'camera';
+export type ChipResource = BusKind | 'uart' | 'i2s' | 'pwm' | 'rmt' | 'camera';

@@ -20,6 +20,8 @@ interface ChipProfile {
   readonly preferredPins: readonly number[];
   /** Excludes the SPI controller of the flash chip and the UART of the console. */
   readonly resources: Readonly<Record<ChipResource, number>>;
+  /** The chip select lines of each SPI controller, in the order in which buses take them. */
+  readonly chipSelectCounts: readonly number[];
 }
 
 /** The same on every chip. Outputs of one frequency share a timer. */
@@ -38,6 +40,7 @@ const S3: ChipProfile = {
   analogPins: listRange(1, 10),
   preferredPins: [...listRange(4, 18), 21, 1, 2, ...listRange(38, 42), 47, 48],
   resources: { i2c: 2, spi: 2, uart: 2, i2s: 2, pwm: 8, rmt: 4, camera: 1 },
+  chipSelectCounts: [6, 3],
 };
 
 export const CHIP_PROFILES: Readonly<Record<Chip, ChipProfile>> = {
@@ -53,6 +56,7 @@ export const CHIP_PROFILES: Readonly<Record<Chip, ChipProfile>> = {
     analogPins: listRange(32, 39),
     preferredPins: [21, 22, 18, 19, 23, 25, 26, 27, 4, 13, 14, 32, 33, 34, 35, 36, 39],
     resources: { i2c: 2, spi: 2, uart: 2, i2s: 2, pwm: 8, rmt: 8, camera: 1 },
+    chipSelectCounts: [3, 3],
   },
   C3: {
     validPins: listRange(0, 21),
@@ -63,6 +67,7 @@ export const CHIP_PROFILES: Readonly<Record<Chip, ChipProfile>> = {
     analogPins: listRange(0, 4),
     preferredPins: [4, 5, 6, 7, 10, 3, 1, 0, 20, 21],
     resources: { i2c: 1, spi: 1, uart: 1, i2s: 1, pwm: 6, rmt: 2, camera: 0 },
+    chipSelectCounts: [6],
   },
   C6: {
     validPins: listRange(0, 30),
@@ -73,6 +78,7 @@ export const CHIP_PROFILES: Readonly<Record<Chip, ChipProfile>> = {
     // Each package of the C6 lacks either pins 10 and 11 or pin 14.
     preferredPins: [6, 7, ...listRange(18, 23), 2, 3, 1, 0],
     resources: { i2c: 1, spi: 1, uart: 1, i2s: 1, pwm: 6, rmt: 2, camera: 0 },
+    chipSelectCounts: [6],
   },
   P4: {
     validPins: listRange(0, 54),
@@ -82,6 +88,7 @@ export const CHIP_PROFILES: Readonly<Record<Chip, ChipProfile>> = {
     analogPins: [...listRange(20, 23), ...listRange(49, 53)],
     preferredPins: [...listRange(2, 8), ...listRange(20, 23), 32, 33, ...listRange(45, 53)],
     resources: { i2c: 2, spi: 2, uart: 4, i2s: 3, pwm: 8, rmt: 4, camera: 0 },
+    chipSelectCounts: [6, 3],
   },
 };
 

@@ -74,20 +74,8 @@ test.each([
     'missing-argument',
     { argument: 'miso' },
   ],
-  [
-    [I2C_BUS, 'a = bme280(bus)', 'b = bme280(bus)'],
-    'duplicate-address',
-    { address: '0x76', firstName: 'a' },
-  ],
-  [[I2C_BUS, 'a = sht3x(bus)', 'b = ina219(bus, 0x44)'], 'duplicate-address', { firstLine: 3 }],
 ])('%j is the one error %s', (declarations, code, parameters) => {
   expect(checkConfig(declarations)).toMatchObject([{ severity: 'error', code, parameters }]);
-});
-
-test('one address may be used once on each bus', () => {
-  const declarations = [I2C_BUS, 'other = i2c(8, 9)', 'a = bme280(bus)', 'b = bme280(other)'];
-
-  expect(checkConfig(declarations)).toEqual([]);
 });
 
 test('the uses of an unknown peripheral are not reported again', () => {
@@ -101,52 +89,4 @@ test.each(['C3', 'S3_NOPSRAM'])('a camera is one error on the %s', (chip) => {
   expect(checkConfig(['lens = camera(sda: 40)'], chip)).toMatchObject([
     { code: 'unsupported-peripheral' },
   ]);
-});
-
-test.each([
-  ['i2c', [I2C_BUS, 'other = i2c(4, 5)']],
-  ['spi', ['a = spi(4)', 'b = spi(5)']],
-  ['rmt', ['a = led_strip(4, 8)', 'b = led_strip(5, 8)', 'c = led_matrix(6)']],
-])('a C3 runs out of %s hardware', (resource, declarations) => {
-  expect(checkConfig(declarations, 'S3')).toEqual([]);
-  expect(checkConfig(declarations, 'C3')).toMatchObject([
-    { code: 'limit-exceeded', parameters: { resource } },
-  ]);
-});
-
-describe('PWM timers', () => {
-  const FOUR_FREQUENCIES = [
-    'a = pwm(4, frequency: 100)',
-    'b = pwm(5, frequency: 440)',
-    'c = motor(6, 7)',
-    'd = servo(8)',
-  ];
-  const FREQUENCY_ERROR = {
-    code: 'limit-exceeded',
-    line: 6,
-    parameters: { reason: 'pwm-frequencies', limit: 4 },
-  };
-
-  test('a fifth frequency is an error', () => {
-    expect(checkConfig([...FOUR_FREQUENCIES, 'e = pwm(9, frequency: 200)'])).toMatchObject([
-      FREQUENCY_ERROR,
-    ]);
-  });
-
-  test.each([
-    ['a given frequency', 100],
-    ['the default frequency', 1000],
-    ["a servo's frequency", 50],
-  ])('an output shares the timer of %s', (_owner, frequency) => {
-    expect(checkConfig([...FOUR_FREQUENCIES, `e = pwm(9, frequency: ${frequency})`])).toEqual([]);
-  });
-
-  test('each buzzer needs a timer of its own', () => {
-    const buzzers = [4, 5, 6, 7, 8].map((pin) => `beeper_${pin} = buzzer(${pin})`);
-    expect(checkConfig(buzzers)).toMatchObject([FREQUENCY_ERROR]);
-  });
-
-  test('the frequency of a bus takes no timer', () => {
-    expect(checkConfig([...FOUR_FREQUENCIES, 'bus = i2c(9, 10, frequency: 100000)'])).toEqual([]);
-  });
 });

@@ -1,26 +1,21 @@
 import { PERIPHERAL_ALIASES } from '../catalog/aliases';
-import { formatLiteral } from '../catalog/formatLiteral';
 import { findOwn } from '../catalog/lookup';
 import { PERIPHERALS } from '../catalog/peripherals';
 import type {
   BusKind,
   BusParameter,
-  ChipResource,
   ParameterDefinition,
   PeripheralDefinition,
 } from '../catalog/types';
 import { findNearestName } from '../findNearestName';
-import type { CallExpression, Identifier, PeripheralDeclaration } from '../parser/ast';
-import { abbreviateText } from '../parser/parseError';
+import type { CallExpression, PeripheralDeclaration } from '../parser/ast';
 import { bindArguments, checkArgument, type Binding, type TypedArgument } from './arguments';
-import { CHIP_PROFILES, PWM_TIMER_COUNT } from './chips';
 import type { CheckContext } from './context';
 import { createReplacement } from './diagnostic';
+import { HardwareUsage, type ValidPeripheral } from './hardwareUsage';
 import { resolveVariable } from './names';
 import { checkPins } from './pins';
 import { isPeripheralType } from './scope';
-
-type ConfigBinding = Binding<ParameterDefinition>;
 
 /** Excludes labels such as `D4`, whose GPIO number differs between boards. */
 const GPIO_NAME_PATTERN = /^(?:gp)?io_?(\d+)$/i;
@@ -28,27 +23,17 @@ const GPIO_NAME_PATTERN = /^(?:gp)?io_?(\d+)$/i;
 const BUS_DECLARATIONS: Readonly<Record<BusKind, string>> = {
   i2c: 'bus = i2c(sda: …, scl: …)',
   spi: 'bus = spi(sck: …, mosi: …, miso: …)',
-  uart: 'bus = uart(rx: …, tx: …)',
 };
 
 /** What the lines above have declared. */
 interface ConfigState {
-  /** The names of the given arguments of each peripheral whose line has no mistake. */
-  readonly argumentNames: Map<string, string[]>;
-  /** Keyed by bus name and address. */
-  readonly addressOwners: Map<string, Identifier>;
-  readonly resourceCounts: Map<ChipResource, number>;
-  /** One entry for each timer: its frequency, or the name of the peripheral that varies it. */
-  readonly pwmTimers: Set<number | string>;
+  /** Keyed by name. */
+  readonly validPeripherals: Map<string, ValidPeripheral>;
+  readonly hardware: HardwareUsage;
 }
 
 export function checkConfig(context: CheckContext, declarations: readonly PeripheralDeclaration[]) {
-  const state: ConfigState = {
-    argumentNames: new Map(),
-    addressOwners: new Map(),
-    resourceCounts: new Map(),
-    pwmTimers: new Set(),
-  };
+  const state: ConfigState = { validPeripherals: new Map(), hardware: new HardwareUsage(context) };
   for (const { name } of declarations) context.globalLines.set(name.name, name.line);
   const supported = declarations.filter((declaration) =>
     checkDeclaration(context, state, declaration),
@@ -74,8 +59,8 @@ function checkDeclaration(
   const definition: PeripheralDefinition = PERIPHERALS[type];
   const isSupported = definition.chips?.includes(context.chip) ?? true;
   if (isSupported) {
-    checkOptions(context, state, declaration, definition);
-    claimResources(context, state, callee, definition);
+    checkConfigArguments(context, state, declaration, definition);
+    state.hardware.claimResources(callee, definition);
   } else {
     context.reportName('unsupported-peripheral', callee, { chip: context.chip });
   }
@@ -83,7 +68,7 @@ function checkDeclaration(
   return isSupported;
 }
 
-function checkOptions(
+function checkConfigArguments(
   context: CheckContext,
   state: ConfigState,
   { name, call }: PeripheralDeclaration,
@@ -101,19 +86,18 @@ function checkOptions(
   });
   const typedCall = { callee: call.callee, arguments: typedArguments };
   const bindings = bindArguments(context, typedCall, definition.parameters);
-  for (const binding of bindings) checkOption(context, state, binding);
+  for (const binding of bindings) checkConfigArgument(context, state, binding);
   if (context.findings.length > findingCount) return;
 
-  const given = bindings.filter(({ argument }) => !isNull(argument));
-  state.argumentNames.set(
-    name.name,
-    given.map(({ parameter }) => parameter.name),
-  );
-  claimAddress(context, state, name, definition, given);
-  claimPwmTimer(context, state, name, definition, given);
+  const entries = bindings
+    .filter(({ argument }) => !isNull(argument))
+    .map(({ parameter, argument }) => [parameter.name, argument.node] as const);
+  const peripheral = { name, definition, arguments: new Map(entries) };
+  state.validPeripherals.set(name.name, peripheral);
+  state.hardware.claimConfiguredHardware(peripheral);
 }
 
-/** The bus that a part needs, if none is declared above and no argument of `call` names one. */
+/** The kind of bus that `call` requires, if none is declared above and no argument names one. */
 function findMissingBus(
   context: CheckContext,
   call: CallExpression,
@@ -135,8 +119,11 @@ function isNull({ node }: TypedArgument): boolean {
   return node.kind === 'literal' && node.value === null;
 }
 
-function checkOption(context: CheckContext, state: ConfigState, binding: ConfigBinding): void {
-  const { parameter, argument } = binding;
+function checkConfigArgument(
+  context: CheckContext,
+  state: ConfigState,
+  { parameter, argument }: Binding<ParameterDefinition>,
+): void {
   if (isNull(argument) && parameter.default === null) return;
   if (parameter.type === 'bus') return checkBus(context, state, parameter, argument);
   if (argument.node.kind !== 'literal' || isNull(argument)) {
@@ -160,72 +147,8 @@ function checkBus(
   if (node.kind !== 'identifier') return context.report('type-mismatch/bus', node, { bus });
   const type = resolveVariable(context, node)?.type ?? 'any';
   if (type !== bus && type !== 'any') return context.report('type-mismatch/bus', node, { bus });
-  if (requiredPin && state.argumentNames.get(node.name)?.includes(requiredPin) === false) {
+  const busArguments = state.validPeripherals.get(node.name)?.arguments;
+  if (requiredPin && busArguments && !busArguments.has(requiredPin)) {
     context.reportName('missing-argument/bus-pin', node, { argument: requiredPin });
-  }
-}
-
-/** Without an argument, `node` is undefined and `value` is the default of `parameter`. */
-function getNumberArgument(parameter: ParameterDefinition, bindings: readonly ConfigBinding[]) {
-  const node = bindings.find((binding) => binding.parameter === parameter)?.argument.node;
-  return { node, value: Number(node?.kind === 'literal' ? node.value : parameter.default) };
-}
-
-function claimAddress(
-  context: CheckContext,
-  state: ConfigState,
-  name: Identifier,
-  { parameters }: PeripheralDefinition,
-  bindings: readonly ConfigBinding[],
-): void {
-  const parameter = parameters.find((candidate) => candidate.name === 'address');
-  const bus = bindings.find((binding) => binding.parameter.type === 'bus')?.argument.node;
-  if (!parameter || bus?.kind !== 'identifier') return;
-
-  const { node, value } = getNumberArgument(parameter, bindings);
-  const address = formatLiteral(value, parameter);
-  const key = `${bus.name} ${address}`;
-  const owner = state.addressOwners.get(key);
-  if (owner) {
-    const first = { firstName: abbreviateText(owner.text), firstLine: owner.line };
-    context.report('duplicate-address', node ?? name, { address, ...first });
-  } else {
-    state.addressOwners.set(key, name);
-  }
-}
-
-function claimPwmTimer(
-  context: CheckContext,
-  { pwmTimers }: ConfigState,
-  name: Identifier,
-  { parameters, pwmFrequency }: PeripheralDefinition,
-  bindings: readonly ConfigBinding[],
-): void {
-  if (pwmFrequency === undefined) return;
-  const parameter = parameters.find((candidate) => candidate.name === 'frequency');
-  const argument = parameter && getNumberArgument(parameter, bindings);
-  const key = pwmFrequency === 'variable' ? name.name : (argument?.value ?? pwmFrequency);
-  if (pwmTimers.has(key) || pwmTimers.size < PWM_TIMER_COUNT) {
-    pwmTimers.add(key);
-  } else {
-    const range = argument?.node ?? name;
-    context.report('limit-exceeded/pwm-frequencies', range, { limit: PWM_TIMER_COUNT });
-  }
-}
-
-function claimResources(
-  context: CheckContext,
-  { resourceCounts }: ConfigState,
-  callee: Identifier,
-  { resources = {} }: PeripheralDefinition,
-): void {
-  const { chip } = context;
-  for (const [resource, count] of Object.entries(resources) as [ChipResource, number][]) {
-    const total = (resourceCounts.get(resource) ?? 0) + count;
-    const limit = CHIP_PROFILES[chip].resources[resource];
-    if (total > limit) {
-      return context.report('limit-exceeded/resource', callee, { chip, resource, limit });
-    }
-    resourceCounts.set(resource, total);
   }
 }

@@ -46,7 +46,7 @@ export type DiagnosticKey =
   | 'input-only-pin'
   | 'no-adc-pin'
   | 'unsupported-peripheral'
-  | `limit-exceeded/${'size' | 'nesting' | 'resource' | 'pwm-frequencies' | 'variable-count' | 'diagnostic-count'}`
+  | `limit-exceeded/${'size' | 'nesting' | 'resource' | 'pwm-frequencies' | 'spi-devices' | 'variable-count' | 'diagnostic-count'}`
   | (typeof WARNING_CODES)[number];
 
 type CodeOf<Key> = Key extends `${infer Code}/${string}` ? Code : Key;

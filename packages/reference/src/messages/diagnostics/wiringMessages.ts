@@ -150,6 +150,13 @@ export const wiringMessages = {
     fr: 'Une carte ne peut produire que {limit} fréquences PWM différentes. Les servos en partagent une et chaque buzzer en occupe une. Donnez la même fréquence à plusieurs composants ou retirez-en un.',
     pt: 'Uma placa só consegue gerar {limit} frequências PWM diferentes. Os servos compartilham uma e cada buzzer ocupa outra. Use a mesma frequência em vários componentes ou remova um deles.',
   },
+  'limit-exceeded/spi-devices': {
+    en: 'On the {chip}, the SPI bus “{name}” takes only {limit} parts, counting one for a cs pin on the bus itself. Take a part off this bus.',
+    de: 'Beim {chip} passen nur {limit} Bauteile an den SPI-Bus „{name}“, wobei ein cs-Pin am Bus selbst als eines zählt. Nimm ein Bauteil von diesem Bus.',
+    es: 'En el {chip}, el bus SPI «{name}» solo admite {limit} componentes, y un pin cs en el propio bus cuenta como uno. Quita un componente de este bus.',
+    fr: 'Sur l’{chip}, le bus SPI « {name} » n’accepte que {limit} composants, et une broche cs sur le bus lui-même compte pour un. Retirez un composant de ce bus.',
+    pt: 'No {chip}, o barramento SPI “{name}” só aceita {limit} componentes, e um pino cs no próprio barramento conta como um. Tire um componente deste barramento.',
+  },
   'missing-argument/bus': {
     en: '{name} needs a bus. Put “{declaration}” on the line above, and give this part “bus: bus”.',
     de: '{name} braucht einen Bus. Schreibe „{declaration}“ in die Zeile darüber und gib diesem Bauteil „bus: bus“.',
