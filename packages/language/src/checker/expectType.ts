@@ -1,5 +1,5 @@
 import type { ValueType } from '../catalog/types';
-import type { Expression } from '../parser/ast';
+import type { Expression, Literal } from '../parser/ast';
 import type { CheckContext } from './context';
 import { createReplacement, type SourceRange } from './diagnostic';
 import { describePeripheral, describeType, isPeripheralType, type StaticType } from './scope';
@@ -37,7 +37,7 @@ export function expectType(
     context.report('type-mismatch/peripheral-as-value', node, describePeripheral(type));
   } else {
     const parameters = { expectedType: expectedTypes.join('|'), actualType: describeType(type) };
-    const converted = node.kind === 'literal' && convertLiteral(node.value, expectedTypes[0]);
+    const converted = node.kind === 'literal' && convertLiteral(node, expectedTypes[0]);
     const fix = converted ? createReplacement(node, converted) : undefined;
     context.report('type-mismatch', node, parameters, fix);
   }
@@ -45,15 +45,16 @@ export function expectType(
 }
 
 function reportMissingUnit(context: CheckContext, { node }: TypedValue): void {
-  const count = node.kind === 'literal' ? Number(node.value) : null;
-  if (count === null) return context.report('missing-duration-unit', node);
+  if (node.kind !== 'literal') return context.report('missing-duration-unit', node);
+  const count = Number(node.value);
   const duration = `${count}${count < MIN_MILLISECOND_COUNT ? 's' : 'ms'}`;
   context.report('missing-duration-unit', node, {}, createReplacement(node, duration));
 }
 
-/** Writes a literal in `type`, where its meaning is plain: `1` as `true`, `"07:30"` as `07:30`. */
-function convertLiteral(value: unknown, type: ValueType | undefined): string | null {
-  const text = String(value).toLowerCase();
+/** Writes a literal in `type`, if that is unambiguous: `1` as `true`, `"07:30"` as `07:30`. */
+function convertLiteral(literal: Literal, type: ValueType | undefined): string | null {
+  if (literal.type === 'duration') return null;
+  const text = String(literal.value).toLowerCase();
   if (type === 'bool' && /^(1|true|on)$/.test(text)) return 'true';
   if (type === 'bool' && /^(0|false|off)$/.test(text)) return 'false';
   if (type === 'number' && /^-?\d+(\.\d+)?$/.test(text)) return text;

@@ -15,6 +15,18 @@ const ARGUMENT_NAMES = [...Object.values(PERIPHERALS), COMMANDS.create_slider]
   .join('|');
 const TYPE_NAMES = 'const|static|unsigned|int|long|byte|char|float|double|bool|boolean|u?int\\d+_t';
 
+/** `\w` and the other characters that `isNameCharacter` accepts. */
+const NAME_CHARACTERS = '\\wÀ-ÖØ-öø-\\u1fff\\u3040-\\ud7ff';
+const NAME = `[${NAME_CHARACTERS}]+`;
+/** A number, or a name with its fields, that is not part of a call or an index expression. */
+const OPERAND = `(?<![${NAME_CHARACTERS}.)\\]])[${NAME_CHARACTERS}.]+(?![${NAME_CHARACTERS}.([])`;
+/** The target of an assignment. It contains no call, so it is safe to evaluate twice. */
+const TARGET = `(?<=^\\s*)[${NAME_CHARACTERS}.[\\]]+`;
+
+function createPattern(source: string): RegExp {
+  return new RegExp(source, 'gi');
+}
+
 /** How other languages start a line that Tin starts with a keyword. */
 const KEYWORD_ALIASES: readonly (readonly [RegExp, string])[] = [
   [/^(var|local|string)$/, 'let'],
@@ -23,7 +35,7 @@ const KEYWORD_ALIASES: readonly (readonly [RegExp, string])[] = [
   [/^(end_?(if|for|while|function|every|config)|fi|done|en|ed|nd)$/, 'end'],
 ];
 
-/** Habits from other languages and from prose. A rule applies where its match holds the error. */
+/** Notations of other languages and of prose. A rule applies if its match contains the error. */
 const REWRITES: readonly (readonly [RegExp, string])[] = [
   // Operators
   [/ ?&& ?/g, ' and '],
@@ -33,7 +45,7 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/<>|\bis not\b/gi, '!='],
   [/\bis\b/gi, '=='],
   [/!(?!=) ?/g, 'not '],
-  [/([\w.]+) *\*\* *([\w.]+)(?![\w.([])/g, 'pow($1, $2)'],
+  [createPattern(`(${OPERAND}) *\\*\\* *(${OPERAND})(?! *\\*\\*)`), 'pow($1, $2)'],
   [/ ?\.\.+ ?(\w+)/g, ' to $1'],
   // Comments, line ends and Markdown
   [/\/\//g, '#'],
@@ -42,21 +54,22 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/\bend +(if|for|while|function|every|config)\b/gi, 'end'],
   [/```\w*/g, ''],
   // Declarations and assignments
-  [new RegExp(`\\b(?:(?:${TYPE_NAMES}) +)+(\\w+)(?= *=)`, 'gi'), 'let $1'],
-  [/\b(let|control) +(\w+)[ -](\w+)(?= *=)/gi, '$1 $2_$3'],
-  [/\b(let +\w+) *: *\w+(?= *=)/gi, '$1'],
-  [/([\w.]+) *([+-])\2(?=;?\s*(#|$))/g, '$1 = $1 $2 1'],
-  [/([\w.]+) *\+=/g, '$1 = $1 +'],
-  [/([\w.]+) *([-*/])=(?= *[\w.]+;?\s*(#|$))/g, '$1 = $1 $2'],
+  [createPattern(`\\b(?:(?:${TYPE_NAMES}) +)+(${NAME})(?= *=)`), 'let $1'],
+  [createPattern(`\\b(let|control) +(${NAME})[ -](${NAME})(?= *=)`), '$1 $2_$3'],
+  [createPattern(`\\b(let +${NAME}) *: *\\w+(?= *=)`), '$1'],
+  [createPattern(`(${TARGET}) *([+-])\\2(?=;?\\s*(#|$))`), '$1 = $1 $2 1'],
+  [createPattern(`(${TARGET}) *\\+=`), '$1 = $1 +'],
+  [createPattern(`(${TARGET}) *([-*/])=(?= *${OPERAND};?\\s*(#|$))`), '$1 = $1 $2'],
   // Calls and handlers
-  [new RegExp(`\\b(${ARGUMENT_NAMES}) +([\\w.]+|"[^"]*")(?= *[,)])`, 'gi'), '$1: $2'],
-  [new RegExp(`\\b(${COMMAND_NAMES}) +([\\w"“„][^#]*?)(?=\\s*$)`, 'gi'), '$1($2)'],
-  [/\bwhen +(\w+\.\w+)(?=\s*$)/gi, 'on $1'],
-  [/\b(on +\w+\.\w+)\(\)/gi, '$1'],
+  [createPattern(`\\b(${ARGUMENT_NAMES}) +(${OPERAND}|"[^"]*")(?= *[,)])`), '$1: $2'],
+  [createPattern(`\\b(${COMMAND_NAMES}) +([${NAME_CHARACTERS}"“„][^#]*?)(?=\\s*$)`), '$1($2)'],
+  [createPattern(`\\bwhen +(${NAME}\\.\\w+)(?=\\s*$)`), 'on $1'],
+  [createPattern(`\\b(on +${NAME}\\.\\w+)\\(\\)`), '$1'],
   // Values
   [/\bon(?= *(\)|$))/gi, 'true'],
   [/\bf"/g, '"'],
-  [/(\d+),(\d+)/g, '$1.$2'],
+  // A decimal comma, unless it may be a thousands separator
+  [/\b(?![1-9]\d{0,2},\d{3}(?!\d))(\d+),(\d+)/g, '$1.$2'],
   [/([\d.]+) ?°[CF]?/g, '$1'],
   [/([\d.]+) *(ms|mil+is[a-zé]*)\b/gi, '$1ms'],
   [/([\d.]+) *(s|se[cgk][a-z]*)\b/gi, '$1s'],

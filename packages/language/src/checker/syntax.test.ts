@@ -33,16 +33,25 @@ describe('one syntax error, with a fix', () => {
     ['x++', 'x = x + 1'],
     ['x += 2 * x', 'x = x + 2 * x'],
     ['x -= 2', 'x = x - 2'],
+    ['let größe = 1\ngröße++', 'let größe = 1\ngröße = größe + 1'],
+    ['let año = 1\naño += 2', 'let año = 1\naño = año + 2'],
+    ['let durée = 1\ndurée -= durée', 'let durée = 1\ndurée = durée - durée'],
+    ['let höhe = 1\nprint(höhe ** höhe)', 'let höhe = 1\nprint(pow(höhe, höhe))'],
+    ['let y = [{n: 1}]\ny[0].n += 2', 'let y = [{n: 1}]\ny[0].n = y[0].n + 2'],
     ['x == 2', 'x = 2'],
+    ['x = 0,125', 'x = 0.125'],
     ['x = 21,5', 'x = 21.5'],
     ['x = 21°C', 'x = 21'],
     ['var y = 2\nprint(y)', 'let y = 2\nprint(y)'],
     ['const unsigned long y = 2', 'let y = 2'],
     ['let y: int = 2', 'let y = 2'],
+    ['float température = 2', 'let température = 2'],
     ['let y == 2', 'let y = 2'],
     ['let my temp = 2', 'let my_temp = 2'],
     ['alert x > 30 "Hot"', 'alert x > 30, "Hot"'],
     ['print(x)\nend\n', 'print(x)\n'],
+    ['end print(x)', 'print(x)'],
+    ['end # note', '# note'],
   ])('the line %j becomes %j', expectOneFix);
 
   test.each([
@@ -105,6 +114,10 @@ describe('one syntax error, with a fix', () => {
 
 test.each([
   ['x -= 1 + 2', 'that would change the result'],
+  ['x = 1,000', 'that would turn a thousand into one'],
+  ['print(2 ** x ** 2)', 'that would group the powers from the left'],
+  ['print(get_status().uptime_s ** 2)', 'that would split its operand'],
+  ['let y = x++', 'that would put an assignment in a value'],
   ['x = 1 +', 'when the intent is unknown'],
 ])('%j gets no fix %s', (mistake) => {
   const [diagnostic] = checkScript(PREAMBLE + mistake, 'S3');

@@ -1,6 +1,12 @@
 import { findOwn } from '../catalog/lookup';
 import type { ParseError } from '../parser/parseError';
-import { createInsertion, createReplacement, type Finding, type QuickFix } from './diagnostic';
+import {
+  createInsertion,
+  createReplacement,
+  type Finding,
+  type QuickFix,
+  type SourceRange,
+} from './diagnostic';
 import { findRewrite } from './rewrites';
 import type { SourceText } from './sourceText';
 
@@ -10,8 +16,8 @@ const CLOSING_BRACKETS: Readonly<Record<string, string>> = { '(': ')', '[': ']',
 export function describeParseError(source: SourceText, error: ParseError): Finding {
   const { reason, span: range, parameters } = error;
   if (reason === 'nesting') return { key: 'limit-exceeded/nesting', range, parameters };
-  const isAboutStructure = ['missing-end', 'unclosed-bracket', 'top-level-only'].includes(reason);
-  const rewrite = isAboutStructure ? undefined : findRewrite(source, range);
+  const isStructuralError = ['missing-end', 'unclosed-bracket', 'top-level-only'].includes(reason);
+  const rewrite = isStructuralError ? undefined : findRewrite(source, range);
   return (
     rewrite ?? { key: `syntax-error/${reason}`, range, parameters, fix: findFix(source, error) }
   );
@@ -27,7 +33,7 @@ function findFix(source: SourceText, error: ParseError): QuickFix | undefined {
       return createInsertion(offset, `${source.lineBreak}${indentation}end`);
     }
     case 'unexpected-end':
-      return createReplacement({ start: line.start, end: line.nextStart }, '');
+      return createRemoval(source, span);
     case 'unclosed-bracket':
       return createInsertion(insertionOffset, findOwn(CLOSING_BRACKETS, span.text) ?? '');
     case 'expected-symbol':
@@ -42,10 +48,19 @@ function findFix(source: SourceText, error: ParseError): QuickFix | undefined {
   }
 }
 
+/** Removes the first token of a line, or the whole line if nothing follows the token. */
+function createRemoval(source: SourceText, token: SourceRange): QuickFix {
+  const line = source.findLine(token.start);
+  const remainder = source.getText({ start: token.end, end: line.end }).trimStart();
+  if (remainder === '') return createReplacement({ start: line.start, end: line.nextStart }, '');
+  return createReplacement({ start: token.start, end: line.end - remainder.length }, '');
+}
+
 function findSymbolFix({ span, parameters, insertionOffset }: ParseError): QuickFix | undefined {
   const symbol = String(parameters.expected);
   if (symbol === '(') return undefined;
-  if (span.kind !== 'symbol')
+  if (span.kind !== 'symbol') {
     return createInsertion(insertionOffset, symbol === '=' ? ' =' : symbol);
+  }
   return ['=', '==', ':'].includes(span.text) ? createReplacement(span, symbol) : undefined;
 }

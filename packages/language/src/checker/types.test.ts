@@ -78,6 +78,10 @@ test.each([
   expect(checkLines(mistake)).toMatchObject([{ severity: 'error', code, parameters }]);
 });
 
+test('a duration is not converted to the text of its milliseconds', () => {
+  expect(checkLines('publish_value("a", 1, unit: 1h)')[0]).not.toHaveProperty('fix');
+});
+
 test.each(['minutes ^ 2', '10 ^ minutes'])('warns that %s is not a power', (expression) => {
   expect(checkLines(`print(${expression})`)).toMatchObject([
     { severity: 'warning', code: 'xor-as-power' },
