@@ -31,3 +31,7 @@ test.each([
 ])('finds no script in "%s"', (question) => {
   expect(findPastedScript(question)).toBeUndefined();
 });
+
+test('a long run of comparison operators does not cause runaway backtracking', () => {
+  expect(findPastedScript(`if ${'<'.repeat(6000)} a b c`)).toBeUndefined();
+});

@@ -5,7 +5,8 @@ const CODE_PATTERNS = [
   /^(config|end|while true:?)$/i,
   /^(every|at) \d\S*$/i,
   /^on (change \S+|\w+\.\w+)$/i,
-  /^(if|while|alert) \S+ ?[<>=!]+ ?\S+($| for \d| ")/i,
+  // The operator is bounded and disjoint from the left operand, or backtracking would be cubic.
+  /^(if|while|alert) !?[^\s<>=!]+ ?[<>=!]{1,3} ?\S+($| for \d| ")/i,
   /^for \S+ in \S+( to \S+)?$/i,
   /^((let|control) )?\S+ ?= ?.*[^?]$/i,
   // A call, unless words follow its closing bracket.
