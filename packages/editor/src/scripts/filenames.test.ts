@@ -24,6 +24,13 @@ test('shortens a name to make room for its number', () => {
   );
 });
 
+test('does not shorten a name in the middle of an emoji', () => {
+  const prefix = 'a'.repeat(MAX_FILE_NAME_LENGTH - '-2.tin'.length - 1);
+  const filename = `${prefix}🔥.tin`;
+
+  expect(createUniqueFilename(filename, [filename])).toBe(`${prefix}-2.tin`);
+});
+
 test.each([
   ['', 'empty'],
   ['a'.repeat(MAX_FILE_NAME_LENGTH + 1), 'tooLong'],

@@ -19,11 +19,16 @@ export function toScriptFilename(name: string): string {
   return baseName === '' ? '' : baseName + SCRIPT_EXTENSION;
 }
 
+/** Drops the half of a surrogate pair that the cut may leave, which is not valid text. */
+function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
 /** Returns the first of `name.tin`, `name-2.tin`, `name-3.tin` ... that is not taken. */
 export function createUniqueFilename(name: string, existingFilenames: string[]): string {
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = (copyNumber === 1 ? '' : `-${copyNumber}`) + SCRIPT_EXTENSION;
-    const filename = getBaseName(name).slice(0, MAX_FILE_NAME_LENGTH - suffix.length) + suffix;
+    const filename = truncateText(getBaseName(name), MAX_FILE_NAME_LENGTH - suffix.length) + suffix;
     if (!existingFilenames.includes(filename)) return filename;
   }
 }

@@ -141,6 +141,26 @@ describe('a draft', () => {
   });
 });
 
+describe('unreadable storage', () => {
+  test('does not keep the saved scripts from opening', async () => {
+    vi.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('Database is corrupt'));
+
+    await restartApp();
+
+    expect((await fetchEntry()).content).toBe('saved');
+  });
+
+  test('leaves a draft unchanged when its entry is reloaded', async () => {
+    await typeContent('draft');
+    const storageKey = `tinwire.editor/user/drafts/${DEVICE_ID}/main.tin`;
+    await storage.setItem(storageKey, '{');
+
+    await workspace.reloadEntry(storageKey);
+
+    expect((await fetchEntry()).content).toBe('draft');
+  });
+});
+
 describe('a send that was queued offline', () => {
   beforeEach(async () => {
     api.error = NETWORK_ERROR;

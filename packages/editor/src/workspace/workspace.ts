@@ -43,9 +43,9 @@ export class Workspace {
     });
   }
 
+  /** Never rejects: what storage cannot read is skipped, so that the editor still opens. */
   async load(): Promise<void> {
-    const storageKeys = await this.options.storage.getAllKeys();
-    // One unreadable entry must not lock the user out of the others.
+    const storageKeys = await this.options.storage.getAllKeys().catch(() => []);
     await Promise.allSettled(
       this.listMaps().flatMap((map) => storageKeys.map((storageKey) => map.loadEntry(storageKey))),
     );
@@ -54,7 +54,7 @@ export class Workspace {
   /** Reads an entry that another browser tab changed. Each tab keeps its own open script. */
   async reloadEntry(storageKey: string): Promise<void> {
     const sharedMaps = [this.drafts, this.submissions, this.commandHistories];
-    await Promise.all(sharedMaps.map((map) => map.loadEntry(storageKey)));
+    await Promise.allSettled(sharedMaps.map((map) => map.loadEntry(storageKey)));
   }
 
   clear(): void {
