@@ -3,13 +3,16 @@ import type { Directory, FileMode } from 'embedded:storage/files';
 import Modules from 'modules';
 import { storage } from '../bindings';
 
+/** The leading dot hides it from scripts and from the app. */
+const TEMPORARY_PATH = '.write';
+
 export function mountFileSystem(): FileSystem {
   storage.registerFilePartition();
   // Importing the module mounts the partition, and formats it on the first boot.
   return new LittleFileSystem(Modules.importNow('embedded:storage/files') as Directory);
 }
 
-/** littlefs commits a file's new content atomically, and replaces the target of a rename likewise. */
+/** Each change is atomic: after a failure or a power cut, a file has its old or its new content. */
 class LittleFileSystem implements FileSystem {
   constructor(private readonly root: Directory) {}
 
@@ -33,14 +36,25 @@ class LittleFileSystem implements FileSystem {
     }
   }
 
+  /** esp_littlefs commits the truncation of mode 'w' at once, so `path` is not opened with it. */
   write(path: string, bytes: Uint8Array): void {
-    this.writeAt(path, 'w', bytes, 0);
+    try {
+      this.writeAt(TEMPORARY_PATH, 'w', bytes, 0);
+      this.root.move(TEMPORARY_PATH, path);
+    } catch {
+      this.root.delete(TEMPORARY_PATH);
+      throw createWriteError(path);
+    }
   }
 
   append(path: string, bytes: Uint8Array): void {
     const sizeBytes = this.getSize(path);
-    if (sizeBytes === null) this.write(path, bytes);
-    else this.writeAt(path, 'r+', bytes, sizeBytes);
+    if (sizeBytes === null) return this.write(path, bytes);
+    try {
+      this.writeAt(path, 'r+', bytes, sizeBytes);
+    } catch {
+      throw createWriteError(path);
+    }
   }
 
   rename(path: string, newPath: string): void {
@@ -63,17 +77,18 @@ class LittleFileSystem implements FileSystem {
   }
 
   private writeAt(path: string, mode: FileMode, bytes: Uint8Array, offset: number): void {
-    let file;
+    const file = this.root.openFile({ path, mode });
     try {
-      file = this.root.openFile({ path, mode });
       file.write(bytes, offset);
       // `close` would hide a failure to commit.
       file.flush();
-    } catch {
-      // The SDK's errors carry no code. The runtime has already validated the path.
-      throw new FileError('disk-full', path);
     } finally {
-      file?.close();
+      file.close();
     }
   }
+}
+
+/** The SDK's errors carry no code, and the runtime has already validated `path`. */
+function createWriteError(path: string): FileError {
+  return new FileError('disk-full', path);
 }
