@@ -1,4 +1,4 @@
-// embedded:io/digital floats an output on close, and on the P4 addresses only pins 0 to 31.
+// embedded:io/digital floats an output on close, and on the P4 reads and writes only pins 0 to 31.
 #include "tin_binding.h"
 
 #include "driver/gpio.h"
@@ -13,6 +13,10 @@ void tin_drive_pin(xsMachine *the) {
 
 void tin_float_pin(xsMachine *the) {
   throw_on_error(the, gpio_set_direction(INTEGER_ARGUMENT(0), GPIO_MODE_INPUT));
+}
+
+void tin_reset_pin(xsMachine *the) {
+  throw_on_error(the, gpio_reset_pin(INTEGER_ARGUMENT(0)));
 }
 
 void tin_write_pin(xsMachine *the) {

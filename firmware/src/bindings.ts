@@ -69,6 +69,8 @@ export const gpio = {
   drivePin: native<(pin: number, level: PinLevel) => void>('tin_drive_pin'),
   /** Also ends open-drain mode, which a later PWM, SPI, UART or RMT output on `pin` would inherit. */
   floatPin: native<(pin: number) => void>('tin_float_pin'),
+  /** Turns the pin's output off and its pull-up on. */
+  resetPin: native<(pin: number) => void>('tin_reset_pin'),
   writePin: native<(pin: number, level: PinLevel) => void>('tin_write_pin'),
   readPin: native<(pin: number) => PinLevel>('tin_read_pin'),
   readMillivolts: native<(pin: number) => number>('tin_read_millivolts'),

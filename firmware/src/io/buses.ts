@@ -56,7 +56,13 @@ function transferI2c(device: I2C, bytes: Uint8Array, readCount: number): Uint8Ar
   }
 }
 
+/** The previous script may have left `pin` an output, which ESP-IDF's bus drivers do not undo. */
+function prepareInputPin(pin: number | null): void {
+  if (pin !== null) gpio.resetPin(pin);
+}
+
 export function openSpiBus({ sckPin, mosiPin, misoPin }: SpiBusOptions): SpiBus {
+  prepareInputPin(misoPin);
   const host = spi.openBus(sckPin, mosiPin ?? NO_PIN, misoPin ?? NO_PIN);
   return { openDevice: (options) => openSpiDevice(host, options), close: () => spi.closeBus(host) };
 }
@@ -76,6 +82,7 @@ function openSpiDevice(host: number, { csPin, frequencyHz, mode }: SpiDeviceOpti
 
 export function openUart({ rxPin, txPin, baudRate, onReceive }: UartOptions): Uart {
   const port = uart.findFreePort();
+  prepareInputPin(rxPin);
   uart.open(port, baudRate, txPin ?? NO_PIN, rxPin ?? NO_PIN);
   const pollTimer = startPolling(() => {
     const buffer = uart.read(port);

@@ -33,7 +33,10 @@ export function createIo(): Io {
     openPulseCounter: (options) => openPulseCounter(claimPins(options)),
     openPulseReader: (options) => openPulseReader(claimPins(options)),
     openI2cBus: (options) => openI2cBus(claimPins(options)),
-    openSpiBus: (options) => openSpiBus(claimPins(options)),
+    openSpiBus(options) {
+      const bus = openSpiBus(claimPins(options));
+      return { ...bus, openDevice: (deviceOptions) => bus.openDevice(claimPins(deviceOptions)) };
+    },
     openUart: (options) => openUart(claimPins(options)),
     openOneWireBus: (options) => openOneWireBus(claimPins(options)),
     openPixelOutput: (options) => openPixelOutput(claimPins(options)),
