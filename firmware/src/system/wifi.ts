@@ -11,13 +11,15 @@ const HAS_IP_ADDRESS = 500;
 
 /** Ends an attempt that is associated but gets no address. */
 const JOIN_TIMEOUT_MS = 20_000;
-/** Lets the event of our own disconnect pass, which would look like the next attempt's failure. */
+/** The event of a requested disconnect would otherwise count as the next attempt's failure. */
 const DISCONNECT_DELAY_MS = 200;
 
 export class WifiStation implements Wifi {
   private readonly station = new WiFi({ onChanged: () => this.handleChange() });
   /** ESP-IDF cannot scan while it joins a network. */
   private readonly queue = new TaskQueue();
+  /** Identifies the latest join or leave, which supersedes every attempt that has not connected. */
+  private latestRequestId = 0;
   private endAttempt?: (result: WifiJoinResult) => void;
 
   constructor() {
@@ -29,11 +31,13 @@ export class WifiStation implements Wifi {
   }
 
   joinNetwork(credentials: WifiCredentials): Promise<WifiJoinResult> {
+    const requestId = ++this.latestRequestId;
     this.endAttempt?.('failed');
-    return this.queue.run(() => this.runAttempt(credentials)).catch(() => 'failed');
+    return this.queue.run(() => this.runAttempt(credentials, requestId)).catch(() => 'failed');
   }
 
   leaveNetwork(): void {
+    this.latestRequestId++;
     this.station.disconnect();
     this.endAttempt?.('failed');
   }
@@ -56,9 +60,13 @@ export class WifiStation implements Wifi {
     });
   }
 
-  private async runAttempt({ ssid, password }: WifiCredentials): Promise<WifiJoinResult> {
+  private async runAttempt(
+    { ssid, password }: WifiCredentials,
+    requestId: number,
+  ): Promise<WifiJoinResult> {
     this.station.disconnect();
     await new Promise<void>((resolve) => clock.setTimeout(resolve, DISCONNECT_DELAY_MS));
+    if (requestId !== this.latestRequestId) return 'failed';
     this.station.connect({
       SSID: encoding.decodeUtf8(ssid),
       password: encoding.decodeUtf8(password),
