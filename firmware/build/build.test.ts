@@ -72,7 +72,7 @@ test('names everything that is missing in one error', () => {
   );
 });
 
-test('refuses a key that a board could not verify, and says how to create one', () => {
+test('refuses a key that is not on the curve P-256', () => {
   writeKeyFile(generateKeyPairSync('ec', { namedCurve: 'P-384' }).privateKey);
   expect(() => readBuildSettings(env, [])).toThrow('openssl genpkey');
 });
@@ -92,9 +92,8 @@ test('signs the released app image for the public key that it builds in', async 
     sha256: hash('sha256', app),
   });
   const publicKey = { key, format: 'der', type: 'spki', dsaEncoding: 'ieee-p1363' };
-  expect(verify('sha256', Buffer.from(message), publicKey, Buffer.from(signature, 'base64'))).toBe(
-    true,
-  );
+  const signatureBytes = Buffer.from(signature, 'base64');
+  expect(verify('sha256', Buffer.from(message), publicKey, signatureBytes)).toBe(true);
 });
 
 test('replaces only the released build in the index', async () => {

@@ -53,8 +53,9 @@ function listToolchainProblems({ MODDABLE, IDF_PATH, PATH }: NodeJS.ProcessEnv):
     problems.push('MODDABLE must name a checkout of Moddable SDK 10.1');
   }
   if (!isOnPath('mcconfig')) problems.push("mcconfig must be on PATH: build the SDK's tools");
-  if (!IDF_PATH || !existsSync(IDF_PATH))
+  if (!IDF_PATH || !existsSync(IDF_PATH)) {
     problems.push('IDF_PATH must name a checkout of ESP-IDF v6.1');
+  }
   if (!isOnPath('idf.py')) problems.push('idf.py must be on PATH: run . "$IDF_PATH/export.sh"');
   return problems;
 }

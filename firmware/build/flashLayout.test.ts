@@ -10,8 +10,12 @@ test('starts each partition where the partition table or the previous partition 
   expect(offsets).toEqual([0x9000, ...partitions.slice(0, -1).map(getEnd)]);
 });
 
-test('aligns data to a 4 KB sector and apps to a 64 KB page', () => {
-  const isMisaligned = ({ type, offset }) => offset % (type === 'app' ? 0x10000 : 0x1000) !== 0;
+test.each([
+  ['data', 4],
+  ['app', 64],
+])('aligns each %s partition to %i KB', (type, alignmentKb) => {
+  const isMisaligned = (partition) =>
+    partition.type === type && partition.offset % (alignmentKb * 1024) !== 0;
   expect(partitions.filter(isMisaligned)).toEqual([]);
 });
 

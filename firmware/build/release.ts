@@ -1,4 +1,4 @@
-import { createHash, type KeyObject, sign } from 'node:crypto';
+import { hash, type KeyObject, sign } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -33,10 +33,8 @@ export async function releaseBuild(
   const { name, version } = build;
   await mkdir(directory, { recursive: true });
   const images = await writeImages(directory, build);
-  const app = images.find(({ role }) => role === 'app');
-  if (!app) throw new Error(`Build ${name} has no image with role "app"`);
-
-  const signature = signImage({ build: name, version, sha256: app.sha256 }, signingKey);
+  const sha256 = hash('sha256', build.images.app);
+  const signature = signImage({ build: name, version, sha256 }, signingKey);
   const entry = { name, version, images, signature };
   await replaceIndexEntry(join(directory, FIRMWARE_INDEX_FILENAME), entry);
   return entry;
@@ -51,7 +49,7 @@ function writeImages(
   return Promise.all(
     IMAGE_ROLES.map(async (role) => {
       const bytes = images[role];
-      const sha256 = createHash('sha256').update(bytes).digest('hex');
+      const sha256 = hash('sha256', bytes);
       const filename = `${name}-${version}-${role}-${sha256.slice(0, 8)}.bin`;
       await writeFileAtomically(join(directory, filename), bytes);
       return { role, filename, offset: offsets[role], sizeBytes: bytes.length, sha256 };

@@ -1,4 +1,4 @@
-// embedded:io/analog clips at 2.45 V, where the converter reads up to about 3.1 V.
+// embedded:io/analog clips at 2.45 V, although the converter reads up to about 3.1 V.
 #include "tin_binding.h"
 
 #include "esp_adc/adc_cali_scheme.h"

@@ -1,4 +1,5 @@
-// One HTTP exchange at a time on esp_http_client, in a task of its own for tin_socket.c's reasons.
+// One HTTP exchange at a time on esp_http_client. The SDK's TLS cannot verify a chain without the
+// date. A task of its own does the blocking calls, so that a request does not pause the script.
 #include "tin_binding.h"
 
 #include <stdatomic.h>

@@ -37,7 +37,7 @@ function redirectOnce(location) {
   httpExchange.getLocation.mockReturnValueOnce(Buffer.from(location));
 }
 
-test('returns the status and the body', async () => {
+test('returns the response of an exchange', async () => {
   expect(await sendRequest()).toEqual({ status: 200, body: 'body' });
 });
 
@@ -67,7 +67,7 @@ test('sends no headers to another origin after a redirect', async () => {
   expect(httpExchange.setHeader).toHaveBeenCalledOnce();
 });
 
-test('gives up on a redirect loop', async () => {
+test('fails on a redirect loop', async () => {
   httpExchange.getOutcome.mockReturnValue(302);
   httpExchange.getLocation.mockReturnValue(Buffer.from('/old'));
   expect(await sendRequest()).toEqual({ failure: 'unreachable' });

@@ -8,11 +8,13 @@ import { TaskQueue } from './taskQueue';
 const HEADER_NAME_PATTERN = /^[\w!#$%&'*+.^`|~-]+$/;
 const LINE_BREAK_PATTERN = /[\r\n]/;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+const METHOD_PRESERVING_STATUSES = [307, 308];
 const MAX_REDIRECT_COUNT = 5;
 /** A response is in memory as bytes, as text and as parsed JSON. */
 const MEMORY_PER_RESPONSE_BYTE = 4;
 
-type Response = { status: number; body: string; location?: string } | { failure: HttpFailure };
+type ExchangeResult =
+  { status: number; body: string; location?: string } | { failure: HttpFailure };
 
 /** Sends one request at a time, because a chip without PSRAM has no memory for more TLS sessions. */
 export class QueuedHttpClient implements HttpClient {
@@ -66,17 +68,18 @@ async function followRedirects(request: HttpRequest, deadlineMs: number): Promis
 /** A script's headers often hold an API key, so another origin does not get them. */
 function redirectRequest(request: HttpRequest, status: number, url: string): HttpRequest {
   const headers = new URL(url).origin === new URL(request.url).origin ? request.headers : {};
-  if (status === 307 || status === 308) return { ...request, url, headers };
+  if (METHOD_PRESERVING_STATUSES.includes(status)) return { ...request, url, headers };
   return { ...request, url, headers, method: 'GET', body: undefined };
 }
 
-async function runExchange(request: HttpRequest): Promise<Response> {
-  const affordableBytes = system.getFreeMemoryBytes() / MEMORY_PER_RESPONSE_BYTE;
-  const maxBodyBytes = Math.min(request.maxResponseBytes, affordableBytes);
+async function runExchange(request: HttpRequest): Promise<ExchangeResult> {
+  const memoryLimitBytes = system.getFreeMemoryBytes() / MEMORY_PER_RESPONSE_BYTE;
+  const maxBodyBytes = Math.min(request.maxResponseBytes, memoryLimitBytes);
   try {
     httpExchange.create(request.url, request.method, request.timeoutMs, maxBodyBytes);
-    for (const [name, value] of Object.entries(request.headers))
+    for (const [name, value] of Object.entries(request.headers)) {
       httpExchange.setHeader(name, value);
+    }
     httpExchange.start(encoding.encodeUtf8(request.body ?? ''));
     const outcome = await waitForOutcome();
     if (typeof outcome === 'string') return { failure: outcome };

@@ -13,11 +13,22 @@ function createStore() {
   };
 }
 
-test('counts a software reset as a crash unless it directly follows a call to reboot', () => {
+test('does not count the reset of a call to reboot as a crash', () => {
+  system.getChipResetReason.mockReturnValue('software');
+  const store = createStore();
+
+  reboot(store);
+
+  expect(takeResetReason(store)).toBe('software');
+});
+
+test('counts any later software reset as a crash', () => {
   system.getChipResetReason.mockReturnValue('software');
   const store = createStore();
   reboot(store);
-  expect([takeResetReason(store), takeResetReason(store)]).toEqual(['software', 'crash']);
+  takeResetReason(store);
+
+  expect(takeResetReason(store)).toBe('crash');
 });
 
 test('does not count a power cut as a crash', () => {

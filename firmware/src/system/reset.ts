@@ -2,7 +2,7 @@ import type { KeyValueStore, ResetReason } from '@tinwire/device-runtime';
 import { system } from '../bindings';
 
 // XS restarts the chip when it runs out of memory or meets an uncaught exception. The chip reports
-// that as a software reset, so a deliberate one leaves this key behind.
+// that as a software reset, so `reboot` stores this key first.
 const REBOOT_KEY = 'isRebooting';
 
 export function reboot(store: KeyValueStore): void {
@@ -11,8 +11,8 @@ export function reboot(store: KeyValueStore): void {
 }
 
 export function takeResetReason(store: KeyValueStore): ResetReason {
-  const wasDeliberate = store.get(REBOOT_KEY) !== null;
+  const wasRequested = store.get(REBOOT_KEY) !== null;
   store.remove(REBOOT_KEY);
   const reason = system.getChipResetReason();
-  return reason === 'software' && !wasDeliberate ? 'crash' : reason;
+  return reason === 'software' && !wasRequested ? 'crash' : reason;
 }
