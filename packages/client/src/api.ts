@@ -42,7 +42,7 @@ export class Api {
   ): Promise<EndpointResponse<Endpoints[Name]>>;
   async request(name: EndpointName, request: UntypedRequest = {}): Promise<unknown> {
     const endpoint: Endpoint = endpoints[name];
-    const bytes = await this.send(endpoint, request);
+    const bytes = await this.sendRequest(endpoint, request);
     return endpoint.response?.parse(parseJsonBytes(bytes));
   }
 
@@ -52,15 +52,18 @@ export class Api {
     request: ApiRequest<Name>,
   ): Promise<Uint8Array<ArrayBuffer>>;
   download(name: EndpointName, request: UntypedRequest): Promise<Uint8Array<ArrayBuffer>> {
-    return this.send(endpoints[name], { timeoutMs: TRANSFER_TIMEOUT_MS, ...request });
+    return this.sendRequest(endpoints[name], { timeoutMs: TRANSFER_TIMEOUT_MS, ...request });
   }
 
   /** Resolves once the board has the file. The socket reports progress as `upload` events. */
   async uploadFile(request: ApiRequest<'uploadFile'> & { body: Uint8Array }): Promise<void> {
-    await this.send(endpoints.uploadFile, { timeoutMs: TRANSFER_TIMEOUT_MS, ...request });
+    await this.sendRequest(endpoints.uploadFile, { timeoutMs: TRANSFER_TIMEOUT_MS, ...request });
   }
 
-  private async send(endpoint: Endpoint, { params, query, body, ...options }: UntypedRequest) {
+  private async sendRequest(
+    endpoint: Endpoint,
+    { params, query, body, ...options }: UntypedRequest,
+  ) {
     const url = this.serverUrl + formatPath(endpoint.path, params) + formatQuery(query);
     const content = encodeBody(body);
     const sendWithToken = (accessToken: string) =>

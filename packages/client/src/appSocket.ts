@@ -89,11 +89,11 @@ export class AppSocket {
     this.disconnect();
     const webSocket = new WebSocket(this.url);
     this.webSocket = webSocket;
-    this.schedule(() => this.reconnectLater(), RESPONSE_TIMEOUT_MS);
+    this.replaceTimer(() => this.scheduleReconnect(), RESPONSE_TIMEOUT_MS);
     // Without a token no auth frame is sent, and the response timeout ends the attempt.
     webSocket.onopen = () => void this.authenticate(webSocket).catch(() => null);
     webSocket.onmessage = (message) => this.handleFrame(String(message.data));
-    webSocket.onclose = () => this.reconnectLater();
+    webSocket.onclose = () => this.scheduleReconnect();
   }
 
   private async authenticate(webSocket: WebSocket): Promise<void> {
@@ -124,22 +124,22 @@ export class AppSocket {
       this.sendPing();
     } else if (event.type === 'pong') {
       this.failureCount = 0;
-      this.schedule(() => this.sendPing(), PING_INTERVAL_MS);
+      this.replaceTimer(() => this.sendPing(), PING_INTERVAL_MS);
     }
     this.eventListeners.forEach((listener) => listener(event));
   }
 
   private sendPing(): void {
-    this.schedule(() => this.reconnectLater(), RESPONSE_TIMEOUT_MS);
+    this.replaceTimer(() => this.scheduleReconnect(), RESPONSE_TIMEOUT_MS);
     this.send({ type: 'ping' });
   }
 
-  private reconnectLater(): void {
+  private scheduleReconnect(): void {
     this.disconnect();
     const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
     this.failureCount += 1;
-    // Jitter keeps all phones from returning at once after a server restart.
-    this.schedule(() => this.connect(), (backoffMs * (1 + Math.random())) / 2);
+    // Jitter keeps all phones from reconnecting at once after a server restart.
+    this.replaceTimer(() => this.connect(), (backoffMs * (1 + Math.random())) / 2);
     this.setStatus(this.status === 'connected' ? 'connecting' : 'disconnected');
   }
 
@@ -154,9 +154,9 @@ export class AppSocket {
     }
   }
 
-  private schedule(step: () => void, delayMs: number): void {
+  private replaceTimer(callback: () => void, delayMs: number): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(step, delayMs);
+    this.timer = setTimeout(callback, delayMs);
   }
 
   private setStatus(status: SocketStatus): void {

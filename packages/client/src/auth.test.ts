@@ -26,8 +26,9 @@ async function setUpClient() {
   const revokeEndpoint = vi.fn(() => Response.json({}));
   vi.stubGlobal('fetch', async (url, { headers, body }) => {
     if (url.endsWith('/oauth/token')) return refreshEndpoint();
-    if (url.endsWith('/oauth/revoke'))
+    if (url.endsWith('/oauth/revoke')) {
       return revokeEndpoint(new URLSearchParams(body).get('token'));
+    }
     return headers.Authorization === 'Bearer new-access'
       ? Response.json([])
       : Response.json({ error: { code: 'unauthorized', message: '' } }, { status: 401 });
@@ -53,7 +54,7 @@ async function setUpClient() {
 
 afterEach(() => vi.unstubAllGlobals());
 
-test('a request that meets a 401 is repeated with a refreshed token', async () => {
+test('a request that gets a 401 is repeated with a refreshed token', async () => {
   const { api } = await setUpClient();
 
   expect(await api.request('listDevices')).toEqual([]);
@@ -112,7 +113,15 @@ test('a sign-out during a refresh revokes the new refresh token', async () => {
   expect(revokeEndpoint).toHaveBeenCalledExactlyOnceWith('new-refresh');
 });
 
-test('a sign-out while offline forgets the tokens', async () => {
+test('a refresh that starts during a sign-out stores no tokens', async () => {
+  const { auth, tokenStore } = await setUpClient();
+
+  await Promise.allSettled([auth.signOut(), auth.refreshAccessToken(OLD_TOKENS.accessToken)]);
+
+  expect(await tokenStore.loadTokens()).toBeNull();
+});
+
+test('a sign-out while offline deletes the tokens', async () => {
   const { auth, revokeEndpoint } = await setUpClient();
   revokeEndpoint.mockImplementation(failNetwork);
 

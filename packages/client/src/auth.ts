@@ -27,6 +27,7 @@ export class Auth {
   private readonly options: ClientOptions;
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<string> | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
 
   constructor(options: ClientOptions) {
     this.options = options;
@@ -52,23 +53,20 @@ export class Auth {
 
   /** Returns a successor to `rejectedAccessToken`. Concurrent callers share one request. */
   refreshAccessToken(rejectedAccessToken: string): Promise<string> {
-    this.pendingRefresh ??= this.rotateTokens(rejectedAccessToken).finally(() => {
-      this.pendingRefresh = null;
-    });
+    this.pendingRefresh ??= this.enqueueTask(() => this.rotateTokens(rejectedAccessToken)).finally(
+      () => {
+        this.pendingRefresh = null;
+      },
+    );
     return this.pendingRefresh;
   }
 
   /** Works offline too. The revocation then stays pending for `revokePendingTokens`. */
   async signOut(): Promise<void> {
-    // A refresh that finished later would store its tokens again.
-    await this.pendingRefresh?.catch(() => null);
-    const { tokenStore } = this.options;
-    const tokens = await tokenStore.loadTokens();
-    if (tokens) {
-      const pendingTokens = await tokenStore.loadPendingRevocations();
-      await tokenStore.savePendingRevocations([...pendingTokens, tokens.refreshToken]);
-    }
-    await this.clearTokens();
+    await this.enqueueTask(async () => {
+      await this.addPendingRevocation();
+      await this.clearTokens();
+    });
     await this.revokePendingTokens();
   }
 
@@ -86,6 +84,22 @@ export class Auth {
       await tokenStore.savePendingRevocations(pendingTokens.filter((other) => other !== token));
     }
     return true;
+  }
+
+  /** Tasks run one at a time: a refresh that overlapped a sign-out would store its tokens again. */
+  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(task);
+    this.queue = result.catch(() => null);
+    return result;
+  }
+
+  private async addPendingRevocation(): Promise<void> {
+    const { tokenStore } = this.options;
+    const tokens = await tokenStore.loadTokens();
+    if (tokens) {
+      const pendingTokens = await tokenStore.loadPendingRevocations();
+      await tokenStore.savePendingRevocations([...pendingTokens, tokens.refreshToken]);
+    }
   }
 
   private async rotateTokens(rejectedAccessToken: string): Promise<string> {
