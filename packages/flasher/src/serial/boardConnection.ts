@@ -9,30 +9,30 @@ const RESET_PULSE_MS = 200;
 /** One serial port, held by the bootloader's client or the firmware's, until it is unplugged. */
 export class BoardConnection {
   readonly port: SerialPort;
-  isLost = false;
-  private readonly lost: Promise<void>;
+  isDisconnected = false;
+  private readonly disconnection: Promise<void>;
   private client: BootloaderClient | ImprovClient | null = null;
 
   constructor(port: SerialPort) {
     this.port = port;
-    this.lost = new Promise((resolve) => {
+    this.disconnection = new Promise((resolve) => {
       port.addEventListener('disconnect', () => {
-        this.isLost = true;
+        this.isDisconnected = true;
         resolve();
       });
     });
   }
 
-  /** Fails as soon as the cable is out, where esptool-js would wait through its retries. */
+  /** Rejects as soon as the port disconnects, whereas esptool-js would first exhaust its retries. */
   async runOperation<Result>(
     fallbackCode: FlashErrorCode,
     operation: () => Promise<Result>,
   ): Promise<Result> {
-    const rejection = this.lost.then(() => Promise.reject(new FlashError('disconnected')));
+    const rejection = this.disconnection.then(() => Promise.reject(new FlashError('disconnected')));
     try {
       return await Promise.race([rejection, Promise.resolve().then(operation)]);
     } catch (cause) {
-      if (this.isLost) throw new FlashError('disconnected', { cause });
+      if (this.isDisconnected) throw new FlashError('disconnected', { cause });
       throw cause instanceof FlashError ? cause : new FlashError(fallbackCode, { cause });
     }
   }

@@ -51,7 +51,7 @@ class SilentTransport extends Transport {
   override trace(): void {}
 }
 
-/** Talks to the ROM bootloader, and then to the flasher stub, through esptool-js. */
+/** The client of the ROM bootloader, and then of the flasher stub, on esptool-js. */
 export class BootloaderClient {
   private readonly loader: ESPLoader;
 

@@ -43,7 +43,7 @@ export class ImprovClient {
   private readonly port: SerialPort;
   private reader: ReadableStreamDefaultReader<Uint8Array> | null = null;
   private readLoop = Promise.resolve();
-  private pending: PendingCommand | null = null;
+  private pendingCommand: PendingCommand | null = null;
 
   constructor(port: SerialPort) {
     this.port = port;
@@ -59,7 +59,7 @@ export class ImprovClient {
     for (let attempt = 0; attempt < BOOT_POLL_COUNT; attempt++) {
       try {
         const [info] = await this.sendCommand(ImprovCommand.getInfo, [], BOOT_POLL_TIMEOUT_MS);
-        // Other firmware speaks Improv too, and must not receive the device token.
+        // Other firmware implements Improv too, and must not receive the device token.
         if (decodeUtf8(info?.fields[0]) === FIRMWARE_NAME) return;
       } catch (error) {
         if (error instanceof FlashError && error.code === 'disconnected') throw error;
@@ -88,7 +88,7 @@ export class ImprovClient {
   }
 
   cancelCommand(): void {
-    this.pending?.reject(new FlashError('disconnected'));
+    this.pendingCommand?.reject(new FlashError('disconnected'));
   }
 
   async close(): Promise<void> {
@@ -107,18 +107,18 @@ export class ImprovClient {
     const writer = this.port.writable?.getWriter();
     if (!writer) throw new FlashError('disconnected');
     const timer = setTimeout(
-      () => this.pending?.reject(new FlashError('firmware-timeout')),
+      () => this.pendingCommand?.reject(new FlashError('firmware-timeout')),
       timeoutMs,
     );
     try {
       return await new Promise((resolve, reject) => {
-        this.pending = { command, results: [], resolve, reject };
+        this.pendingCommand = { command, results: [], resolve, reject };
         writer.write(packet).catch(reject);
       });
     } finally {
       clearTimeout(timer);
       writer.releaseLock();
-      this.pending = null;
+      this.pendingCommand = null;
     }
   }
 
@@ -128,9 +128,11 @@ export class ImprovClient {
       const reader = this.port.readable.getReader();
       this.reader = reader;
       try {
-        const { done, value } = await reader.read();
-        if (done) return;
-        decoder.decodeBytes(value).forEach((packet) => this.handlePacket(packet));
+        while (true) {
+          const { done, value } = await reader.read();
+          if (done) return;
+          decoder.decodeBytes(value).forEach((packet) => this.handlePacket(packet));
+        }
       } catch {
         // After a framing error Web Serial offers a new stream; after a disconnect it offers none.
       } finally {
@@ -149,15 +151,17 @@ export class ImprovClient {
   private handleError(improvError: number): void {
     if (improvError === ImprovError.none) return;
     const code = ERROR_CODES[improvError];
-    this.pending?.reject(code ? new FlashError(code) : new Error(`Improv error ${improvError}`));
+    this.pendingCommand?.reject(
+      code ? new FlashError(code) : new Error(`Improv error ${improvError}`),
+    );
   }
 
   private handleResult(result: RpcMessage | null): void {
-    const { pending } = this;
-    if (!pending || result?.command !== pending.command) return;
-    pending.results.push(result);
+    const { pendingCommand } = this;
+    if (!pendingCommand || result?.command !== pendingCommand.command) return;
+    pendingCommand.results.push(result);
     // A scan yields one result a network, and then an empty one.
     const isComplete = result.command !== ImprovCommand.scanNetworks || result.fields.length === 0;
-    if (isComplete) pending.resolve(pending.results);
+    if (isComplete) pendingCommand.resolve(pendingCommand.results);
   }
 }

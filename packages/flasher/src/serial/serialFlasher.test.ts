@@ -81,7 +81,7 @@ describe('detection', () => {
 });
 
 describe('build selection', () => {
-  test.each([
+  const BUILD_NAMES_BY_MODEL = [
     ['classic', 'classic'],
     ['s3-n16r8', 's3-octal'],
     ['s3-n8r2', 's3-quad'],
@@ -89,9 +89,15 @@ describe('build selection', () => {
     ['c3', 'c3'],
     ['c6', 'c6'],
     ['p4', 'p4'],
-  ])('a %s gets the %s build, and boots it', async (model, buildName) => {
-    const { board, flasher, detected, flashBuild } = await detectBoard({ model });
+  ];
+
+  test.each(BUILD_NAMES_BY_MODEL)('a %s gets the %s build', async (model, buildName) => {
+    const { detected } = await detectBoard({ model });
     expect(selectBuild(detected, BUILDS).name).toBe(buildName);
+  });
+
+  test.each(BUILD_NAMES_BY_MODEL)('a %s boots the %s build', async (model, buildName) => {
+    const { board, flasher, flashBuild } = await detectBoard({ model });
 
     await flashBuild(buildName);
     await flasher.startFirmware();

@@ -18,7 +18,7 @@ const REENUMERATION_DELAY_MS = 2_000;
 export interface SerialHost {
   /** May ask the user for a choice or a permission. */
   requestPort(): Promise<SerialPort>;
-  /** Finds the new port of a board that left the bus and came back. No user gesture precedes it. */
+  /** Finds the new port of a board that has re-enumerated. No user gesture precedes it. */
   findPort(usbIds: UsbIds): Promise<SerialPort>;
 }
 
@@ -62,7 +62,7 @@ export class SerialFlasher implements Flasher {
         });
       } catch (error) {
         const usbIds = connection.port.getInfo();
-        if (!connection.isLost || usbIds.usbVendorId !== ESPRESSIF_VID) throw error;
+        if (!connection.isDisconnected || usbIds.usbVendorId !== ESPRESSIF_VID) throw error;
         await this.reopenNativeUsb(usbIds);
       }
     });
@@ -94,7 +94,7 @@ export class SerialFlasher implements Flasher {
     });
   }
 
-  /** A chip's own USB port can leave the bus during a reset, and come back as a new port. */
+  /** A chip's own USB port can re-enumerate during a reset, and is then a new port. */
   private async reopenNativeUsb(usbIds: UsbIds): Promise<void> {
     await this.getConnection().close();
     await sleep(REENUMERATION_DELAY_MS);

@@ -94,7 +94,7 @@ export class DriverSerialPort extends EventTarget implements SerialPort {
     return this.driver.setBaudRate(baudRate);
   }
 
-  /** A USB transfer can fail before the driver reports that the cable is out. */
+  /** A USB transfer can fail before the driver reports the disconnect. */
   private async awaitTransfer(transfer: Promise<void>): Promise<void> {
     try {
       await transfer;

@@ -41,7 +41,7 @@ describe.concurrent('a new board', () => {
     expect([...states]).toEqual(['detecting', 'flashing', 'provisioning', 'done']);
   });
 
-  test('is not even reset when the server has no firmware at all', async ({ bench }) => {
+  test('is not reset when the server has no firmware', async ({ bench }) => {
     replaceBuildList(bench, []);
     const setSignals = vi.spyOn(bench.board, 'setSignals');
 
@@ -90,7 +90,16 @@ describe.concurrent('a known board', () => {
     expect(await bench.api.request('listDevices')).toMatchObject([{ id, name }]);
   });
 
-  test('keeps its files and its network', async ({ bench }) => {
+  test('keeps its network', async ({ bench }) => {
+    await bench.completeSetup();
+    const setup = await bench.flashBoard();
+
+    await setup.keepNetwork();
+
+    expect(setup.store.getState().state).toBe('done');
+  });
+
+  test('keeps its files', async ({ bench }) => {
     const device = await bench.completeSetup();
     const file = { params: { deviceId: device.id }, query: { path: 'notes.txt' } };
     await bench.api.uploadFile({ ...file, body: Buffer.from('calibrated') });

@@ -7,7 +7,7 @@ import { INITIAL_JOB, STATES_BY_PHASE, type FlashJob, type Phase } from './flash
 import { waitUntilOnline } from './waitUntilOnline';
 
 const MS_PER_SECOND = 1_000;
-/** An earlier estimate of the remaining time would jump about. */
+/** In percent. Below it, an estimate of the remaining time is unstable. */
 const MIN_PROGRESS_FOR_ESTIMATE = 10;
 
 /** `guide` asks for the name last, `flash` before it writes, and `wifi` writes nothing. */
@@ -40,8 +40,8 @@ function estimateRemainingSeconds(elapsedMs: number, progress: number): number |
 }
 
 /**
- * Takes one board from the cable to the server. Each public method is a user's action: it runs
- * until the next choice is due, and reports through `store` instead of rejecting.
+ * Detects, flashes and provisions one board. Each public method is a user's action: it runs
+ * until the next input is needed, and reports through `store` instead of rejecting.
  */
 export class BoardSetup {
   readonly store = createStore(() => INITIAL_JOB);

@@ -17,7 +17,7 @@ describe.concurrent('provisioning', () => {
     ['wrong-password', { ...NETWORKS.home, password: 'Correct horse' }],
     ['network-not-found', { ...NETWORKS.home, ssid: 'Home 5G' }],
     ['server-unreachable', NETWORKS.withoutInternet],
-  ])('reports %s and asks for a network again', async ([wifiError, network], { bench }) => {
+  ])('returns to the network choice after %s', async ([wifiError, network], { bench }) => {
     const setup = await bench.flashBoard();
 
     await setup.joinNetwork(getCredentials(network));

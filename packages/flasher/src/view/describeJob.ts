@@ -12,7 +12,7 @@ interface DescriptionOptions {
   context?: 'browser';
 }
 
-/** What stands under the headline. */
+/** Selects the content below the headline. */
 function getPanel(job: FlashJob) {
   const { state, phase } = job;
   if (state === 'failed') return listTipNames(job).length > 0 ? 'remedies' : 'steps';

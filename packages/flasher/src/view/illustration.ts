@@ -27,8 +27,8 @@ const PIN_COUNT = 11;
 const PIN_PITCH = 14;
 
 function drawCircle(x: number, y: number, radius: number): string {
-  const halfCircle = (offset: number) => `a${radius} ${radius} 0 1 0 ${offset} 0`;
-  return `M${x - radius} ${y}${halfCircle(2 * radius)}${halfCircle(-2 * radius)}`;
+  const drawHalfCircle = (offset: number) => `a${radius} ${radius} 0 1 0 ${offset} 0`;
+  return `M${x - radius} ${y}${drawHalfCircle(2 * radius)}${drawHalfCircle(-2 * radius)}`;
 }
 
 function drawRectangle(
@@ -38,11 +38,11 @@ function drawRectangle(
   height: number,
   radius: number,
 ): string {
-  const corner = (dx: number, dy: number) =>
+  const drawCorner = (dx: number, dy: number) =>
     `a${radius} ${radius} 0 0 1 ${dx * radius} ${dy * radius}`;
   return (
-    `M${x + radius} ${y}H${x + width - radius}${corner(1, 1)}V${y + height - radius}${corner(-1, 1)}` +
-    `H${x + radius}${corner(-1, -1)}V${y + radius}${corner(1, -1)}z`
+    `M${x + radius} ${y}H${x + width - radius}${drawCorner(1, 1)}V${y + height - radius}${drawCorner(-1, 1)}` +
+    `H${x + radius}${drawCorner(-1, -1)}V${y + radius}${drawCorner(1, -1)}z`
   );
 }
 

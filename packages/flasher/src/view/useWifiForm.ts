@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WifiNetwork } from '../flasher';
@@ -6,6 +7,12 @@ import type { SetupSession } from './setupSession';
 import { getSignalStrength, hasOuterSpace, validatePassword, validateSsid } from './wifiFields';
 
 export type WifiForm = ReturnType<typeof useWifiForm>;
+
+function describeNetwork(network: WifiNetwork, t: TFunction<'flash'>): string {
+  const signal = t(`wifi.signal.${getSignalStrength(network)}`);
+  const security = t(network.isSecured ? 'wifi.secured' : 'wifi.open');
+  return `${signal} · ${security}`;
+}
 
 /** The list of networks and the credentials. Mount it for the whole job, so that a retry keeps them. */
 export function useWifiForm({ setup, job }: SetupSession) {
@@ -19,7 +26,7 @@ export function useWifiForm({ setup, job }: SetupSession) {
   const network = selection === 'hidden' ? null : selection;
   const ssid = network?.ssid ?? encodeUtf8(typedSsid);
   const ssidError = validateSsid(ssid);
-  const passwordError = validatePassword(password, network?.isSecured ?? false);
+  const passwordError = validatePassword(password, { isRequired: network?.isSecured ?? false });
 
   function changeSsid(text: string) {
     setTypedSsid(text);
@@ -73,7 +80,7 @@ export function useWifiForm({ setup, job }: SetupSession) {
     choices: job.networks.map((choice) => ({
       key: choice.ssid.join(),
       name: decodeUtf8(choice.ssid),
-      description: `${t(`wifi.signal.${getSignalStrength(choice)}`)} · ${t(choice.isSecured ? 'wifi.secured' : 'wifi.open')}`,
+      description: describeNetwork(choice, t),
       isSecured: choice.isSecured,
       select: () => selectNetwork(choice),
     })),

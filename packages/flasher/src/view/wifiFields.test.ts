@@ -8,15 +8,15 @@ test('limits an SSID to 32 bytes, not characters', () => {
 });
 
 test('limits a password to 64 bytes, not characters', () => {
-  expect(validatePassword('ä'.repeat(32), true)).toBeNull();
-  expect(validatePassword('ä'.repeat(33), true)).toBe('passwordTooLong');
+  expect(validatePassword('ä'.repeat(32), { isRequired: true })).toBeNull();
+  expect(validatePassword('ä'.repeat(33), { isRequired: true })).toBe('passwordTooLong');
 });
 
 test('requires a password only for a secured network', () => {
-  expect(validatePassword('', true)).toBe('passwordMissing');
-  expect(validatePassword('', false)).toBeNull();
+  expect(validatePassword('', { isRequired: true })).toBe('passwordMissing');
+  expect(validatePassword('', { isRequired: false })).toBeNull();
 });
 
-test('points out a space only at either end', () => {
+test('detects a space only at either end', () => {
   expect([' home', 'home ', 'my home'].map(hasOuterSpace)).toEqual([true, true, false]);
 });

@@ -11,12 +11,12 @@ export function validateSsid(ssid: Uint8Array) {
   return ssid.length > MAX_SSID_BYTES ? 'ssidTooLong' : null;
 }
 
-export function validatePassword(password: string, isRequired: boolean) {
+export function validatePassword(password: string, { isRequired }: { isRequired: boolean }) {
   if (isRequired && password === '') return 'passwordMissing';
   return encodeUtf8(password).length > MAX_PASSWORD_BYTES ? 'passwordTooLong' : null;
 }
 
-/** Credentials are never trimmed, so a space that a keyboard or a paste added is pointed out. */
+/** Credentials are never trimmed, so a space that a keyboard or a paste added gets a hint. */
 export function hasOuterSpace(text: string): boolean {
   return text !== text.trim();
 }
