@@ -78,7 +78,7 @@ END $$;
 CREATE TRIGGER record_deleted_variable AFTER DELETE ON variables
 FOR EACH ROW EXECUTE FUNCTION record_deleted_variable();
 
--- Where each point from the future was stored, so that a resend of it lands on the same row.
+-- Where each point from the future was stored, so that a resend of it maps to the same row.
 CREATE TABLE clamped_timestamps (
   variable_id integer NOT NULL REFERENCES variables ON DELETE CASCADE,
   reported_ts bigint NOT NULL,

@@ -23,12 +23,12 @@ export interface ServerSettings {
   publicUrl: string;
   databasePoolSize?: number;
   isSignUpClosed?: boolean;
-  /** Addresses or subnets whose X-Forwarded-For header is believed. Defaults to loopback. */
+  /** Addresses or subnets whose X-Forwarded-For header is trusted. Defaults to loopback. */
   trustedProxies?: string;
   /** Further redirects of the `tinwire-mobile` client, which match exactly. */
   extraRedirectUris?: string[];
   corsOrigins?: string[];
-  /** Holds what `npm run firmware:build` writes. Without it, no build is on offer. */
+  /** Holds what `npm run firmware:build` writes. Without it, no build is listed. */
   firmwareDirectory?: string;
 }
 

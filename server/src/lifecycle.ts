@@ -16,7 +16,7 @@ const LISTEN_BACKLOG = 4096;
 
 export interface Server {
   context: ServerContext;
-  /** Starts the background work, accepts connections and returns the port, which 0 leaves open. */
+  /** Starts the background work, accepts connections and returns the port. Port 0 picks a free one. */
   listen(port: number, host?: string): Promise<number>;
   /** Refuses new work, finishes what is in progress and disconnects from the database. */
   close(): Promise<void>;

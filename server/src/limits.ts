@@ -34,6 +34,6 @@ export const CHECKED_CHARACTER_LIMIT = { count: 10_000_000, windowMs: MINUTE_MS 
 export const ASSISTANT_LIMIT = { count: 20, windowMs: MINUTE_MS };
 export const SIGN_IN_LIMIT_PER_EMAIL_AND_ADDRESS = { count: 10, windowMs: 15 * MINUTE_MS };
 export const SIGN_IN_LIMIT_PER_EMAIL = { count: 100, windowMs: HOUR_MS };
-/** Leaves room for a class that signs up from one school address. */
+/** High enough for a class that signs up from one school address. */
 export const FORM_LIMIT_PER_ADDRESS = { count: 500, windowMs: 15 * MINUTE_MS };
 export const RESET_EMAIL_LIMIT = { count: 5, windowMs: HOUR_MS };

@@ -7,7 +7,7 @@ import type { Logger } from 'pino';
 // Resolves to server/migrations from both src/ and dist/.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-/** Applies pending migrations in one transaction. Instances that start together take turns. */
+/** Applies pending migrations in one transaction. A lock serialises instances that start together. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   const client = new pg.Client(databaseUrl);
   await client.connect().catch((cause: unknown) => {

@@ -8,8 +8,9 @@ import { parseForm, parseFormBody, renderForm, type FormErrors } from '../pages/
 import { html } from '../pages/html';
 import { getPageTexts } from '../pages/locale';
 import { buildPageLink, sendPage } from '../pages/page';
-import { findPasswordLink, issuePasswordLinkToken, replacePassword } from './passwordLinks';
+import { findPasswordLink, issuePasswordLink } from './passwordLinks';
 import { getUser } from './queries';
+import { replacePassword } from './replacePassword';
 
 function getFields(request: Request) {
   const texts = getPageTexts(request);
@@ -38,14 +39,11 @@ function sendFormPage(
 
 /** The page asks for the current password. Its link only tells which session stays signed in. */
 export function registerChangePassword(context: ServerContext, guard: FormGuard): void {
-  const { api, clock, database, router, settings } = context;
+  const { api, database, router } = context;
 
   api.register(endpoints.createPasswordLink, async ({ userId, sessionId }) => {
-    const { locale } = await getUser(database, userId);
-    const link = { purpose: 'change', userId, sessionId } as const;
-    const token = await issuePasswordLinkToken(database, link, clock.now());
-    const query = new URLSearchParams({ token, ui_locales: locale });
-    return { url: `${settings.publicUrl}${CHANGE_PASSWORD_PATH}?${query.toString()}` };
+    const user = await getUser(database, userId);
+    return { url: await issuePasswordLink(context, { purpose: 'change', user, sessionId }) };
   });
 
   router.get(CHANGE_PASSWORD_PATH, async (request, response) => {

@@ -1,25 +1,29 @@
-import { hashPassword } from '../auth/passwords';
+import type { User } from '@tinwire/protocol';
+import { CHANGE_PASSWORD_PATH, RESET_PASSWORD_PATH } from '../auth/paths';
 import { generateToken, hashToken } from '../auth/tokens';
-import type { Queryable } from '../database/database';
+import type { ServerContext } from '../context';
 import type { Infrastructure } from '../infrastructure';
 import { HOUR_MS } from '../runtime/clock';
 
 export const PASSWORD_LINK_LIFETIME_MS = HOUR_MS;
 
-type LinkPurpose = 'reset' | 'change';
+const LINK_PATHS = { reset: RESET_PASSWORD_PATH, change: CHANGE_PASSWORD_PATH };
 
-export async function issuePasswordLinkToken(
-  database: Queryable,
-  link: { purpose: LinkPurpose; userId: string; sessionId?: string },
-  now: number,
+type LinkPurpose = keyof typeof LINK_PATHS;
+
+/** Returns the URL of the page for `purpose`, in the language of `user`. */
+export async function issuePasswordLink(
+  { clock, database, settings }: ServerContext,
+  { purpose, user, sessionId }: { purpose: LinkPurpose; user: User; sessionId?: string },
 ): Promise<string> {
   const token = generateToken();
   await database.execute(
     `INSERT INTO password_links (token_hash, purpose, user_id, session_id, expires_at)
      VALUES ($1, $2, $3, $4, $5)`,
-    [hashToken(token), link.purpose, link.userId, link.sessionId, now + PASSWORD_LINK_LIFETIME_MS],
+    [hashToken(token), purpose, user.id, sessionId, clock.now() + PASSWORD_LINK_LIFETIME_MS],
   );
-  return token;
+  const query = new URLSearchParams({ token, ui_locales: user.locale });
+  return `${settings.publicUrl}${LINK_PATHS[purpose]}?${query.toString()}`;
 }
 
 export async function findPasswordLink(
@@ -33,21 +37,4 @@ export async function findPasswordLink(
      WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3`,
     [hashToken(token), purpose, clock.now()],
   );
-}
-
-/** Revokes all that the old password gave access to, except the session `keptSessionId`. */
-export async function replacePassword(
-  { bus, database }: Infrastructure,
-  userId: string,
-  password: string,
-  keptSessionId?: string | null,
-): Promise<void> {
-  const endedSessions = await database.queryRows<{ id: string }>(
-    `WITH updated AS (UPDATE users SET password_hash = $2 WHERE id = $1),
-          links AS (DELETE FROM password_links WHERE user_id = $1),
-          codes AS (DELETE FROM authorization_codes WHERE user_id = $1)
-     DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $3 RETURNING id`,
-    [userId, await hashPassword(password), keptSessionId],
-  );
-  bus.publish('sessions-ended', { sessionIds: endedSessions.map(({ id }) => id) });
 }

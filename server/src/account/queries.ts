@@ -69,3 +69,8 @@ export function deleteUser(database: Queryable, userId: string) {
     [userId],
   );
 }
+
+/** Serialises the transactions that call this for the same user. */
+export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.execute('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}

@@ -7,8 +7,9 @@ import { parseForm, parseFormBody } from '../pages/form';
 import { getPageTexts, PAGE_TEXTS } from '../pages/locale';
 import { sendPage } from '../pages/page';
 import type { Mailer } from './mailer';
-import { findPasswordLink, issuePasswordLinkToken, replacePassword } from './passwordLinks';
+import { findPasswordLink, issuePasswordLink } from './passwordLinks';
 import { findUser, findUserByEmail } from './queries';
+import { replacePassword } from './replacePassword';
 import {
   getForgotPasswordFields,
   getResetPasswordFields,
@@ -23,12 +24,9 @@ import {
 const MAX_SEND_ATTEMPTS = 8;
 
 async function sendResetEmail(context: ServerContext, mailer: Mailer, userId: string) {
-  const { clock, database, settings } = context;
-  const user = await findUser(database, userId);
+  const user = await findUser(context.database, userId);
   if (!user) return;
-  const token = await issuePasswordLinkToken(database, { purpose: 'reset', userId }, clock.now());
-  const query = new URLSearchParams({ token, ui_locales: user.locale });
-  const link = `${settings.publicUrl}${RESET_PASSWORD_PATH}?${query.toString()}`;
+  const link = await issuePasswordLink(context, { purpose: 'reset', user });
   const { subject, instruction, disclaimer } = PAGE_TEXTS[user.locale].resetEmail;
   await mailer.sendMail({
     to: user.email,

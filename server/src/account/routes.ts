@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { cleanUpDeletedDevices } from '../devices/cleanUp';
 import { listDevices } from '../devices/queries';
 import { listUtcOffsets } from '../gateway/utcOffsets';
-import { cancelJobsOf } from '../jobs/jobQueue';
+import { cancelRelatedJobs } from '../jobs/jobQueue';
 import { MINUTE_MS } from '../runtime/clock';
 import { deleteUser, getUser, updateUser } from './queries';
 import { assertTimeZone, listTimeZones } from './timeZones';
@@ -37,7 +37,7 @@ export function registerAccountRoutes(context: ServerContext): void {
   api.register(endpoints.deleteUser, async ({ userId }) => {
     const { sessionIds, deviceIds } = await deleteUser(database, userId);
     bus.publish('sessions-ended', { sessionIds });
-    await cancelJobsOf(database, [userId]);
+    await cancelRelatedJobs(database, [userId]);
     await cleanUpDeletedDevices(context, deviceIds);
   });
 }

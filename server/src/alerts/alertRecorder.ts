@@ -3,11 +3,7 @@ import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 import type { DeviceIdentity } from '../gateway/deviceConnection';
 import type { PushQueue } from '../push/pushQueue';
-import { insertAlert, type AlertFields } from './queries';
-
-const DEFAULT_FIELDS = { key: '', value: null, limit: null, message: '', parameters: {} };
-
-export type NewAlert = Pick<AlertFields, 'id' | 'kind'> & Partial<AlertFields>;
+import { insertAlert, type NewAlert } from './queries';
 
 /** Stores each alert once, together with the jobs that push it. */
 export class AlertRecorder {
@@ -26,7 +22,7 @@ export class AlertRecorder {
   /** Returns undefined for an alert that is already stored. Publish the result after the commit. */
   async storeAlert(transaction: Queryable, deviceId: string, newAlert: NewAlert) {
     const ts = Math.min(newAlert.ts ?? Infinity, this.context.clock.now());
-    const alert = await insertAlert(transaction, deviceId, { ...DEFAULT_FIELDS, ...newAlert, ts });
+    const alert = await insertAlert(transaction, deviceId, { ...newAlert, ts });
     if (alert) await this.pushQueue.enqueuePushes(transaction, alert);
     return alert;
   }

@@ -4,7 +4,8 @@ import type { Queryable } from '../database/database';
 const SUMMARY_ALERT_COUNT = 3;
 
 /** Here `id` is chosen by whoever raises the alert, and is unique for the device. */
-export type AlertFields = Omit<AlertEvent, 'deviceId' | 'read'>;
+export type NewAlert = Pick<AlertEvent, 'id' | 'kind'> &
+  Partial<Omit<AlertEvent, 'deviceId' | 'read'>>;
 
 export const ALERT_COLUMNS = `alerts.id, alerts.device_id, kind, key, value, "limit", message,
   parameters, cause, ts, read`;
@@ -13,8 +14,12 @@ export const ALERT_COLUMNS = `alerts.id, alerts.device_id, kind, key, value, "li
  * Adds the `unit` of the variable named by `key` to the parameters. Returns undefined when the
  * device already has an alert with this `id`.
  */
-export function insertAlert(database: Queryable, deviceId: string, alert: AlertFields) {
-  const { id, kind, key, value, limit, message, parameters, cause, ts } = alert;
+export function insertAlert(
+  database: Queryable,
+  deviceId: string,
+  alert: NewAlert & { ts: number },
+) {
+  const { id, kind, key = '', value, limit, message = '', parameters = {}, cause, ts } = alert;
   return database.queryOptionalRow<AlertEvent>(
     `INSERT INTO alerts (device_id, source_id, kind, key, value, "limit", message, cause, ts, parameters)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10::jsonb || jsonb_strip_nulls(

@@ -30,8 +30,9 @@ async function loadScript(
   const savedScript = await findScriptByFilename(database, device.id, filename);
   const content = body.script ?? savedScript?.content;
   const script = content?.trim() ? { filename, content } : undefined;
-  if (savedScript?.deployFailure)
+  if (savedScript?.deployFailure) {
     return { script, deviceErrors: [savedScript.deployFailure.error] };
+  }
   if (filename !== device.scriptName) return { script, deviceErrors: [] };
   return {
     script,

@@ -1,4 +1,5 @@
 import { CHAT_MESSAGE_COUNT, type ChatMessage, type CodedMessage } from '@tinwire/protocol';
+import { lockUser } from '../account/queries';
 import type { Database, Queryable } from '../database/database';
 
 const RECENT_ERROR_COUNT = 5;
@@ -39,7 +40,7 @@ export function insertExchange(database: Database, newQuestion: NewMessage, newA
   const { userId } = newQuestion;
   return database.runTransaction(async (transaction) => {
     // The lock keeps an answer next to its question when two requests finish together.
-    await transaction.execute('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+    await lockUser(transaction, userId);
     const question = await insertMessage(transaction, newQuestion);
     const answer = await insertMessage(transaction, newAnswer);
     await transaction.execute(

@@ -29,6 +29,7 @@ const REFERENCE_HANDLERS = {
 /** Aborts at the deadline, or as soon as the client stops waiting. */
 function createDeadlineSignal(clock: Clock, response: Response): AbortSignal {
   const controller = new AbortController();
+  // Clock has no one-shot timer, so the abort cancels this one after its first run.
   const cancelTimer = clock.setInterval(
     () => Promise.resolve(controller.abort()),
     MODEL_TIMEOUT_MS,

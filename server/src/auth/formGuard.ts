@@ -42,7 +42,7 @@ export class FormGuard {
     return consumeAttempt(response, this.addressLimiter, String(response.req.ip));
   }
 
-  /** The limit per address comes first, so that one stranger cannot lock the owner out. */
+  /** The limits per address come first, so that one address cannot exhaust the limit per email. */
   async verifyCredentials(
     response: Response,
     { email, password }: { email: string; password: string },

@@ -1,4 +1,5 @@
 import { CHIP_NAMES, type Device, type EndpointRequest, type endpoints } from '@tinwire/protocol';
+import { lockUser } from '../account/queries';
 import type { Database, Queryable } from '../database/database';
 import { ApiError } from '../http/apiError';
 import { MAX_DEVICE_COUNT } from '../limits';
@@ -39,9 +40,9 @@ export async function getDevice(database: Queryable, deviceId: string): Promise<
   return device;
 }
 
-async function assertRoomForDevice(transaction: Queryable, ownerId: string, mac: string) {
+async function assertBelowDeviceLimit(transaction: Queryable, ownerId: string, mac: string) {
   // The lock makes concurrent registrations count each other.
-  await transaction.execute('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [ownerId]);
+  await lockUser(transaction, ownerId);
   const { count } = await transaction.queryRow<{ count: number }>(
     'SELECT count(*) FROM devices WHERE owner_id = $1 AND mac <> $2',
     [ownerId, mac],
@@ -59,7 +60,7 @@ export async function registerDevice(
 ): Promise<{ device: Device; deviceToken: string }> {
   const defaultName = `${CHIP_NAMES[chip]} ${mac.slice(-4)}`;
   const { id, deviceToken } = await database.runTransaction(async (transaction) => {
-    await assertRoomForDevice(transaction, ownerId, mac);
+    await assertBelowDeviceLimit(transaction, ownerId, mac);
     const device = await transaction.queryRow<{ id: string }>(
       `INSERT INTO devices (owner_id, mac, name, chip, flash_mb, psram_mb, psram_mode)
        VALUES ($1, $2, coalesce($3, $4), $5, $6, $7, $8)
@@ -82,4 +83,8 @@ export async function updateDevice(database: Queryable, deviceId: string, change
      WHERE id = $1`,
     [deviceId, changes.name, changes.alertsMuted, changes.offlineAlertsEnabled],
   );
+}
+
+export async function deleteDevice(database: Queryable, deviceId: string): Promise<void> {
+  await database.execute('DELETE FROM devices WHERE id = $1', [deviceId]);
 }

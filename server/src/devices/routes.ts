@@ -1,7 +1,7 @@
 import { endpoints } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
 import { cleanUpDeletedDevices } from './cleanUp';
-import { getDevice, listDevices, registerDevice, updateDevice } from './queries';
+import { deleteDevice, getDevice, listDevices, registerDevice, updateDevice } from './queries';
 
 export function registerDeviceRoutes(context: ServerContext): void {
   const { api, appSockets, database } = context;
@@ -27,7 +27,7 @@ export function registerDeviceRoutes(context: ServerContext): void {
   });
 
   api.register(endpoints.deleteDevice, async ({ userId, params: { deviceId } }) => {
-    await database.execute('DELETE FROM devices WHERE id = $1', [deviceId]);
+    await deleteDevice(database, deviceId);
     publishChange(userId, deviceId);
     await cleanUpDeletedDevices(context, [deviceId]);
   });

@@ -51,7 +51,7 @@ export class Api {
       endpoint.path,
       async (request: Request, response: AuthorizedResponse, next: () => void) => {
         response.set('Cache-Control', 'no-store');
-        response.locals.session = await this.authorize(endpoint, request);
+        response.locals.session = await this.authorizeRequest(endpoint, request);
         next();
       },
       endpoint.body ? express.json({ limit: MAX_JSON_BODY_BYTES }) : [],
@@ -70,7 +70,7 @@ export class Api {
     );
   }
 
-  private async authorize(endpoint: Endpoint, request: Request): Promise<Session> {
+  private async authorizeRequest(endpoint: Endpoint, request: Request): Promise<Session> {
     const { database, clock } = this.infrastructure;
     const accessToken = parseBearerToken(request.headers.authorization);
     const session = accessToken && (await findSession(database, accessToken, clock.now()));

@@ -29,7 +29,7 @@ export interface Job<Payload> {
 }
 
 /** Cancels the jobs whose key names one of these devices or users. */
-export async function cancelJobsOf(database: Queryable, ids: string[]): Promise<void> {
+export async function cancelRelatedJobs(database: Queryable, ids: string[]): Promise<void> {
   await database.execute(
     `SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs
      WHERE split_part(key, ':', 2) = ANY($1)`,

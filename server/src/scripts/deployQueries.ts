@@ -61,7 +61,7 @@ export async function insertDeploy(
 
 /**
  * Returns undefined when the result is not new, since a board repeats it after each `hello`. The
- * result also overrules a cancellation that came too late.
+ * result also overrides a cancellation that came too late.
  */
 export function saveDeployResult(database: Queryable, deviceId: string, result: DeployResult) {
   return database.queryOptionalRow<{ scriptId: string; filename: string }>(

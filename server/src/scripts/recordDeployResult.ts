@@ -1,5 +1,6 @@
 import type { DeployFailure } from '@tinwire/protocol';
-import type { AlertRecorder, NewAlert } from '../alerts/alertRecorder';
+import type { AlertRecorder } from '../alerts/alertRecorder';
+import type { NewAlert } from '../alerts/queries';
 import type { ServerContext } from '../context';
 import type { DeviceIdentity } from '../gateway/deviceConnection';
 import { saveDeployResult, type DeployResult } from './deployQueries';

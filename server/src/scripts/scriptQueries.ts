@@ -40,7 +40,7 @@ export async function getScript(database: Queryable, { deviceId, scriptId }: Scr
   return script;
 }
 
-/** Makes the transactions that change one device's scripts and deploys take turns. */
+/** Serialises the transactions that change one device's scripts and deploys. */
 export async function lockScripts(transaction: Queryable, deviceId: string): Promise<void> {
   await transaction.execute('SELECT FROM devices WHERE id = $1 FOR NO KEY UPDATE', [deviceId]);
 }

@@ -80,7 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Starts a second instance on the database and clock of `server`, and waits until they have met. */
+/** Starts a second instance on the database and clock of `server`, and waits for peer discovery. */
 export async function startPeerServer(server: TestServer, options: TestServerOptions = {}) {
   const settings = { databaseUrl: server.databaseUrl, ...options.settings };
   const peer = await startTestServer({ ...options, clock: server.clock, settings });

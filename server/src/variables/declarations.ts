@@ -4,7 +4,7 @@ import { MAX_STORED_VARIABLE_COUNT } from '../limits';
 
 interface SaveResult {
   hasChanged: boolean;
-  /** The new keys that MAX_STORED_VARIABLE_COUNT left no room for. */
+  /** The new keys that would exceed MAX_STORED_VARIABLE_COUNT. */
   refusedKeys: string[];
 }
 

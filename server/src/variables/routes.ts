@@ -1,4 +1,4 @@
-import { endpoints, listTileKinds } from '@tinwire/protocol';
+import { endpoints, listTileKinds, type TileKind } from '@tinwire/protocol';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/apiError';
 import { requestHistoryPurge } from '../telemetry/retention';
@@ -10,7 +10,15 @@ import {
   listVariables,
   reorderTiles,
   updateTileKind,
+  type VariableDefinition,
 } from './queries';
+
+function assertTileKind(kind: TileKind, variable: VariableDefinition): void {
+  const kinds = listTileKinds(variable);
+  if (!kinds.includes(kind)) {
+    throw new ApiError('invalid-request', `kind must be one of ${kinds.join(', ')}, got ${kind}`);
+  }
+}
 
 export function registerVariableRoutes(context: ServerContext): void {
   const { api, appSockets, bus, database } = context;
@@ -29,24 +37,14 @@ export function registerVariableRoutes(context: ServerContext): void {
     return listTiles(database, deviceId);
   });
 
-  api.register(
-    endpoints.updateTile,
-    async ({ userId, params: { deviceId, tileId }, body: { kind } }) => {
-      const tile = await getTile(database, deviceId, tileId);
-      const kinds = listTileKinds(
-        await getVariableDefinition(database, deviceId, tile.variableKey),
-      );
-      if (!kinds.includes(kind)) {
-        throw new ApiError(
-          'invalid-request',
-          `kind must be one of ${kinds.join(', ')}, got ${kind}`,
-        );
-      }
-      await updateTileKind(database, tileId, kind);
-      publishChange(userId, deviceId);
-      return { ...tile, kind };
-    },
-  );
+  api.register(endpoints.updateTile, async ({ userId, params: { deviceId, tileId }, body }) => {
+    const { kind } = body;
+    const tile = await getTile(database, deviceId, tileId);
+    assertTileKind(kind, await getVariableDefinition(database, deviceId, tile.variableKey));
+    await updateTileKind(database, tileId, kind);
+    publishChange(userId, deviceId);
+    return { ...tile, kind };
+  });
 
   api.register(endpoints.deleteTile, async ({ userId, params: { deviceId, tileId } }) => {
     const { variableKey } = await getTile(database, deviceId, tileId);

@@ -35,7 +35,7 @@ function createErrorResponse(status: number, message: string): ModelResponse {
   return { status, body: { error: { code: status, message } } };
 }
 
-/** The ways in which a model goes wrong. */
+/** One reply for each failure mode of a model. */
 export const FAULTY_REPLIES = {
   madeUpCommand: 'This makes the LED breathe.\n\n```tin\nevery 2s\n  breathe_led(4)\nend\n```',
   slow: new Promise<never>(() => {}),

@@ -35,8 +35,9 @@ export async function startFakeApns() {
     if (!(await isAuthorized(headers.authorization))) {
       return { status: 403, body: { reason: 'InvalidProviderToken' } };
     }
-    if (headers['apns-topic'] !== ACCOUNT.bundleId)
+    if (headers['apns-topic'] !== ACCOUNT.bundleId) {
       return { status: 400, body: { reason: 'BadTopic' } };
+    }
     if (!token) return { status: 400, body: { reason: 'BadDeviceToken' } };
 
     const queuedResponse = queuedResponses.shift();

@@ -20,11 +20,12 @@ export function createFcmError(status: number, errorCode: string, field?: string
   const details: object[] = [
     { '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode },
   ];
-  if (field)
+  if (field) {
     details.push({
       '@type': 'type.googleapis.com/google.rpc.BadRequest',
       fieldViolations: [{ field }],
     });
+  }
   return { status, body: { error: { code: status, details } } };
 }
 

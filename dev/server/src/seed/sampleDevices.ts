@@ -20,7 +20,7 @@ export interface SampleDevice {
   alerts: (Partial<AlertEvent> & Pick<AlertEvent, 'kind'> & { ageMs: number })[];
   /** Set for a device that is offered an update. */
   firmwareVersion?: string;
-  /** Set for a device that no simulated board stands behind. */
+  /** Set for a device that has no simulated board. */
   offlineForMs?: number;
 }
 

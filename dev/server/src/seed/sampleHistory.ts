@@ -6,6 +6,9 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const RIDE_DURATION_MS = 64 * MINUTE_MS;
 const RIDE_PERIOD_MS = 12 * HOUR_MS;
+const HOME_POSITION: Position = { lat: 52.52, lon: 13.405 };
+/** At the latitude of `HOME_POSITION`. */
+const KILOMETRES_PER_DEGREE = { lat: 111, lon: 68 };
 const WARMEST_HOUR = 14;
 /** The simulated sensors know no time of day, so the history eases into their readings. */
 const EASING_DURATION_MS = 3 * HOUR_MS;
@@ -84,8 +87,8 @@ function computeRidePosition(ageMs: number): Position {
   const scale = Math.floor(ageMs / RIDE_PERIOD_MS) % 2 === 0 ? 1 : -0.7;
   const interpolate = (from: number, to: number) => scale * (from + (to - from) * (progress % 1));
   return {
-    lat: 52.52 + interpolate(fromNorth, toNorth) / 111,
-    lon: 13.405 + interpolate(fromEast, toEast) / 68,
+    lat: HOME_POSITION.lat + interpolate(fromNorth, toNorth) / KILOMETRES_PER_DEGREE.lat,
+    lon: HOME_POSITION.lon + interpolate(fromEast, toEast) / KILOMETRES_PER_DEGREE.lon,
   };
 }
 

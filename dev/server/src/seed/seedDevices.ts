@@ -41,20 +41,14 @@ async function seedHistory(database: Database, deviceId: string, sample: SampleD
 }
 
 async function seedAlerts(database: Database, deviceId: string, sample: SampleDevice) {
-  const defaults = { key: '', value: null, limit: null, message: '', parameters: {} };
   for (const { ageMs, read, ...fields } of sample.alerts) {
     const ts = Date.now() - ageMs;
-    const alert = await insertAlert(database, deviceId, {
-      ...defaults,
-      ...fields,
-      id: randomUUID(),
-      ts,
-    });
+    const alert = await insertAlert(database, deviceId, { ...fields, id: randomUUID(), ts });
     if (read) await database.execute('UPDATE alerts SET read = true WHERE id = $1', [alert?.id]);
   }
 }
 
-/** Stores what a board leaves behind that ran its script and went silent `offlineForMs` ago. */
+/** Stores the state of a board that ran its script and disconnected `offlineForMs` ago. */
 async function seedOfflineState(database: Database, deviceId: string, offlineForMs: number) {
   await database.execute("UPDATE deploys SET state = 'running' WHERE device_id = $1", [deviceId]);
   await database.execute(

@@ -13,7 +13,7 @@ const WIFI_NETWORKS = [
 
 /**
  * Holds one simulated board for each combination of model, MAC and fault. With `flashDirectory`, a
- * flashed board outlasts the process, and the next registry on that directory starts it again.
+ * flashed board persists between runs, and the next registry on that directory starts it again.
  */
 export function startUsbBoardRegistry(flashDirectory?: string) {
   const boardsByKey = new Map<string, UsbBoard>();

@@ -76,8 +76,9 @@ export function explainFromReference(question: Question): Answer {
   }
 
   const unknownNames = describeUnknownNames(text, locale);
-  if (!entry)
+  if (!entry) {
     return { text: joinBlocks([unknownNames, hasScriptWord ? noScript : explain.noMatch]) };
+  }
   const description = explainEntry(entry, otherEntries, question);
   return { text: joinBlocks([unknownNames, !isEntryNamed && explain.closest, description]) };
 }

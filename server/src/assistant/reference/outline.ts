@@ -15,18 +15,24 @@ function listChildStatements(statement: Statement): readonly Statement[] | undef
   return 'body' in statement ? statement.body : undefined;
 }
 
+/** Returns undefined for a statement that is not a block. */
+function listChildItems(source: string, statement: Statement): OutlineItem[] | undefined {
+  if (statement.kind === 'config') {
+    return statement.declarations.map(({ line, start, end }) => ({
+      line,
+      code: source.slice(start, end),
+    }));
+  }
+  return listChildStatements(statement)?.flatMap((child) => listItems(source, child));
+}
+
 function listItems(source: string, statement: Statement): OutlineItem[] {
   const { line, start, end } = statement;
   const code = source.slice(start, end);
-  const children =
-    statement.kind === 'config'
-      ? statement.declarations.map((part) => ({
-          line: part.line,
-          code: source.slice(part.start, part.end),
-        }))
-      : listChildStatements(statement)?.flatMap((child) => listItems(source, child));
+  const children = listChildItems(source, statement);
   if (!children) return [{ line, code, statement }];
-  return [{ line, code: code.split('\n', 1).join(''), statement }, ...children];
+  const [firstLine = ''] = code.split('\n', 1);
+  return [{ line, code: firstLine, statement }, ...children];
 }
 
 /** Returns the items of each top-level statement. `source` must have no syntax error. */
