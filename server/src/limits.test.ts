@@ -57,7 +57,7 @@ test.each([
   expect(line.message.code).toBe(expectedCode);
 });
 
-test('an alert past the limit is acknowledged and not stored', async () => {
+test('an alert past the limit is dropped', async () => {
   const board = await (await user.createDevice()).connect();
 
   await exceedLimit(() => board.sendAndWaitForAck(createAlertFrame()));

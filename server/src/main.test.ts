@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { TEST_LOGIN } from '@tinwire/dev-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { TEST_LOGIN } from '../../dev/server/src/seed/testAccount';
 import { CLOSE_CODES } from './sockets/frameSocket';
 import {
   buildServerBundle,
@@ -9,6 +9,7 @@ import {
   findFreePort,
   waitUntil,
 } from './testing';
+import { countBlockedQueries } from './testing/countBlockedQueries';
 import { createOAuthFlow, postForm } from './testing/oauthFlow';
 
 await buildServerBundle();
@@ -125,28 +126,23 @@ describe('on SIGTERM, which npm passes on a second time, the server', () => {
     await deployment.database.runTransaction(async (transaction) => {
       await transaction.execute('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [user.id]);
       response = user.request('PATCH', '/me', { displayName: 'Grace' });
-      await waitUntil(async () => (await countBlockedQueries()) > 0);
+      await waitUntil(async () => (await countBlockedQueries(deployment.database)) > 0);
       server.child.kill('SIGTERM');
       await app.waitForClose();
       exitCode = server.stop('SIGTERM');
     });
   });
 
-  function countBlockedQueries() {
-    return deployment.database.execute(
-      `SELECT FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event = 'transactionid'`,
-    );
-  }
-
   test('finishes a request that is in progress', async () => {
     expect((await response).body.displayName).toBe('Grace');
   });
 
-  test('tells boards and apps to reconnect', async () => {
-    const { serviceRestart } = CLOSE_CODES;
-    const closeCodes = [await board.waitForClose(), await app.waitForClose()];
-    expect(closeCodes).toEqual([serviceRestart, serviceRestart]);
+  test('tells a board to reconnect', async () => {
+    expect(await board.waitForClose()).toBe(CLOSE_CODES.serviceRestart);
+  });
+
+  test('tells an app to reconnect', async () => {
+    expect(await app.waitForClose()).toBe(CLOSE_CODES.serviceRestart);
   });
 
   test('exits with 0', async () => {

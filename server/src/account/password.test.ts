@@ -32,10 +32,14 @@ describe('changing the password', () => {
     expect(await response.text()).toContain(`value="${user.email}"`);
   });
 
-  test('replaces the old password', async () => {
+  test('makes the new password valid', async () => {
+    await changePassword();
+    expect(await canSignIn(NEW_PASSWORD)).toBe(true);
+  });
+
+  test('makes the old password invalid', async () => {
     await changePassword();
     expect(await canSignIn(user.password)).toBe(false);
-    expect(await canSignIn(NEW_PASSWORD)).toBe(true);
   });
 
   test('needs the current password', async () => {
@@ -50,10 +54,14 @@ describe('changing the password', () => {
 
   test('ends the other sessions', async () => {
     const otherSession = await server.signIn(user);
-    const app = await otherSession.connectApp();
+    await changePassword();
+    expect((await otherSession.request('GET', '/me')).status).toBe(401);
+  });
+
+  test("closes the other sessions' sockets", async () => {
+    const app = await (await server.signIn(user)).connectApp();
     await changePassword();
     expect(await app.waitForClose()).toBe(UNAUTHORIZED_CLOSE_CODE);
-    expect((await otherSession.request('GET', '/me')).status).toBe(401);
   });
 
   test('revokes a code that the old password obtained', async () => {

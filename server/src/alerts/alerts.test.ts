@@ -87,15 +87,21 @@ test('filters by board', async () => {
   expect(await listAlerts(`?deviceId=${otherDevice.id}`)).toEqual([]);
 });
 
-test('summarises a board with its counts and its three latest alerts', async () => {
+test('a summary counts the unread alerts among all', async () => {
   for (const value of [1, 2, 3, 4]) await raiseAlert({ value });
   await user.request('POST', '/alerts/read', { alertIds: [(await listAlerts())[0].id] });
 
   const { body } = await user.request('GET', '/alerts/summary');
 
-  expect(body).toMatchObject([
-    { totalCount: 4, unreadCount: 3, latestAlerts: [{ value: 4 }, { value: 3 }, { value: 2 }] },
-  ]);
+  expect(body).toMatchObject([{ totalCount: 4, unreadCount: 3 }]);
+});
+
+test('a summary holds the three latest alerts', async () => {
+  for (const value of [1, 2, 3, 4]) await raiseAlert({ value });
+
+  const { body } = await user.request('GET', '/alerts/summary');
+
+  expect(body).toMatchObject([{ latestAlerts: [{ value: 4 }, { value: 3 }, { value: 2 }] }]);
 });
 
 test('marks every alert read', async () => {

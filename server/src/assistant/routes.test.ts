@@ -26,6 +26,11 @@ function askQuestion(fields = {}) {
   return user.request('POST', '/assistant', { mode: 'explain', text: 'sleep', ...fields });
 }
 
+function fixEditorScript(text) {
+  const editorFields = { deviceId: device.id, filename: 'a.tin', script: 'sleep(2)' };
+  return askQuestion({ mode: 'fix', text, ...editorFields });
+}
+
 async function fetchMessages() {
   return (await user.request('GET', '/assistant/messages')).body;
 }
@@ -60,30 +65,14 @@ test("answers in the user's language", async () => {
 });
 
 test("fixes the editor's unsaved script", async () => {
-  const fields = {
-    mode: 'fix',
-    text: 'Fix it',
-    deviceId: device.id,
-    filename: 'a.tin',
-    script: 'sleep(2)',
-  };
-
-  expect((await askQuestion(fields)).body).toMatchObject({
+  expect((await fixEditorScript('Fix it')).body).toMatchObject({
     filename: 'a.tin',
     text: expect.stringContaining('sleep(2s)'),
   });
 });
 
 test("a pasted script is not offered as a replacement for the editor's", async () => {
-  const fields = {
-    mode: 'fix',
-    text: 'sleep(3)',
-    deviceId: device.id,
-    filename: 'a.tin',
-    script: 'sleep(2)',
-  };
-
-  expect((await askQuestion(fields)).body).toMatchObject({
+  expect((await fixEditorScript('sleep(3)')).body).toMatchObject({
     filename: null,
     text: expect.stringContaining('sleep(3s)'),
   });
@@ -172,6 +161,14 @@ test('drops the oldest exchange from a full history', async () => {
 test("does not list another user's messages", async () => {
   await askQuestion();
   user = await server.createUser();
+
+  expect(await fetchMessages()).toEqual([]);
+});
+
+test('clears the history', async () => {
+  await askQuestion();
+
+  await user.request('DELETE', '/assistant/messages');
 
   expect(await fetchMessages()).toEqual([]);
 });

@@ -66,13 +66,13 @@ describe('sign-in', () => {
     expect((await signIn({ ...user, password: user.password.normalize('NFD') })).status).toBe(303);
   });
 
-  test('answers a wrong password and an unknown email alike', async () => {
-    const user = await server.createUser();
-    for (const email of [user.email, 'nobody@example.com']) {
-      const response = await signIn({ email, password: 'wrong' });
-      expect(response.status).toBe(400);
-      expect(await response.text()).toContain('The email or password is incorrect.');
-    }
+  test.each([
+    ['a wrong password', { password: 'wrong' }],
+    ['an unknown email', { email: 'nobody@example.com' }],
+  ])('does not say which field is incorrect for %s', async (_description, fields) => {
+    const response = await signIn({ ...(await server.createUser()), ...fields });
+    expect(response.status).toBe(400);
+    expect(await response.text()).toContain('The email or password is incorrect.');
   });
 
   test('shows typed markup as text', async () => {

@@ -51,7 +51,11 @@ describe('authorization code', () => {
 describe('refresh token', () => {
   test('is replaced by each refresh', async () => {
     const tokens = await flow.refreshTokens(user.refreshToken);
-    expect(tokens.refresh_token).toEqual(expect.not.stringContaining(user.refreshToken));
+    expect(tokens.refresh_token).not.toContain(user.refreshToken);
+  });
+
+  test('has a successor that is accepted', async () => {
+    const tokens = await flow.refreshTokens(user.refreshToken);
     expect(await flow.refreshTokens(tokens.refresh_token)).toMatchObject(GRANTED);
   });
 

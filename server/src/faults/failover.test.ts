@@ -14,18 +14,18 @@ every 100ms
   ticks = ticks + 1
 end`;
 
-const survivor = await startTestServer();
-afterAll(() => survivor.close());
+const remainingServer = await startTestServer();
+afterAll(() => remainingServer.close());
 
 const waitForTick = (app) => app.waitForFrame('variable', ({ key }) => key === 'ticks');
 
-describe.each(['board', 'app'])("after kill -9 of the %s's server", (victimRole) => {
-  let app, board, device, loadBalancer, victim;
+describe.each(['board', 'app'])("after kill -9 of the %s's server", (killedRole) => {
+  let app, board, device, loadBalancer, killedServer;
 
   beforeAll(async () => {
-    victim = await startServerProcess({ databaseUrl: survivor.databaseUrl });
-    const getServerUrl = (role) => (role === victimRole ? victim.url : survivor.url);
-    const user = await survivor.createUser();
+    killedServer = await startServerProcess({ databaseUrl: remainingServer.databaseUrl });
+    const getServerUrl = (role) => (role === killedRole ? killedServer.url : remainingServer.url);
+    const user = await remainingServer.createUser();
     device = await createScriptedDevice(user);
     await device.sendScript(SCRIPT);
     loadBalancer = await startTcpProxy(getServerUrl('board'));
@@ -36,20 +36,20 @@ describe.each(['board', 'app'])("after kill -9 of the %s's server", (victimRole)
     });
     await waitForTick(await connectAppSocket(getServerUrl('app'), user.accessToken));
 
-    await victim.stop('SIGKILL');
+    await killedServer.stop('SIGKILL');
     const killedAt = Date.now();
-    loadBalancer.setTarget(survivor.url);
+    loadBalancer.setTarget(remainingServer.url);
     app = await user.connectApp();
     await app.waitForFrame('variable', ({ ts }) => ts > killedAt + 100);
   });
   afterAll(async () => {
-    await victim.stop();
+    await killedServer.stop();
     board.stop();
     await loadBalancer.close();
   });
 
   test('the history has no gap and no duplicate', async () => {
-    const points = await listStoredPoints(survivor.database, device.id);
+    const points = await listStoredPoints(remainingServer.database, device.id);
     const ticks = points.filter(({ key }) => key === 'ticks').map(({ value }) => value);
     expect(ticks).toEqual([...ticks.keys()]);
   });

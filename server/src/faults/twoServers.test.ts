@@ -1,14 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { writeSimulatedFirmware } from '@tinwire/dev-server';
 import { UNAUTHORIZED_CLOSE_CODE } from '@tinwire/protocol';
 import { startSimulatedBoard } from '@tinwire/simulator';
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { writeSimulatedFirmware } from '../../../dev/server/src/firmware/simulatedFirmware';
 import { createScriptedDevice } from '../scripts/testing/scriptHelpers';
 import { CLOSE_CODES } from '../sockets/frameSocket';
 import { connectAppSocket, connectBoard, startPeerServer, startTestServer } from '../testing';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { postForm } from '../testing/oauthFlow';
 
 const SCRIPT = `
@@ -18,7 +16,7 @@ every 1s
   alert level > 50, "Too high"
 end`;
 
-const firmwareDirectory = await mkdtemp(path.join(tmpdir(), 'tinwire-firmware-'));
+const firmwareDirectory = await createTemporaryDirectory();
 await writeSimulatedFirmware(firmwareDirectory, ['s3-octal']);
 const appServer = await startTestServer({ settings: { firmwareDirectory } });
 const boardServer = await startPeerServer(appServer);
@@ -32,7 +30,6 @@ beforeEach(async () => {
 afterAll(async () => {
   await boardServer.close();
   await appServer.close();
-  await rm(firmwareDirectory, { recursive: true });
 });
 
 describe('with the board on another server, the app', () => {
@@ -86,7 +83,7 @@ describe('with the board on another server, the app', () => {
     expect(await waitForOutput()).toBe('42');
   });
 
-  test('uploads and downloads a file that is larger than a notification', async () => {
+  test('round-trips a file that is larger than a notification', async () => {
     const content = randomBytes(50_000);
     const filePath = `${device.path}/files/content?path=photo.jpg`;
     await user.request('PUT', filePath, content);

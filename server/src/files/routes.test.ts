@@ -117,10 +117,15 @@ describe('uploading', () => {
     expect(await readText('notes.txt')).toBe('new');
   });
 
-  test('keeps the old file when the disk is full', async () => {
-    const upload = uploadFile('notes.txt&overwrite=true', randomBytes(DISK_CAPACITY_BYTES));
+  test('says that the disk is full', async () => {
+    const upload = uploadFile('sound.wav', randomBytes(DISK_CAPACITY_BYTES));
 
     expect(await getErrorCode(upload)).toBe('disk-full');
+  });
+
+  test('keeps the old file when the disk is full', async () => {
+    await uploadFile('notes.txt&overwrite=true', randomBytes(DISK_CAPACITY_BYTES));
+
     expect(await readText('notes.txt')).toBe('Grüße');
   });
 

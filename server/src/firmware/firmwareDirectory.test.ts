@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { FIRMWARE_INDEX_FILENAME } from '@tinwire/protocol';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../testing';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { FirmwareDirectory } from './firmwareDirectory';
 
 const APP_BYTES = randomBytes(4096);
@@ -17,7 +17,7 @@ const APP_IMAGE = {
 };
 const BUILD = { name: 'c3', version: '1.0.0', images: [APP_IMAGE], signature: 'c2lnbmVk' };
 
-const firmwareDirectory = await mkdtemp(join(tmpdir(), 'tinwire-firmware-'));
+const firmwareDirectory = await createTemporaryDirectory();
 const indexPath = join(firmwareDirectory, FIRMWARE_INDEX_FILENAME);
 await writeFile(join(firmwareDirectory, APP_IMAGE.filename), APP_BYTES);
 await writeFile(join(firmwareDirectory, 'notes.txt'), 'not an image');
@@ -25,10 +25,7 @@ const server = await startTestServer({ settings: { firmwareDirectory } });
 const user = await server.createUser();
 
 beforeEach(() => writeFile(indexPath, JSON.stringify([BUILD])));
-afterAll(async () => {
-  await server.close();
-  await rm(firmwareDirectory, { recursive: true });
-});
+afterAll(() => server.close());
 
 test('lists the builds of the index', async () => {
   expect((await user.request('GET', '/firmware')).body).toEqual([BUILD]);
@@ -50,9 +47,12 @@ test('lists no build when FIRMWARE_DIRECTORY is unset', async () => {
 });
 
 test('serves an image byte for byte', async () => {
-  const { headers, body } = await user.request('GET', '/firmware/c3-app.bin');
+  expect((await user.request('GET', '/firmware/c3-app.bin')).body).toEqual(APP_BYTES);
+});
+
+test('serves an image as application/octet-stream', async () => {
+  const { headers } = await user.request('GET', '/firmware/c3-app.bin');
   expect(headers.get('content-type')).toBe('application/octet-stream');
-  expect(body).toEqual(APP_BYTES);
 });
 
 test.each(['notes.txt', 'missing.bin', '.%2Fc3-app.bin'])(

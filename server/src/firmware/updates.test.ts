@@ -1,14 +1,14 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { appendFile, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { releaseSimulatedBuild } from '@tinwire/dev-server';
 import { startSimulatedBoard } from '@tinwire/simulator';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE_MS } from '../runtime/clock';
 import { startTestServer } from '../testing';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 
-const firmwareDirectory = await mkdtemp(join(tmpdir(), 'tinwire-firmware-'));
+const firmwareDirectory = await createTemporaryDirectory();
 const server = await startTestServer({ settings: { firmwareDirectory } });
 
 function releaseFirmware({ signingKey, ...fields } = {}) {
@@ -20,21 +20,19 @@ beforeEach(async () => {
   server.clock.offsetMs = 0;
   await releaseFirmware();
 });
-afterAll(async () => {
-  await server.close();
-  await rm(firmwareDirectory, { recursive: true });
-});
+afterAll(() => server.close());
 
 async function createDevice() {
   const user = await server.createUser();
   const device = await user.createDevice({ chip: 'C3', psramMb: 0, psramMode: null });
-  const get = async (path) => (await user.request('GET', device.path + path)).body;
+  const fetchBody = async (path) => (await user.request('GET', path)).body;
   return {
     ...device,
     user,
-    get,
+    fetchDevice: () => fetchBody(device.path),
     startUpdate: () => user.request('POST', `${device.path}/update`),
-    expectUpdate: (fields) => expect.poll(() => get('/update')).toMatchObject(fields),
+    expectUpdate: (fields) =>
+      expect.poll(() => fetchBody(`${device.path}/update`)).toMatchObject(fields),
   };
 }
 
@@ -43,7 +41,7 @@ async function advanceServerTime(durationMs) {
   await server.clock.runRepeatedTasks(MINUTE_MS);
 }
 
-describe('with a board that the test answers for', () => {
+describe('with a test socket as the board', () => {
   async function connectDevice(hello) {
     const device = await createDevice();
     const board = await device.connect({ firmwareBuild: 'c3', firmwareVersion: '1.9.0', ...hello });
@@ -109,18 +107,24 @@ describe('with a simulated board', () => {
     const connection = { serverUrl: server.url, deviceToken: device.token };
     const board = startSimulatedBoard({ chip: 'C3', firmwareVersion: '1.9.0', ...connection });
     onTestFinished(() => board.stop());
-    await expect.poll(() => device.get('')).toMatchObject({ scriptState: 'running' });
+    await expect.poll(() => device.fetchDevice()).toMatchObject({ scriptState: 'running' });
     return { ...device, board };
   }
 
-  test('tells the app each state up to the new version', async () => {
+  test('tells the app each state of an update', async () => {
     const device = await startDevice();
     const app = await device.user.connectApp();
     await device.startUpdate();
     const lastFrame = await app.waitForFrame('update', ({ update }) => update.state === 'done');
     const states = [...app.frames, lastFrame].flatMap(({ update }) => update?.state ?? []);
     expect([...new Set(states)]).toEqual(['sending', 'restarting', 'done']);
-    expect(await device.get('')).toMatchObject({ firmwareVersion: '1.10.0' });
+  });
+
+  test("stores the new version as the board's", async () => {
+    const device = await startDevice();
+    await device.startUpdate();
+    await device.expectUpdate({ state: 'done' });
+    expect(await device.fetchDevice()).toMatchObject({ firmwareVersion: '1.10.0' });
   });
 
   test('stops reporting success after 10 minutes', async () => {

@@ -1,5 +1,5 @@
+import { startFakeApns } from '@tinwire/dev-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startFakeApns } from '../../../dev/server/src/push/fakeApns';
 import { createApnsSender } from './apnsSender';
 import { PUSH_MESSAGE } from './testing/pushMessage';
 
@@ -12,9 +12,14 @@ async function startSender() {
   return { apns, sendPush: (token = TOKEN) => sender.sendPush(token, PUSH_MESSAGE) };
 }
 
-test('delivers the text and the device id', async () => {
-  const { apns, sendPush } = await startSender();
+test('reports an accepted push as delivered', async () => {
+  const { sendPush } = await startSender();
   expect(await sendPush()).toEqual({ outcome: 'delivered' });
+});
+
+test("sends the message in the service's format", async () => {
+  const { apns, sendPush } = await startSender();
+  await sendPush();
   expect(apns.deliveries[0]).toMatchObject({
     token: TOKEN,
     payload: {

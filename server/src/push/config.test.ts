@@ -1,12 +1,11 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { loadPushSenders } from './config';
 
-const keyDirectory = mkdtempSync(path.join(tmpdir(), 'tinwire-keys-'));
-afterAll(() => rmSync(keyDirectory, { recursive: true }));
+const keyDirectory = await createTemporaryDirectory();
 
 function writeKeyFile(filename, text) {
   writeFileSync(path.join(keyDirectory, filename), text);

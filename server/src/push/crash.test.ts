@@ -1,14 +1,13 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { startFakeFcm } from '@tinwire/dev-server';
 import { afterAll, expect, test } from 'vitest';
-import { startFakeFcm } from '../../../dev/server/src/push/fakeFcm';
 import { createAlertFrame } from '../alerts/testing/alertFrame';
 import { createTestDeployment, waitUntil } from '../testing';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 
 const fcm = await startFakeFcm();
-const keyDirectory = await mkdtemp(path.join(tmpdir(), 'tinwire-fcm-'));
-const keyPath = path.join(keyDirectory, 'service-account.json');
+const keyPath = path.join(await createTemporaryDirectory(), 'service-account.json');
 await writeFile(keyPath, JSON.stringify(fcm.options.serviceAccount));
 const deployment = await createTestDeployment({
   environment: { FCM_URL: fcm.options.url, FCM_SERVICE_ACCOUNT_FILE: keyPath },
@@ -17,7 +16,6 @@ const deployment = await createTestDeployment({
 afterAll(async () => {
   await deployment.close();
   fcm.close();
-  await rm(keyDirectory, { recursive: true });
 });
 
 test('delivers the push of a server that was killed after storing the alert', async () => {

@@ -1,5 +1,5 @@
+import { createFcmError, startFakeFcm } from '@tinwire/dev-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { createFcmError, startFakeFcm } from '../../../dev/server/src/push/fakeFcm';
 import { createFcmSender } from './fcmSender';
 import { PUSH_MESSAGE } from './testing/pushMessage';
 
@@ -10,9 +10,14 @@ async function startSender() {
   return { fcm, sendPush: () => sender.sendPush('token-1', PUSH_MESSAGE) };
 }
 
-test('delivers the text and the device id', async () => {
-  const { fcm, sendPush } = await startSender();
+test('reports an accepted push as delivered', async () => {
+  const { sendPush } = await startSender();
   expect(await sendPush()).toEqual({ outcome: 'delivered' });
+});
+
+test("sends the message in the service's format", async () => {
+  const { fcm, sendPush } = await startSender();
+  await sendPush();
   expect(fcm.deliveries[0]).toMatchObject({
     token: 'token-1',
     notification: { title: 'Garage freezer', body: 'Freezer is warm' },

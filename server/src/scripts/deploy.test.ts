@@ -1,10 +1,11 @@
 import { SCRIPT_VERSION_COUNT } from '@tinwire/protocol';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { startTestServer } from '../testing';
+import { startTestServer, waitUntil } from '../testing';
 import { DELIVERY_RETRY_INTERVAL_MS } from './deployDelivery';
 import { createScriptedDevice, receiveTransfer } from './testing/scriptHelpers';
 
 const START_ERROR = { code: 'script-crashed', parameters: { count: 3 }, line: 7 };
+const DISK_FULL_ERROR = { code: 'disk-full', parameters: {} };
 
 const server = await startTestServer();
 const user = await server.createUser();
@@ -117,6 +118,12 @@ describe('a queued send', () => {
     await device.sendScript('print(2)', 'new.tin');
 
     expect((await receiveTransfer(await device.connect())).path).toBe('new.tin');
+  });
+
+  test('returns to a draft when superseded', async () => {
+    await device.sendScript('print(1)', 'old.tin');
+    await device.sendScript('print(2)', 'new.tin');
+
     expect(await getDeployState('old.tin')).toBe('draft');
   });
 
@@ -160,10 +167,15 @@ describe('the result', () => {
     script = await device.sendScript('print(1)');
   });
 
-  test('makes a started script the active one', async () => {
+  test('shows a started script as running', async () => {
     await completeDeploy(board);
 
     expect(await getDeployState()).toBe('running');
+  });
+
+  test('makes a started script the active one', async () => {
+    await completeDeploy(board);
+
     expect((await user.request('GET', device.path)).body.activeScriptId).toBe(script.id);
   });
 
@@ -204,10 +216,16 @@ describe('the result', () => {
     expect(await listAlertKinds()).toEqual(['script_rolled_back']);
   });
 
-  test('is a failure without an alert when the disk is full', async () => {
-    await board.answerRequest('transfer_start', { error: { code: 'disk-full', parameters: {} } });
+  test('is a failure when the disk is full', async () => {
+    await board.answerRequest('transfer_start', { error: DISK_FULL_ERROR });
 
     await expect.poll(() => getDeployState()).toBe('failed');
+  });
+
+  test('raises no alert when the board refuses the transfer', async () => {
+    await board.answerRequest('transfer_start', { error: DISK_FULL_ERROR });
+    await waitUntil(async () => (await getDeployState()) === 'failed');
+
     expect(await listAlertKinds()).toEqual([]);
   });
 });

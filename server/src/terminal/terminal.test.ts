@@ -1,5 +1,5 @@
 import { ECHO_TIMEOUT_MS, TERMINAL_LINE_COUNT } from '@tinwire/protocol';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../testing';
 import { TRIM_INTERVAL_MS } from './registerTerminal';
 
@@ -16,6 +16,15 @@ afterAll(() => server.close());
 
 async function listLines() {
   return (await user.request('GET', `${device.path}/terminal`)).body;
+}
+
+/** Returns the request that the board received and the response that the app received. */
+async function sendCommand(pathSuffix, requestType, body?) {
+  const [request, response] = await Promise.all([
+    board.answerRequest(requestType),
+    user.request('POST', `${device.path}/terminal${pathSuffix}`, body),
+  ]);
+  return { request, response };
 }
 
 async function printNumbers(count) {
@@ -58,24 +67,31 @@ test('deletes the lines before the last 500', async () => {
   expect(await server.database.execute(statement, [device.id])).toBe(TERMINAL_LINE_COUNT);
 });
 
-test('logs a typed line and passes it to the board', async () => {
-  const response = user.request('POST', `${device.path}/terminal`, { text: ' get_status() ' });
+test('passes a typed line to the board', async () => {
+  const { request } = await sendCommand('', 'evaluate', { text: ' get_status() ' });
 
-  expect((await board.answerRequest('evaluate')).text).toBe('get_status()');
-  await response;
+  expect(request.text).toBe('get_status()');
+});
+
+test('logs a typed line', async () => {
+  await sendCommand('', 'evaluate', { text: ' get_status() ' });
+
   expect(await listLines()).toMatchObject([{ direction: 'in', text: 'get_status()' }]);
 });
 
-test.each([
-  ['restart', 'restart_script'],
-  ['stop', 'stop_script'],
-])('stamps %s with an expiry time', async (action, requestType) => {
-  const response = user.request('POST', `${device.path}/terminal/${action}`);
+describe.each([
+  ['/restart', 'restart_script'],
+  ['/stop', 'stop_script'],
+])('%s', (pathSuffix, requestType) => {
+  test('reaches the board with an expiry time', async () => {
+    const { request } = await sendCommand(pathSuffix, requestType);
 
-  const { expiresAt } = await board.answerRequest(requestType);
+    expect(request.expiresAt).toBeLessThanOrEqual(server.clock.now() + ECHO_TIMEOUT_MS);
+  });
 
-  expect(expiresAt).toBeLessThanOrEqual(server.clock.now() + ECHO_TIMEOUT_MS);
-  expect((await response).status).toBe(204);
+  test('succeeds when the board answers', async () => {
+    expect((await sendCommand(pathSuffix, requestType)).response.status).toBe(204);
+  });
 });
 
 test('does not queue a command for an offline board', async () => {

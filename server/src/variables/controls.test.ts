@@ -27,11 +27,16 @@ async function sendEcho(value) {
   await board.flush();
 }
 
-test('a set reaches the board with its expiry', async () => {
+test('a set reaches the board', async () => {
+  sendSet();
+  const expectedFrame = { type: 'set', ...COMMAND, expiresAt: expect.any(Number) };
+  expect(await board.waitForFrame('set')).toEqual(expectedFrame);
+});
+
+test('a set expires 5 s after its arrival', async () => {
   const sentAt = Date.now();
   sendSet();
-  const { expiresAt, ...frame } = await board.waitForFrame('set');
-  expect(frame).toEqual({ type: 'set', ...COMMAND });
+  const { expiresAt } = await board.waitForFrame('set');
   expect(expiresAt - ECHO_TIMEOUT_MS).toSatisfy((ts) => ts >= sentAt && ts <= Date.now());
 });
 

@@ -1,28 +1,21 @@
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
+import { createTemporaryDirectory } from '../testing/createTemporaryDirectory';
 import { createWebRouter } from './routes';
 
-let webDirectory, server, origin;
+const webDirectory = await createTemporaryDirectory();
+await mkdir(path.join(webDirectory, 'assets'));
+await writeFile(path.join(webDirectory, 'editor.html'), 'CSP_NONCE');
+await writeFile(path.join(webDirectory, 'flash.html'), 'flash page');
+await writeFile(path.join(webDirectory, 'assets', 'editor-1a2b.js'), '');
 
-beforeAll(async () => {
-  webDirectory = await mkdtemp(path.join(tmpdir(), 'tinwire-web-'));
-  await mkdir(path.join(webDirectory, 'assets'));
-  await writeFile(path.join(webDirectory, 'editor.html'), 'CSP_NONCE');
-  await writeFile(path.join(webDirectory, 'flash.html'), 'flash page');
-  await writeFile(path.join(webDirectory, 'assets', 'editor-1a2b.js'), '');
-  server = express().use(createWebRouter(webDirectory)).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  origin = `http://127.0.0.1:${server.address().port}`;
-});
-
-afterAll(async () => {
-  server.close();
-  await rm(webDirectory, { recursive: true });
-});
+const server = express().use(createWebRouter(webDirectory)).listen(0, '127.0.0.1');
+await once(server, 'listening');
+const origin = `http://127.0.0.1:${server.address().port}`;
+afterAll(() => server.close());
 
 async function fetchText(pathname) {
   return (await fetch(origin + pathname)).text();

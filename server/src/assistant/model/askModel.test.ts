@@ -1,9 +1,6 @@
+import { FAULTY_REPLIES, startScriptedModel } from '@tinwire/dev-server';
 import { ASSISTANT_TIMEOUT_MS } from '@tinwire/protocol';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import {
-  FAULTY_REPLIES,
-  startScriptedModel,
-} from '../../../../dev/server/src/assistant/scriptedModel';
 import { startTestServer, waitUntil } from '../../testing';
 import { formatScript } from '../markdown';
 import { loadLanguageModel } from './config';
@@ -55,16 +52,18 @@ test("leaves out a model's reasoning", async () => {
   expect((await askQuestion()).body.text).toBe(VALID_REPLY);
 });
 
-test("tells the model the user's language, the chip and the script", async () => {
+test.each([
+  ["user's language", 'Deutsch'],
+  ['chip', 'ESP32-C6'],
+  ['script', 'print("unsaved")'],
+])('tells the model the %s', async (_description, expectedText) => {
   user = await server.createUser({ locale: 'de' });
   const device = await user.createDevice({ chip: 'C6' });
   model.setReplies(VALID_REPLY);
 
   await askQuestion({ deviceId: device.id, filename: 'a.tin', script: 'print("unsaved")' });
 
-  expect(model.requests[0].messages[0].content).toMatch(
-    /Deutsch[^]*ESP32-C6[^]*print\("unsaved"\)/,
-  );
+  expect(model.requests[0].messages[0].content).toContain(expectedText);
 });
 
 test('sends the conversation about the same board only', async () => {

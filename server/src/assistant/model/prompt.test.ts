@@ -40,7 +40,7 @@ test.each([
   ['script', { script: LONG_SCRIPT }],
   ['history', { history: LONG_HISTORY }],
   ['question, script and history', { text: LONG_TEXT, script: LONG_SCRIPT, history: LONG_HISTORY }],
-])('leaves room for the reply in 8,000 tokens with a long %s', (_, fields) => {
+])('fits 8,000 tokens, the reply included, with a long %s', (_, fields) => {
   const { messages } = buildPrompt(createQuestion(fields));
 
   expect(estimatePromptTokens(messages) + MAX_REPLY_TOKENS).toBeLessThanOrEqual(8000);
@@ -54,7 +54,7 @@ test('drops the oldest exchanges first', () => {
   expect(keptHistory).toEqual(LONG_HISTORY.slice(-keptHistory.length));
 });
 
-test.each(loadExamples())('a repair of $id has room for the script and the reply', ({ source }) => {
+test.each(loadExamples())('a repair of $id holds the whole script', ({ source }) => {
   const question = createQuestion({
     mode: 'fix',
     script: { filename: 'main.tin', content: source },
