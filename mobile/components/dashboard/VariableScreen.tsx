@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useCsvExport } from '../../lib/api/telemetry';
+import { useCsvExport } from '../../lib/api/csvExport';
 import { useCurrentDevice } from '../../lib/devices/currentDevice';
 import { showErrorToast } from '../../lib/errors';
 import type { Period } from '../../lib/history/period';

@@ -2,18 +2,15 @@ import {
   keepPreviousData,
   queryOptions,
   skipToken,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import type { Api } from '@tinwire/client';
-import { lightFormat } from 'date-fns';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { getServerTime } from '../clock';
 import { coarsenHistory, type RangeHistory } from '../history/buckets';
 import { resolvePeriod, type Period, type TimeRange } from '../history/period';
-import { useServices } from '../services/services';
 import type { VariableAddress } from '../stores/readings';
 import { useClient } from './client';
 import { getDeviceKey } from './devices';
@@ -32,7 +29,7 @@ function getTelemetryKey({ deviceId, key }: VariableAddress, ...resource: unknow
   return getDeviceKey(deviceId, 'telemetry', key, ...resource);
 }
 
-function createRequest({ deviceId, key }: VariableAddress, range: TimeRange, signal?: AbortSignal) {
+function createRequest({ deviceId, key }: VariableAddress, range: TimeRange, signal: AbortSignal) {
   return { params: { deviceId }, query: { key, ...range }, signal };
 }
 
@@ -108,20 +105,5 @@ export function useTrack(variable: VariableAddress, period: Period) {
       return api.request('getTrack', createRequest(variable, range, signal));
     },
     refetchInterval: TRACK_REFETCH_INTERVAL_MS,
-  });
-}
-
-/** Downloads the raw points of a range and opens the share sheet with them. */
-export function useCsvExport(variable: VariableAddress) {
-  const { api } = useClient();
-  const { shareFile } = useServices();
-  return useMutation({
-    async mutationFn(period: Period) {
-      const range = resolvePeriod(period, getServerTime());
-      const content = await api.download('exportHistory', createRequest(variable, range));
-      const baseName = variable.key.replace(/[\s./\\:*?"<>|#%]+/g, '_');
-      const filename = `${baseName}-${lightFormat(range.endTs, 'yyyy-MM-dd')}.csv`;
-      await shareFile({ filename, mimeType: 'text/csv', content });
-    },
   });
 }

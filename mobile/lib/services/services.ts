@@ -12,10 +12,16 @@ export interface TrackMapProps {
   interactive?: boolean;
 }
 
+/** The body of the response to a GET request, which may be too large to hold in memory. */
+export interface RemoteContent {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface SharedFile {
   filename: string;
   mimeType: string;
-  content: Uint8Array<ArrayBuffer>;
+  content: Uint8Array<ArrayBuffer> | RemoteContent;
 }
 
 /** What an entry point hands to `registerApp`. */
