@@ -79,13 +79,16 @@ function createResponses(now: number): Record<string, unknown> {
   };
 }
 
-/** A client for an account with one board, whose socket stays silent. */
-export function createSampleClient() {
+/**
+ * A client for an account with one board, whose socket stays silent. `handlers` replaces the
+ * responses of endpoints by their names.
+ */
+export function createSampleClient(handlers: Record<string, () => Promise<unknown>> = {}) {
   const responses = createResponses(Date.now());
   const subscribe = () => () => {};
   return {
     auth: { revokePendingTokens: () => Promise.resolve(true) },
-    api: { request: (endpointName: string) => Promise.resolve(responses[endpointName]) },
+    api: { request: (name: string) => handlers[name]?.() ?? Promise.resolve(responses[name]) },
     socket: { start() {}, stop() {}, subscribe, subscribeToStatus: subscribe },
   };
 }

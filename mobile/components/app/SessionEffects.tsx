@@ -1,4 +1,5 @@
 import { useAccountSync } from '../../lib/auth/useAccountSync';
+import { useDeletedDeviceCleanup } from '../../lib/devices/useDeletedDeviceCleanup';
 import { useUserWorkspace } from '../../lib/editor/useUserWorkspace';
 import { useIncomingAlerts } from '../../lib/push/useIncomingAlerts';
 import { usePushRegistration } from '../../lib/push/usePushRegistration';
@@ -12,6 +13,7 @@ export function SessionEffects() {
   useCacheUpdates();
   useAccountSync();
   useUserWorkspace();
+  useDeletedDeviceCleanup();
   usePushRegistration();
   useIncomingAlerts();
   return <PushPermissionPrompt />;

@@ -5,7 +5,6 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
-import { clearWorkspaceDevice } from '@tinwire/editor';
 import type { Device, EndpointRequest, endpoints } from '@tinwire/protocol';
 import { useClient } from './client';
 
@@ -59,6 +58,7 @@ export function useUpdateDevice(deviceId: string) {
   });
 }
 
+/** `useDeletedDeviceCleanup` removes the rest of what this phone stores of the device. */
 export function useDeleteDevice(deviceId: string) {
   const { api } = useClient();
   const queryClient = useQueryClient();
@@ -69,7 +69,6 @@ export function useDeleteDevice(deviceId: string) {
         devices?.filter((device) => device.id !== deviceId),
       );
       queryClient.removeQueries({ queryKey: getDeviceKey(deviceId) });
-      clearWorkspaceDevice(deviceId);
       // Lists that span all devices, such as the alerts, have changed too.
       void queryClient.invalidateQueries();
     },

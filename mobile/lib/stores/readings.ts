@@ -53,6 +53,13 @@ export function useReading(variable: Variable): Reading | null {
     : { value: lastValue, ts: lastAt };
 }
 
+export function clearDeviceReadings(deviceId: string): void {
+  const prefix = getVariableId({ deviceId, key: '' });
+  const entries = Object.entries(useReadingStore.getState());
+  const otherEntries = entries.filter(([variableId]) => !variableId.startsWith(prefix));
+  useReadingStore.setState(Object.fromEntries(otherEntries), true);
+}
+
 export async function restoreReadings(): Promise<void> {
   useReadingStore.setState(
     JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}') as Readings,
