@@ -1,5 +1,6 @@
 import type { SetupMode, Step } from '@tinwire/flasher';
 import type { Device } from '@tinwire/protocol';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
@@ -40,7 +41,12 @@ function Header({ mode }: { mode: SetupMode }) {
 
 function BoardWatcher({ mode, deviceId, devices }: HandOverProps & { devices: Device[] }) {
   const [initialDevices] = useState(devices);
-  const device = findHandedOverDevice(initialDevices, devices, deviceId);
+  // A board that has been online also reconnects through its old network, as soon as the computer
+  // powers it. The server cannot tell that from a finished set-up, so only the user can end it.
+  const endsManually = initialDevices.some(
+    ({ id, status }) => id === deviceId && status !== 'provisioning',
+  );
+  const device = endsManually ? undefined : findHandedOverDevice(initialDevices, devices);
   // A board that is moved to a charger goes offline for a moment, and still counts as set up.
   const connectedDevice = device && device.status !== 'provisioning' ? device : null;
   useSetupCompletion(mode, connectedDevice);
@@ -48,11 +54,17 @@ function BoardWatcher({ mode, deviceId, devices }: HandOverProps & { devices: De
   if (connectedDevice && mode === 'guide') {
     return <NameStep header={<Header mode={mode} />} device={connectedDevice} />;
   }
-  return <Instructions mode={mode} device={device} />;
+  return <Instructions mode={mode} device={device} endsManually={endsManually} />;
 }
 
-function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
-  const { t } = useTranslation('flash');
+interface InstructionsProps {
+  mode: SetupMode;
+  device?: Device;
+  endsManually: boolean;
+}
+
+function Instructions({ mode, device, endsManually }: InstructionsProps) {
+  const { t } = useTranslation(['flash', 'common']);
   const url = `${useServices().serverUrl}/flash`;
   const email = useUser().data?.email;
   const accountHint = email && t('handOver.account', { email });
@@ -69,7 +81,7 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
       number: 3,
       status: 'pending',
       title: t('handOver.return'),
-      detail: t('handOver.returnDetail'),
+      detail: endsManually ? undefined : t('handOver.returnDetail'),
     },
   ];
 
@@ -87,10 +99,17 @@ function Instructions({ mode, device }: { mode: SetupMode; device?: Device }) {
             onPress={() => void Share.share({ url })}
           />
           <Button
-            variant="plain"
+            variant={endsManually ? 'secondary' : 'plain'}
             label={t('handOver.copy')}
             onPress={() => void copyToClipboard(url, t('handOver.copied'))}
           />
+          {endsManually && (
+            <Button
+              variant="plain"
+              label={t('common:actions.done')}
+              onPress={() => router.dismissTo('/devices')}
+            />
+          )}
         </>
       }
     >

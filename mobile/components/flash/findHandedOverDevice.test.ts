@@ -14,10 +14,6 @@ test('finds an unfinished device only once it is online', () => {
   expect(findHandedOverDevice([UNFINISHED], [finished])).toBe(finished);
 });
 
-test('ignores another board that reconnects', () => {
+test('ignores a working board that reconnects', () => {
   expect(findHandedOverDevice([WORKING], [RECONNECTED])).toBeUndefined();
-});
-
-test('finds the chosen board when it reconnects', () => {
-  expect(findHandedOverDevice([WORKING], [RECONNECTED], WORKING.id)).toBe(RECONNECTED);
 });
