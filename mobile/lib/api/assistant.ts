@@ -57,9 +57,11 @@ export function useAskAssistant() {
       });
     },
     onSuccess({ question, ...answer }) {
-      queryClient.setQueryData<ChatMessage[]>(CHAT_MESSAGES_KEY, (messages = []) =>
-        messages.some(({ id }) => id === answer.id) ? messages : [...messages, question, answer],
-      );
+      queryClient.setQueryData<ChatMessage[]>(CHAT_MESSAGES_KEY, (messages) => {
+        // After a sign-out the cache is empty, and the next user must not see this exchange.
+        if (!messages || messages.some(({ id }) => id === answer.id)) return messages;
+        return [...messages, question, answer];
+      });
       void queryClient.invalidateQueries({ queryKey: CHAT_MESSAGES_KEY });
     },
   });

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { EndpointRequest, endpoints } from '@tinwire/protocol';
+import type { EndpointRequest, endpoints, User } from '@tinwire/protocol';
 import { useClient } from './client';
 import { TRANSIENT_QUERY_OPTIONS } from './queryClient';
 
@@ -20,7 +20,11 @@ export function useUpdateUser() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: UserChanges) => api.request('updateUser', { body }),
-    onSuccess: (user) => queryClient.setQueryData(USER_KEY, user),
+    // The response can arrive after a sign-out.
+    onSuccess: (user) =>
+      queryClient.setQueryData<User>(USER_KEY, (cached) =>
+        cached?.id === user.id ? user : cached,
+      ),
   });
 }
 
