@@ -3,12 +3,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { startSimulation } from './scriptSimulation';
 
-const DIRECTORY = new URL('../../../examples/', import.meta.url);
-const INDEX = JSON.parse(readFileSync(new URL('index.json', DIRECTORY), 'utf8'));
+const EXAMPLES_DIRECTORY = new URL('../../../examples/', import.meta.url);
+const INDEX = JSON.parse(readFileSync(new URL('index.json', EXAMPLES_DIRECTORY), 'utf8'));
 const MINUTE_MS = 60_000;
 const FORECAST = { current: { temperature_2m: -1.5, wind_speed_10m: 12.3 } };
 
-const readExample = (id) => readFileSync(new URL(`${id}.tin`, DIRECTORY), 'utf8');
+const readExample = (id) => readFileSync(new URL(`${id}.tin`, EXAMPLES_DIRECTORY), 'utf8');
 
 function startExample(id, durationMs = 0) {
   const http = { sendRequest: async () => ({ status: 200, body: JSON.stringify(FORECAST) }) };
@@ -16,7 +16,7 @@ function startExample(id, durationMs = 0) {
 }
 
 test('the index lists every example', () => {
-  const filenames = readdirSync(DIRECTORY).filter((name) => name.endsWith('.tin'));
+  const filenames = readdirSync(EXAMPLES_DIRECTORY).filter((name) => name.endsWith('.tin'));
   expect(INDEX.map(({ id }) => `${id}.tin`).sort()).toEqual(filenames.sort());
 });
 
@@ -25,17 +25,25 @@ describe.each(INDEX)('$id', ({ id, chip }) => {
     expect(checkScript(readExample(id), chip)).toEqual([]);
   });
 
-  test('runs without a failure, also with each control at each of its ends', async () => {
+  test('publishes a value within a minute', async () => {
+    const simulation = await startExample(id, MINUTE_MS);
+    expect(simulation.getEvents('publish')).not.toEqual([]);
+  });
+
+  test('runs without a failure at the boundary values of each control', async () => {
     const simulation = await startExample(id, MINUTE_MS);
     for (const { declaration } of simulation.getEvents('declare')) {
       const { key, type, min, max, writable } = declaration;
-      const ends = { number: [min, max], bool: [false, true], string: ['', 'Ü'.repeat(256)] };
-      for (const value of writable ? ends[type] : []) {
+      const boundaryValues = {
+        number: [min, max],
+        bool: [false, true],
+        string: ['', 'Ü'.repeat(256)],
+      };
+      for (const value of writable ? boundaryValues[type] : []) {
         simulation.script.setControl(key, value);
         await simulation.advanceBy(10_000);
       }
     }
-    expect(simulation.getEvents('publish')).not.toEqual([]);
     expect([...simulation.getEvents('error'), ...simulation.getEvents('warning')]).toEqual([]);
   });
 });
@@ -44,7 +52,7 @@ describe.each([
   { id: 'greenhouse', key: 'watering', value: true, pins: [6], limitMs: 5 * MINUTE_MS },
   { id: 'robot', key: 'speed', value: -100, pins: [5, 7], limitMs: 30_000 },
   { id: 'robot', key: 'steering', value: 50, pins: [4, 7], limitMs: 30_000 },
-])('what $key drives in $id', ({ id, key, value, pins, limitMs }) => {
+])('the output that $key drives in $id', ({ id, key, value, pins, limitMs }) => {
   const countHighPins = ({ io }) => pins.filter((pin) => io.getPinLevel(pin) === 1).length;
 
   async function startOutputs() {
@@ -55,7 +63,7 @@ describe.each([
     return simulation;
   }
 
-  test('stops when it is forgotten', async () => {
+  test('stops after its max_on_duration', async () => {
     const simulation = await startOutputs();
     await simulation.advanceBy(limitMs);
     expect(countHighPins(simulation)).toBe(0);
@@ -80,14 +88,14 @@ describe('the thermostat', () => {
     return simulation;
   }
 
-  test('turns the heater off when its sensor dies', async () => {
+  test('turns the heater off when its sensor is disconnected', async () => {
     const simulation = await startHeating();
     simulation.io.setConnected('air', false);
     await simulation.advanceBy(11_000);
     expect(simulation.io.getPinLevel(HEATER_PIN)).toBe(0);
   });
 
-  test('rests the heater for 15 minutes after 2 hours', async () => {
+  test('holds the heater off for 15 minutes after 2 hours', async () => {
     const simulation = await startHeating();
     await simulation.advanceBy(140 * MINUTE_MS);
     const minutes = simulation
@@ -117,14 +125,29 @@ test('the freezer alerts when its door stays open', async () => {
   expect(simulation.getEvents('alert')).toMatchObject([{ key: 'door_open' }]);
 });
 
-test('the doorbell alerts and takes a photo for each visitor', async () => {
-  const simulation = await startExample('doorbell');
-  for (const level of [0, 1, 0, 1]) {
-    simulation.io.setInputLevel(1, level);
-    await simulation.advanceBy(level === 0 ? 200 : 2 * MINUTE_MS);
+describe('the doorbell', () => {
+  const BUTTON_PIN = 1;
+
+  async function pressButton(pressCount) {
+    const simulation = await startExample('doorbell');
+    for (let index = 0; index < pressCount; index++) {
+      simulation.io.setInputLevel(BUTTON_PIN, 0);
+      await simulation.advanceBy(200);
+      simulation.io.setInputLevel(BUTTON_PIN, 1);
+      await simulation.advanceBy(2 * MINUTE_MS);
+    }
+    return simulation;
   }
-  expect(simulation.getEvents('alert')).toHaveLength(2);
-  expect(simulation.files.listPaths()).toEqual(['visitor.jpg']);
+
+  test('alerts for each visitor', async () => {
+    const simulation = await pressButton(2);
+    expect(simulation.getEvents('alert')).toHaveLength(2);
+  });
+
+  test('keeps one photo', async () => {
+    const simulation = await pressButton(2);
+    expect(simulation.files.listPaths()).toEqual(['visitor.jpg']);
+  });
 });
 
 test('the weather display has no runtime error without a network', async () => {

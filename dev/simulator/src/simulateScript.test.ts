@@ -53,7 +53,7 @@ test('each event has the fields that script:run documents', async () => {
   ]);
 });
 
-test('two runs with the same seed give the same events', async () => {
+test('two runs give the same events', async () => {
   const run = () => simulateScript(`${GREENHOUSE}\nprint(random())`, { durationMs: 60_000 });
   expect(await run()).toEqual(await run());
 });
@@ -101,7 +101,7 @@ test.each([
   expect(simulation.io.getPinLevel(FAN_PIN)).toBe(level);
 });
 
-test('the greenhouse resets a forgotten watering switch after 5 minutes', async () => {
+test('the greenhouse resets its watering switch when the pump times out', async () => {
   const simulation = await startSimulation(GREENHOUSE);
   simulation.script.setControl('watering', true);
   await simulation.advanceBy(302_000);

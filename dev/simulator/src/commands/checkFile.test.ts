@@ -63,7 +63,7 @@ test('a file over 256 KB is one error', async () => {
 test.each([
   ['Windows-1252', Buffer.from('print("°C")', 'latin1'), 'must be saved as UTF-8'],
   ['binary', Buffer.from([0xe9, 0x06, 0x02, 0x00]), 'is a binary file'],
-])('refuses a %s file and says why', async (_kind, bytes, expectedMessage) => {
+])('refuses a %s file with the reason', async (_kind, bytes, expectedMessage) => {
   await expect(checkFile([writeScript(bytes)])).rejects.toThrow(expectedMessage);
 });
 

@@ -44,7 +44,7 @@ test('reports the errors of the checker instead of running the script', () => {
   });
 });
 
-test('refuses a file whose text it would garble', () => {
+test('refuses a file that is not UTF-8', () => {
   expect(runCommand(Buffer.from('print("°C")', 'latin1'))).toMatchObject({
     status: 2,
     stderr: expect.stringContaining('main.tin must be saved as UTF-8'),

@@ -123,3 +123,9 @@ test('limits the values of a script to half of the free memory', async () => {
   const { error } = bench.server.getFrames('deploy').at(-1).failure;
   expect(error).toMatchObject({ code: 'out-of-memory', parameters: { maxKb: 48 } });
 });
+
+test('answers a request that it does not know with an error', async () => {
+  const bench = await startTestBench();
+  const response = await bench.sendRequest({ type: 'future_request' });
+  expect(response.error.code).toBe('unsupported-request');
+});

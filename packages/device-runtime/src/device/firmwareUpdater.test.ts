@@ -6,7 +6,7 @@ import {
   forEachPowerCut,
   startTestBench,
 } from '@tinwire/simulator/testing';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const REBOOT_DURATION_MS = 1_000;
 
@@ -68,7 +68,7 @@ test('keeps the script, the files and the control values through an update', asy
   await expectUserDataIntact(bench);
 });
 
-test.each([
+describe.each([
   [
     'a corrupt image',
     'transfer-failed',
@@ -96,11 +96,18 @@ test.each([
     changeRequest(createUpdate(), 0, () => ({ sizeBytes: 4_000_000 })),
   ],
   ['signed bytes that cannot boot', 'firmware-invalid', createUpdate({ image: Buffer.alloc(100) })],
-])('refuses %s with %s and keeps its firmware', async (_description, code, requests) => {
-  const bench = await startBoardInUse();
-  expect(await sendUpdate(bench, requests)).toMatchObject({ code });
-  await bench.cyclePower();
-  expect(getReportedVersions(bench)).toEqual(['1.0.0', '1.0.0']);
+])('%s', (_description, code, requests) => {
+  test(`is refused with ${code}`, async () => {
+    const bench = await startBoardInUse();
+    expect(await sendUpdate(bench, requests)).toMatchObject({ code });
+  });
+
+  test('is not booted after a power cut', async () => {
+    const bench = await startBoardInUse();
+    await sendUpdate(bench, requests);
+    await bench.cyclePower();
+    expect(getReportedVersions(bench)).toEqual(['1.0.0', '1.0.0']);
+  });
 });
 
 test('rolls back firmware that crashes at boot', async () => {
@@ -116,14 +123,14 @@ test('rolls back firmware that has not reconnected after 5 minutes', async () =>
   expect(getReportedVersions(bench)).toEqual(['1.0.0', '1.0.0']);
 });
 
-test('comes back with its data after a power cut at any step of an update', () =>
+test('keeps its data after a power cut at any step of an update', () =>
   forEachPowerCut({
     prepare: startBoardInUse,
     act: (bench) => sendUpdate(bench, createUpdate()),
     verify: expectUserDataIntact,
   }));
 
-test('takes the update again after a power cut at any step', () =>
+test('accepts the update again after a power cut at any step', () =>
   forEachPowerCut({
     prepare: startBoardInUse,
     act: (bench) => sendUpdate(bench, createUpdate()),

@@ -109,6 +109,7 @@ const checkedScript = fc
   .filter((source) => checkScript(source, 'S3').every(({ severity }) => severity !== 'error'));
 
 test('a script that passes the checker cannot crash the VM', async () => {
+  // With an error in the preamble, the filter of `checkedScript` would loop forever.
   expect(checkScript(PREAMBLE, 'S3')).toEqual([]);
   const property = fc.asyncProperty(checkedScript, async (source) => {
     const simulation = await startSimulation(source, { durationMs: 30 });

@@ -23,10 +23,12 @@ test('nesting past the limit is refused', () => {
   });
 });
 
-test('comments, case and argument order do not change the config fingerprint', () => {
-  expect(getFingerprint('Fan = Relay(inverted: true, pin: 4) # note')).toBe(
-    getFingerprint('fan = relay(pin: 4, inverted: true)'),
-  );
+test.each([
+  ['a comment', 'fan = relay(pin: 4, inverted: true) # note'],
+  ['letter case', 'Fan = Relay(pin: 4, inverted: true)'],
+  ['argument order', 'fan = relay(inverted: true, pin: 4)'],
+])('%s does not change the config fingerprint', (_difference, declaration) => {
+  expect(getFingerprint(declaration)).toBe(getFingerprint('fan = relay(pin: 4, inverted: true)'));
 });
 
 test('another pin changes the config fingerprint', () => {

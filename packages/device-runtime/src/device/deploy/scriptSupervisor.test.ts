@@ -109,11 +109,16 @@ test('rolls back when slow top-level code fails late', async () => {
   expect(isPumpOn(bench)).toBe(true);
 });
 
-test('stops instead of rolling back when the wiring differs', async () => {
+test('does not roll back when the wiring differs', async () => {
+  const bench = await startPump();
+  await bench.deployScript(REWIRED_FAILING_SCRIPT);
+  expect(isPumpOn(bench)).toBe(false);
+});
+
+test('reports a failed script with other wiring as stopped', async () => {
   const bench = await startPump();
   const { failure } = await bench.deployScript(REWIRED_FAILING_SCRIPT);
   expect(failure.recovery).toBe('stopped');
-  expect(isPumpOn(bench)).toBe(false);
 });
 
 test('stops when its first script fails', async () => {

@@ -79,7 +79,7 @@ test('deletes a file', async () => {
   expect(await listFiles(bench)).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['reading a missing file', 'not-found', [{ type: 'file_read', path: 'a.txt', offset: 0 }]],
   [
     'reading a file of the runtime',
@@ -100,12 +100,24 @@ test.each([
     'disk-full',
     createUpload('notes.txt', 'x'.repeat(50_000)),
   ],
-])('refuses %s with %s and changes no file', async (_description, code, requests) => {
-  const bench = await startWithNotes({ diskCapacityBytes: 65_536 });
-  await bench.deployScript('print(1)');
-  const filesBefore = await listFiles(bench);
-  expect(await bench.sendRequests(requests)).toMatchObject({ code });
-  expect(await listFiles(bench)).toEqual(filesBefore);
+])('%s', (_description, code, requests) => {
+  async function startWithScript() {
+    const bench = await startWithNotes({ diskCapacityBytes: 65_536 });
+    await bench.deployScript('print(1)');
+    return bench;
+  }
+
+  test(`is refused with ${code}`, async () => {
+    const bench = await startWithScript();
+    expect(await bench.sendRequests(requests)).toMatchObject({ code });
+  });
+
+  test('changes no file', async () => {
+    const bench = await startWithScript();
+    const filesBefore = await listFiles(bench);
+    await bench.sendRequests(requests);
+    expect(await listFiles(bench)).toEqual(filesBefore);
+  });
 });
 
 test('refuses a file beyond the limit on their number', async () => {

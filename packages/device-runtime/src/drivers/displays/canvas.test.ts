@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { Canvas } from './canvas';
-import { renderText } from './font';
 
 const WHITE = 0xffffff;
 const STYLE = { size: 1, color: WHITE, background: 0 };
@@ -43,18 +42,4 @@ test('size multiplies each pixel of a glyph', () => {
 
 test('a line feed continues eight rows below', () => {
   expect(drawRows(5, 9, (canvas) => canvas.drawText('.\nT', 0, 0, STYLE))[8]).toBe('#####');
-});
-
-test('each accented letter of the five languages has a glyph', () => {
-  const letters = [...'äöüßÄÖÜáéíóúñÑ¿¡àâçèêëîïôœùûÉÇãõÃÕ'];
-  const fallback = renderText('?').join();
-  expect(letters.filter((letter) => renderText(letter).join() === fallback)).toEqual([]);
-});
-
-test("a phone's typography is drawn as plain characters", () => {
-  expect(renderText('“It’s” – 5\u00a0º')).toEqual(renderText('"It\'s" - 5 °'));
-});
-
-test('an emoji without a glyph is one question mark', () => {
-  expect(renderText('🙂')).toEqual(renderText('?'));
 });

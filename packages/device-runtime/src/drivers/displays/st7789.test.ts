@@ -67,9 +67,14 @@ test.each([
   expect([access[0], columns[1], rows[1]]).toEqual(expected);
 });
 
-test('Stop turns the display and its backlight off', async () => {
-  const { bench, commands } = await drawOnPanel('fill_color()', ', backlight: 7');
+test('Stop turns the display off', async () => {
+  const { bench, commands } = await drawOnPanel('fill_color()');
   bench.script.stop();
   expect(commands.at(-1).code).toBe(DISPOFF);
+});
+
+test('Stop turns the backlight off', async () => {
+  const { bench } = await drawOnPanel('fill_color()', ', backlight: 7');
+  bench.script.stop();
   expect(bench.getEvents('pin').map(({ level }) => level)).toEqual([0, 1, 0]);
 });

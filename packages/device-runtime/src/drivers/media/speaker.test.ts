@@ -123,14 +123,22 @@ describe('a WAV file', () => {
 });
 
 describe('an ES8311 codec', () => {
-  test.each([
-    ['MCLK', ', mclk: 4', { 0x01: 0x3f, 0x02: 0x00 }],
-    ['the bit clock times 8', '', { 0x01: 0xbf, 0x02: 0x18 }],
-  ])('is powered on for 16-bit I2S and runs from %s', async (_source, options, clockRegisters) => {
+  async function getWrittenRegisters(options = '') {
     const { bench } = wireSpeaker(`, bus: bus${options}`);
     const writes = bench.attachI2cPart('sound', 0x18);
     await bench.runLine('sound.play_tone(440)');
-    expect(Object.fromEntries(writes)).toMatchObject({ 0x00: 0x80, 0x09: 0x0c, ...clockRegisters });
+    return Object.fromEntries(writes);
+  }
+
+  test('is powered on for 16-bit I2S', async () => {
+    expect(await getWrittenRegisters()).toMatchObject({ 0x00: 0x80, 0x09: 0x0c });
+  });
+
+  test.each([
+    ['MCLK', ', mclk: 4', { 0x01: 0x3f, 0x02: 0x00 }],
+    ['the bit clock times 8', '', { 0x01: 0xbf, 0x02: 0x18 }],
+  ])('runs from %s', async (_source, options, clockRegisters) => {
+    expect(await getWrittenRegisters(options)).toMatchObject(clockRegisters);
   });
 
   test('that is missing is an error', async () => {

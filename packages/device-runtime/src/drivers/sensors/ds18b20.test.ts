@@ -58,7 +58,7 @@ describe('with two probes on one pin', () => {
     );
   });
 
-  test('a dead probe raises an alert although the other one answers', async () => {
+  test('a missing probe raises an alert although the other one answers', async () => {
     const source = `config\n${PROBE}\nend
       every 5s
         probe.read_temperature(probe.scan_probes()[0])

@@ -34,7 +34,7 @@ test('the script is failing from the third failed run until one succeeds', async
 test.each([
   ['that is only published', 'publish_value("temp", probe.read_temperature())'],
   ['that also fails its handler', 'if probe.read_temperature() > 5\nend'],
-])('a dead sensor %s raises one alert', async (_use, body) => {
+])('a disconnected sensor %s raises one alert', async (_use, body) => {
   const source = `config\nprobe = ds18b20(pin: 4)\nend\nevery 5s\n${body}\nend`;
   const simulation = await startSimulation(source, { durationMs: 3_000 });
   simulation.io.setConnected('probe', false);

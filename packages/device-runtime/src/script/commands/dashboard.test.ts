@@ -1,12 +1,15 @@
 import { getFirstError, startSimulation } from '@tinwire/simulator';
 import { expect, test } from 'vitest';
 
+const PUBLISH_WITH_OPTIONS =
+  'publish_value("temp", 21, unit: "°C", min: 0, max: 40, stale_after: 5min)';
+
 test.each([
   ['number', '21.456', 21.456],
   ['bool', 'true', true],
   ['string', '"open"', 'open'],
   ['position', 'create_position(52.5, 13.4)', { lat: 52.5, lon: 13.4 }],
-])('publish_value declares and publishes a %s', async (type, expression, value) => {
+])('publish_value declares a %s before its first value', async (type, expression, value) => {
   const { events } = await startSimulation(`publish_value("key", ${expression})`);
   expect(events).toMatchObject([
     { type: 'declare', declaration: { key: 'key', type, writable: false } },
@@ -14,13 +17,16 @@ test.each([
   ]);
 });
 
-test('options are declared once and hold for later calls', async () => {
-  const simulation = await startSimulation(`
-    publish_value("temp", 21, unit: "°C", min: 0, max: 40, stale_after: 5min)
-    publish_value("temp", 22)`);
+test('the options of publish_value are declared', async () => {
+  const simulation = await startSimulation(PUBLISH_WITH_OPTIONS);
   expect(simulation.getEvents('declare')).toMatchObject([
     { declaration: { unit: '°C', min: 0, max: 40, staleAfterMs: 300_000 } },
   ]);
+});
+
+test('a later call without options keeps the declaration', async () => {
+  const simulation = await startSimulation(`${PUBLISH_WITH_OPTIONS}\npublish_value("temp", 22)`);
+  expect(simulation.getEvents('declare')).toHaveLength(1);
 });
 
 test('publishing null stores nothing', async () => {

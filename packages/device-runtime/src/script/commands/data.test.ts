@@ -26,10 +26,12 @@ test('append_item adds to the end', async () => {
   expect(await getOutput('let list = [1]\nappend_item(list, 2)\nprint(list)')).toEqual(['[1, 2]']);
 });
 
-test('remove_item takes an item out and gives it', async () => {
-  expect(await getOutput('let list = [1, 2]\nprint(remove_item(list, 0), list)')).toEqual([
-    '1 [2]',
-  ]);
+test('remove_item gives the removed item', async () => {
+  expect(await evaluateExpression('remove_item([1, 2], 0)')).toBe('1');
+});
+
+test('remove_item shortens the list', async () => {
+  expect(await getOutput('let list = [1, 2]\nremove_item(list, 0)\nprint(list)')).toEqual(['[2]']);
 });
 
 test('remove_item on an empty list is an error', async () => {

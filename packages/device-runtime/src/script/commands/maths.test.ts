@@ -37,7 +37,7 @@ test.each([
   expect(await evaluateExpression(expression)).toBe('null');
 });
 
-test('random covers its range and excludes the upper end', async () => {
+test('random covers exactly its half-open range', async () => {
   const output = await getOutput('for i in 1 to 200\nprint(floor(random(1, 4)))\nend');
   expect(new Set(output)).toEqual(new Set(['1', '2', '3']));
 });

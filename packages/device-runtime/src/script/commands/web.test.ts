@@ -66,13 +66,13 @@ test.each([
   ['deeply nested JSON', '"ORIGIN/deep"', 'response-not-json'],
   ['an address without a scheme', '"weather"', 'request-invalid'],
   ['a line break in a header', '"ORIGIN/echo", headers: {a: "1\\nb: 2"}', 'request-invalid'],
-])('%s gives null and says why', async (_cause, values, code) => {
+])('%s gives null with a warning', async (_cause, values, code) => {
   const source = `print(fetch_json(${values.replace('ORIGIN', origin)}))`;
   const { events } = await startSimulation(source, options);
   expect(events).toMatchObject([{ type: 'warning', code, line: 1 }, { text: 'null' }]);
 });
 
-test('a server that never answers gives null and says why', async () => {
+test('a server that never answers gives null with a warning', async () => {
   const http = {
     sendRequest: (request) => nodeHttpClient.sendRequest({ ...request, timeoutMs: 20 }),
   };
@@ -86,7 +86,7 @@ test('a server that never answers gives null and says why', async () => {
   ]);
 });
 
-test('a request without a network gives null and the script goes on', async () => {
+test('a request without a network gives null with a warning', async () => {
   const { events } = await startSimulation(`print(fetch_text("${origin}/text"))`, {
     durationMs: 10,
   });

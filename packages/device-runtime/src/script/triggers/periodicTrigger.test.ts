@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 const PRINT_EACH_SECOND = 'every 1s\nprint(get_uptime())\nend';
 
-test('every runs at once and on each period', async () => {
+test('every runs on each period from uptime 0', async () => {
   expect(await getOutput(PRINT_EACH_SECOND, { durationMs: 2_000 })).toEqual(['0', '1000', '2000']);
 });
 
