@@ -1,6 +1,7 @@
 import type { DeviceFrame, ServerFrame, UtcOffset } from '@tinwire/protocol';
 import { PROTOCOL_VERSION } from '@tinwire/protocol/limits';
 import type { Hardware } from '../hardware/hardware';
+import { startInterval } from '../hardware/startInterval';
 import { ImprovService } from '../improv/improvService';
 import { Connection, type ConnectionListener } from './connection/connection';
 import type { Session } from './connection/session';
@@ -10,7 +11,6 @@ import { answerRequest, isExpired } from './requests';
 import { NetworkSettings } from './storage/networkSettings';
 import { StoredRecord } from './storage/storedRecord';
 import { createSubsystems, type Subsystems } from './subsystems';
-import { startInterval } from './timers';
 
 const WATCHDOG_FEED_INTERVAL_MS = 5_000;
 
@@ -28,7 +28,7 @@ class Device implements ConnectionListener {
     private readonly hardware: Hardware,
     private readonly subsystems: Subsystems,
   ) {
-    this.connection = new Connection(hardware, this.subsystems.wallClock, this);
+    this.connection = new Connection(hardware, subsystems.wallClock, this);
     this.settings = new NetworkSettings(hardware.keyValueStore);
     this.utcOffsets = new StoredRecord(hardware.keyValueStore, 'utcOffsets');
   }
@@ -40,9 +40,10 @@ class Device implements ConnectionListener {
     startInterval(hardware.clock, () => hardware.feedWatchdog(), WATCHDOG_FEED_INTERVAL_MS);
     wallClock.setUtcOffsets(this.utcOffsets.get() ?? []);
     if (hardware.resetReason === 'crash') terminal.writeError(createMessage('board-crashed'));
-    store.recover();
+    store.recoverFiles();
+    // The supervisor reads `compilingDeployId`, which the installer then clears.
     supervisor.start();
-    installer.recover();
+    installer.recoverCompilation();
     fileManager.removeUnfinishedUpload();
     updater.start();
     new ImprovService({

@@ -3,9 +3,9 @@ import type { System, Timer } from '../hardware/system';
 import type { TransferSink, TransferStart } from './files/transfers';
 import { RequestError } from './messages';
 
-/** New firmware that has not reached the server by then is given up. */
+/** New firmware that has not reached the server by then is rolled back. */
 const CONFIRMATION_TIMEOUT_MS = 5 * 60_000;
-/** Lets the response to `transfer_finish` leave the board. */
+/** Allows the response to `transfer_finish` to be sent. */
 const REBOOT_DELAY_MS = 500;
 
 type FirmwareTarget = Extract<TransferTarget, { kind: 'firmware' }>;
@@ -55,8 +55,9 @@ export class FirmwareUpdater {
         expectedBuild: identity.firmwareBuild,
       });
     }
-    if (!this.hasValidSignature(target, sha256))
+    if (!this.hasValidSignature(target, sha256)) {
       throw new RequestError('firmware-signature-invalid');
+    }
     if (sizeBytes > updateSlots.getSlotSizeBytes()) throw new RequestError('firmware-too-large');
     updateSlots.beginWrite();
     return {

@@ -20,7 +20,7 @@ export function answerRequest(subsystems: Subsystems, request: DeviceRequest): R
   try {
     return runRequest(subsystems, request) ?? {};
   } catch (error) {
-    return { error: describeError(error) };
+    return { error: describeRequestError(error) };
   }
 }
 
@@ -61,7 +61,7 @@ async function evaluateLine({ process, terminal }: Subsystems, text: string): Pr
   else if (result.text !== null) terminal.writeText(result.text);
 }
 
-function describeError(error: unknown): CodedMessage {
+function describeRequestError(error: unknown): CodedMessage {
   if (error instanceof RequestError) return createMessage(error.code, error.parameters);
   if (error instanceof FileError) {
     const code = error.code === 'file-not-found' ? 'not-found' : error.code;

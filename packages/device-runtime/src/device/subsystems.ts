@@ -1,3 +1,4 @@
+import { DeferredCall } from '../hardware/deferredCall';
 import type { Hardware } from '../hardware/hardware';
 import { ScriptInstaller } from './deploy/scriptInstaller';
 import { ScriptProcess, type ScriptServices, type ScriptStartHook } from './deploy/scriptProcess';
@@ -10,12 +11,11 @@ import { FirmwareUpdater } from './firmwareUpdater';
 import { createReporters } from './reporting/reporters';
 import { createScriptValues } from './storage/scriptValues';
 import { WearLimitedStore } from './storage/wearLimitedStore';
-import { DeferredCall } from './timers';
 import { WallClock } from './wallClock';
 
 /** A script that reboots at its start must leave time to connect and receive Stop or a deploy. */
 const MIN_UPTIME_FOR_REPEATED_REBOOT_MS = 30_000;
-/** Lets the script's last output leave the board. */
+/** Allows the script's last output to be sent. */
 const SCRIPT_REBOOT_DELAY_MS = 500;
 
 export type Subsystems = ReturnType<typeof createSubsystems>;
@@ -65,10 +65,14 @@ export function createSubsystems(hardware: Hardware, beforeScriptStart?: ScriptS
   const updater = new FirmwareUpdater(hardware, reboot);
   const transfers = new Transfers(hardware, (start) => {
     const { target, sizeBytes } = start;
-    if (target.kind === 'firmware') return updater.openSink(target, start);
-    if (target.kind === 'script')
-      return installer.openSink(target.path, target.deployId, sizeBytes);
-    return fileManager.openUploadSink(target.path, sizeBytes, target.overwrite);
+    switch (target.kind) {
+      case 'firmware':
+        return updater.openSink(target, start);
+      case 'script':
+        return installer.openSink(target.path, target.deployId, sizeBytes);
+      case 'file':
+        return fileManager.openUploadSink(target.path, sizeBytes, target.overwrite);
+    }
   });
 
   return {

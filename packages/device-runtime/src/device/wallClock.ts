@@ -1,7 +1,6 @@
 import type { UtcOffset } from '@tinwire/protocol';
 import type { Clock } from '../hardware/system';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../script/localTime';
 
 /** The time of day. A board has no battery clock, so it learns the time from the server. */
 export class WallClock {
@@ -28,8 +27,9 @@ export class WallClock {
   }
 
   convertToTimestamp(elapsedMs: number): number {
-    if (this.bootTs === null)
+    if (this.bootTs === null) {
       throw new Error(`Cannot convert elapsedMs ${elapsedMs} before setTime`);
+    }
     return this.bootTs + elapsedMs;
   }
 

@@ -167,7 +167,7 @@ export interface System {
   openSocket(options: SocketOptions): Socket;
   /** Returns a number in [0, 1). */
   getRandom(): number;
-  /** How much a script could still allocate. It may collect the garbage, which takes time. */
+  /** How much a script could still allocate. It may run a garbage collection, which takes time. */
   getFreeMemoryBytes(): number;
   /** The board resets with reason 'crash' when this is not called for 30 seconds. */
   feedWatchdog(): void;

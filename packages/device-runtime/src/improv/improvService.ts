@@ -21,8 +21,8 @@ const MAX_PASSWORD_BYTES = 64;
 const SERVER_URL_PATTERN = /^https?:\/\/[\w.-]+(:\d+)?(\/[!-~]*)?$/;
 const DEVICE_TOKEN_PATTERN = /^[!-~]+$/;
 const SERVER_TIMEOUT_MS = 20_000;
-const MAX_SERVER_ATTEMPTS = 3;
-/** After this silence, the bytes of an unfinished packet are discarded. */
+const MAX_SERVER_ATTEMPT_COUNT = 3;
+/** After this long without input, the bytes of an unfinished packet are discarded. */
 const PACKET_TIMEOUT_MS = 500;
 
 const JOIN_ERRORS: Record<Exclude<WifiJoinResult, 'connected'>, number> = {
@@ -91,8 +91,9 @@ export class ImprovService {
     const { connection, settings } = this.options;
     const server = settings.getServer();
     if (this.isProvisioning) return this.sendPacket(PacketType.state, [ImprovState.provisioning]);
-    if (!server || !connection.isOnline)
+    if (!server || !connection.isOnline) {
       return this.sendPacket(PacketType.state, [ImprovState.ready]);
+    }
     this.sendPacket(PacketType.state, [ImprovState.provisioned]);
     this.sendResult(command, [server.serverUrl]);
   }
@@ -106,9 +107,8 @@ export class ImprovService {
   private async sendNetworks(): Promise<void> {
     const networks = await this.system.wifi.scanNetworks();
     const listedSsids = new Set<string>();
-    for (const { ssid, rssi, isSecured } of networks.sort(
-      (left, right) => right.rssi - left.rssi,
-    )) {
+    networks.sort((left, right) => right.rssi - left.rssi);
+    for (const { ssid, rssi, isSecured } of networks) {
       if (ssid.length === 0 || listedSsids.has(ssid.join())) continue;
       listedSsids.add(ssid.join());
       this.sendResult(ImprovCommand.scanNetworks, [ssid, String(rssi), isSecured ? 'YES' : 'NO']);
@@ -167,7 +167,7 @@ export class ImprovService {
         server,
         onAttemptResult: (isOnline) => {
           attemptCount += 1;
-          if (isOnline || attemptCount === MAX_SERVER_ATTEMPTS) resolve(isOnline);
+          if (isOnline || attemptCount === MAX_SERVER_ATTEMPT_COUNT) resolve(isOnline);
         },
       });
     });

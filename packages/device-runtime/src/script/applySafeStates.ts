@@ -1,6 +1,6 @@
 import { findPeripheral, type Program } from '@tinwire/language/board';
 import { DriverFault } from '../drivers/driverFault';
-import { openPeripheral } from '../drivers/registry';
+import { openPeripheral } from '../drivers/peripheral';
 import type { ScriptHardware } from './types';
 
 /** Drives the pins of a script that is not running to their safe states, since a reset floats them. */

@@ -42,7 +42,7 @@ export class Controls {
     this.options.variables.declareVariable(command, declaration);
 
     const control = { value: initialValue, isPersistent, declaration };
-    if (!isPersistent) this.storedValues.removeWhere((other) => other === key);
+    if (!isPersistent) this.storedValues.removeWhere((storedKey) => storedKey === key);
     const storedValue = this.storedValues.get(key);
     this.controls.set(key, control);
     this.applyValue(control, acceptsValue(control, storedValue) ? storedValue : initialValue);
@@ -56,7 +56,7 @@ export class Controls {
     return new Map(Array.from(this.controls, ([key, { value }]) => [key, value]));
   }
 
-  /** An assignment in the script. Returns false when `key` is no control. */
+  /** An assignment in the script. Returns false when `key` is not a control. */
   assignFromScript(key: string, value: Value): boolean {
     const control = this.controls.get(key);
     if (!control) return false;
@@ -81,10 +81,10 @@ export class Controls {
     this.options.onChange(key);
   }
 
-  /** The values of earlier scripts stay, for a rollback, until they are in the way. */
+  /** The values of earlier scripts are kept for a rollback, and evicted when the store is full. */
   private storeValue(key: string, value: ControlValue): void {
     if (this.storedValues.set(key, value)) return;
-    this.storedValues.removeWhere((other) => !this.controls.has(other));
+    this.storedValues.removeWhere((storedKey) => !this.controls.has(storedKey));
     if (this.storedValues.set(key, value)) return;
     this.options.host.reportWarning(describeError(new RuntimeError('storage-full', { key })));
   }

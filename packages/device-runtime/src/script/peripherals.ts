@@ -14,7 +14,7 @@ import {
 } from '@tinwire/language/board';
 import type { PeripheralHost } from '../drivers/driverContext';
 import { DriverFault } from '../drivers/driverFault';
-import { openPeripheral, type Peripheral } from '../drivers/registry';
+import { openPeripheral, type Peripheral } from '../drivers/peripheral';
 import type { FailureMonitor, SensorRead } from './alerts/failureMonitor';
 import { describeError } from './errors';
 import type { Scheduler } from './scheduler';

@@ -85,9 +85,10 @@ class ScriptRunner implements RunningScript {
       (handler) => createTimeTrigger(handler, environment) ?? [],
     );
     this.settleStarted(null);
-    // The empty script that serves the terminal while the real one is stopped forgets nothing.
-    if (handlers.length > 0)
+    // The empty script that serves the terminal must keep the alert states of the stopped one.
+    if (handlers.length > 0) {
       environment.alertLines.removeObsoleteStates(environment.program.alertIds);
+    }
     for (const handler of handlers) handler.enable();
     for (const trigger of this.timeTriggers) trigger.start();
   }

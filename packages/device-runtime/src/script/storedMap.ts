@@ -23,7 +23,7 @@ export class StoredMap<Item> {
   /** Writes only when there is something to remove. */
   removeWhere(isObsolete: (key: string) => boolean): void {
     const entries = [...this.readAll()];
-    const kept = entries.filter(([key]) => !isObsolete(key));
-    if (kept.length < entries.length) this.values.set(this.storeKey, kept);
+    const remainingEntries = entries.filter(([key]) => !isObsolete(key));
+    if (remainingEntries.length < entries.length) this.values.set(this.storeKey, remainingEntries);
   }
 }

@@ -1,11 +1,11 @@
 import type { DeviceFrame, ServerFrame } from '@tinwire/protocol';
 import { HEARTBEAT_INTERVAL_MS } from '@tinwire/protocol/limits';
+import { startInterval } from '../../hardware/startInterval';
 import type { Socket, System, Timer } from '../../hardware/system';
 import type { ServerSettings } from '../storage/networkSettings';
-import { startInterval } from '../timers';
 import type { WallClock } from '../wallClock';
 
-/** TCP reports a vanished peer only after many minutes, so an overdue reply ends the session. */
+/** TCP reports an unreachable peer only after many minutes, so an overdue reply ends the session. */
 const REPLY_TIMEOUT_MS = 25_000;
 
 export interface SessionOptions {
@@ -18,6 +18,9 @@ export interface SessionOptions {
   onEnd: () => void;
 }
 
+/** A frame's sequence number, or 'clock' for `hello` and `heartbeat`, whose replies have the time. */
+type ReplyKey = number | 'clock';
+
 interface PendingReply {
   sentAtMs: number;
   onReply?: () => void;
@@ -28,7 +31,7 @@ export class Session {
   private socket: Socket | null = null;
   private heartbeatTimer: Timer | null = null;
   private nextSequenceNumber = 0;
-  private readonly pendingReplies = new Map<number | 'clock', PendingReply>();
+  private readonly pendingReplies = new Map<ReplyKey, PendingReply>();
 
   constructor(private readonly options: SessionOptions) {}
 
@@ -74,10 +77,10 @@ export class Session {
   }
 
   private receiveFrame(frame: ServerFrame): void {
-    if (frame.type === 'hello_ack' || frame.type === 'heartbeat_ack')
-      this.setTime(frame.serverTime);
-    if (frame.type === 'ack') this.takeReply(frame.sequenceNumber)?.onReply?.();
-    else if (frame.type !== 'heartbeat_ack') this.options.onFrame(frame);
+    if (frame.type === 'ack') return this.takeReply(frame.sequenceNumber)?.onReply?.();
+    if (frame.type === 'heartbeat_ack') return this.setTime(frame.serverTime);
+    if (frame.type === 'hello_ack') this.setTime(frame.serverTime);
+    this.options.onFrame(frame);
   }
 
   private setTime(serverTime: number): void {
@@ -95,11 +98,11 @@ export class Session {
     }
   }
 
-  private expectReply(key: number | 'clock', onReply?: () => void): void {
+  private expectReply(key: ReplyKey, onReply?: () => void): void {
     this.pendingReplies.set(key, { sentAtMs: this.options.system.clock.getUptimeMs(), onReply });
   }
 
-  private takeReply(key: number | 'clock'): PendingReply | undefined {
+  private takeReply(key: ReplyKey): PendingReply | undefined {
     const reply = this.pendingReplies.get(key);
     this.pendingReplies.delete(key);
     return reply;

@@ -26,13 +26,13 @@ export class ScriptInstaller {
   constructor(private readonly options: InstallerOptions) {}
 
   /** Fails a deploy whose compilation crashed the board, so that the server does not repeat it. */
-  recover(): void {
+  recoverCompilation(): void {
     const { system, store } = this.options;
     const { compilingDeployId } = store.state;
     if (compilingDeployId && system.resetReason === 'crash') {
       this.refuseScript(compilingDeployId, createMessage('script-exceeds-memory'));
     }
-    store.update({ compilingDeployId: null });
+    store.updateState({ compilingDeployId: null });
   }
 
   openSink(path: string, deployId: string, sizeBytes: number): TransferSink {
@@ -55,7 +55,7 @@ export class ScriptInstaller {
   renameActiveScript(path: string, newPath: string): boolean {
     const { store, files, supervisor } = this.options;
     if (store.state.active?.path !== path) return false;
-    store.install(path, { active: { ...store.state.active, path: newPath } });
+    store.installFile(path, { active: { ...store.state.active, path: newPath } });
     files.moveModifiedTime(path, newPath);
     supervisor.sendStatus();
     return true;
@@ -73,10 +73,10 @@ export class ScriptInstaller {
     const { system, store, supervisor } = this.options;
     const sizeBytes = system.files.getSize(INCOMING_PATH) ?? 0;
     const isMemoryLow = sizeBytes * PEAK_MEMORY_PER_SOURCE_BYTE > system.getFreeMemoryBytes();
-    if (isMemoryLow) supervisor.halt();
-    store.update({ compilingDeployId: deployId });
+    if (isMemoryLow) supervisor.haltScript();
+    store.updateState({ compilingDeployId: deployId });
     const result = compileFile(system, INCOMING_PATH);
-    store.update({ compilingDeployId: null });
+    store.updateState({ compilingDeployId: null });
     if ('script' in result) return this.installScript(result.script, path, deployId);
     this.refuseScript(deployId, result.error);
     if (isMemoryLow && !store.state.isStopped) supervisor.restartScript();
@@ -86,13 +86,13 @@ export class ScriptInstaller {
     const { system, store, supervisor } = this.options;
     system.files.remove(INCOMING_PATH);
     supervisor.reportDeployResult(deployId, { error, recovery: 'unchanged' });
-    store.update({ lastDeployId: deployId });
+    store.updateState({ lastDeployId: deployId });
   }
 
   private installScript(script: CompiledScript, path: string, deployId: string): void {
     const { store, files, supervisor } = this.options;
     this.updateFallback();
-    store.install(INCOMING_PATH, {
+    store.installFile(INCOMING_PATH, {
       active: { path, configHash: this.hashText(script.configFingerprint) },
       isStopped: false,
       hasStarted: false,

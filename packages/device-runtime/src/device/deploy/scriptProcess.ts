@@ -1,11 +1,11 @@
 import type { CodedMessage, ControlValue } from '@tinwire/protocol';
 import { CONTROL_REPUBLISH_INTERVAL_MS } from '@tinwire/protocol/limits';
+import { startInterval } from '../../hardware/startInterval';
 import type { Timer } from '../../hardware/system';
 import { applySafeStates } from '../../script/applySafeStates';
 import { type CompiledScript, compileScript } from '../../script/compileScript';
 import { startScript } from '../../script/startScript';
 import type { RunningScript, ScriptHost, TerminalResult } from '../../script/types';
-import { startInterval } from '../timers';
 
 /** The part of `ScriptHost` that is the same for every script. */
 export type ScriptServices = Omit<ScriptHost, 'setFailing' | 'reportLateStartFailure'>;
@@ -45,8 +45,7 @@ export class ScriptProcess {
     this.script = script;
     this.republishTimer = startInterval(
       this.services.hardware.clock,
-      () =>
-        script.getControlValues().forEach((value, key) => this.services.publishValue(key, value)),
+      () => this.publishControlValues(script),
       CONTROL_REPUBLISH_INTERVAL_MS,
     );
     void script.started.then((error) => {
@@ -80,5 +79,9 @@ export class ScriptProcess {
     if (this.script) return this.script.evaluateLine(text);
     const result = compileScript('');
     return 'error' in result ? result : this.start(result.script).evaluateLine(text);
+  }
+
+  private publishControlValues(script: RunningScript): void {
+    for (const [key, value] of script.getControlValues()) this.services.publishValue(key, value);
   }
 }

@@ -65,37 +65,40 @@ export class ScriptStore {
   }
 
   /** Completes or undoes what a reset interrupted. */
-  recover(): void {
+  recoverFiles(): void {
     this.renameStagedFile();
     this.disk.remove(INCOMING_PATH);
     const { active } = this.state;
-    if (active && this.disk.getSize(active.path) === null) this.update(EMPTY_STATE);
+    if (active && this.disk.getSize(active.path) === null) this.updateState(EMPTY_STATE);
     if (!this.state.fallback) this.disk.remove(FALLBACK_PATH);
   }
 
-  update(changes: Partial<ScriptStoreState>): void {
+  updateState(changes: Partial<ScriptStoreState>): void {
     this.currentState = { ...this.currentState, ...changes };
     this.record.set(this.currentState);
   }
 
   /** Makes `stagedPath` the active script. The file and `changes` take effect together or not at all. */
-  install(stagedPath: string, changes: Partial<ScriptStoreState> & { active: ScriptFile }): void {
-    this.update({ ...changes, stagedPath });
+  installFile(
+    stagedPath: string,
+    changes: Partial<ScriptStoreState> & { active: ScriptFile },
+  ): void {
+    this.updateState({ ...changes, stagedPath });
     this.renameStagedFile();
   }
 
   saveFallback(script: ScriptFile): void {
-    this.update({ fallback: null });
+    this.updateState({ fallback: null });
     this.disk.write(FALLBACK_PATH, new Uint8Array());
     const sizeBytes = this.disk.getSize(script.path) ?? 0;
     for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
       this.disk.append(FALLBACK_PATH, this.disk.read(script.path, offset, CHUNK_BYTES));
     }
-    this.update({ fallback: script });
+    this.updateState({ fallback: script });
   }
 
   removeFallback(): void {
-    this.update({ fallback: null });
+    this.updateState({ fallback: null });
     this.disk.remove(FALLBACK_PATH);
   }
 
@@ -103,6 +106,6 @@ export class ScriptStore {
     const { stagedPath, active } = this.state;
     if (!stagedPath || !active) return;
     if (this.disk.getSize(stagedPath) !== null) this.disk.rename(stagedPath, active.path);
-    this.update({ stagedPath: null });
+    this.updateState({ stagedPath: null });
   }
 }

@@ -1,5 +1,6 @@
 import type { CodedMessage, DeployFailure, ScriptState } from '@tinwire/protocol';
 import type { System, Timer } from '../../hardware/system';
+import { createAlert } from '../../script/alerts/createAlert';
 import type { CompiledScript } from '../../script/compileScript';
 import type { Session } from '../connection/session';
 import { createMessage } from '../messages';
@@ -33,7 +34,7 @@ export class ScriptSupervisor {
     this.store = options.store;
   }
 
-  /** Continues after a reset. */
+  /** Resumes the active script after a reset, or applies its safe states if it is stopped. */
   start(): void {
     this.resumeScript();
     const { active, isStopped } = this.store.state;
@@ -52,23 +53,23 @@ export class ScriptSupervisor {
   restartScript(): boolean {
     const { active } = this.store.state;
     if (!active) return false;
-    this.store.update({ isStopped: false });
+    this.store.updateState({ isStopped: false });
     this.runFile(active.path);
     return true;
   }
 
   stopScript(): void {
     const { trial, deployResult } = this.store.state;
-    this.halt();
-    this.store.update({ isStopped: true });
+    this.haltScript();
     // The server keeps a deploy pending until it has a result, also if Stop interrupts the start.
     if (trial && !deployResult) this.markStarted(trial);
+    this.store.updateState({ isStopped: true });
     this.options.terminal.writeNotice(createMessage('script-stopped'));
     this.sendStatus();
   }
 
   /** Ends the running script and frees its memory. Unlike `stopScript`, it stores nothing. */
-  halt(): void {
+  haltScript(): void {
     this.timer?.cancel();
     this.options.process.stop();
   }
@@ -81,7 +82,7 @@ export class ScriptSupervisor {
   }
 
   reportDeployResult(deployId: string, failure?: DeployFailure): void {
-    this.store.update({ deployResult: { deployId, failure } });
+    this.store.updateState({ deployResult: { deployId, failure } });
     this.sendDeployResult();
   }
 
@@ -104,20 +105,20 @@ export class ScriptSupervisor {
       if (crashCount === MAX_CRASH_COUNT) {
         return this.failTrial(trial, createMessage('script-crashed', { count: crashCount }));
       }
-      this.store.update({ trial: { ...trial, crashCount } });
+      this.store.updateState({ trial: { ...trial, crashCount } });
     }
     this.runFile(active.path);
   }
 
   private runFile(path: string): void {
-    this.halt();
+    this.haltScript();
     const result = compileFile(this.options.system, path);
     if ('error' in result) this.handleStartFailure(result.error, path);
     else this.runScript(result.script, path);
   }
 
   private runScript(script: CompiledScript, path: string): void {
-    this.halt();
+    this.haltScript();
     this.options.terminal.writeNotice(createMessage('script-started', { path }));
     this.setFailing(false);
     this.options.process.start(script, {
@@ -136,15 +137,15 @@ export class ScriptSupervisor {
 
   private markStarted({ deployId }: Trial): void {
     this.reportDeployResult(deployId);
-    this.store.update({ hasStarted: true });
+    this.store.updateState({ hasStarted: true });
   }
 
   private continueTrial(trial: Trial): void {
     if (trial.elapsedMs >= TRIAL_DURATION_MS) {
-      this.store.update({ trial: null });
+      this.store.updateState({ trial: null });
       return this.store.removeFallback();
     }
-    this.store.update({ trial });
+    this.store.updateState({ trial });
     this.setTimer(
       () => this.continueTrial({ ...trial, elapsedMs: trial.elapsedMs + TRIAL_STEP_MS }),
       TRIAL_STEP_MS,
@@ -160,15 +161,7 @@ export class ScriptSupervisor {
     this.setTimer(() => this.runFile(path), START_RETRY_DELAY_MS);
     if (this.hasStartFailureAlert) return;
     this.hasStartFailureAlert = true;
-    this.options.alerts.addAlert({
-      kind: 'script_failing',
-      key: path,
-      value: null,
-      limit: null,
-      message: '',
-      parameters: {},
-      cause: error,
-    });
+    this.options.alerts.addAlert(createAlert('script_failing', path, { cause: error }));
   }
 
   /** With other wiring the previous script could drive the wrong part, so the board stops instead. */
@@ -176,7 +169,7 @@ export class ScriptSupervisor {
     const { active, fallback } = this.store.state;
     this.options.terminal.writeError(error);
     if (fallback && fallback.configHash === active?.configHash) {
-      this.store.install(FALLBACK_PATH, {
+      this.store.installFile(FALLBACK_PATH, {
         active: fallback,
         fallback: null,
         trial: null,
@@ -189,7 +182,7 @@ export class ScriptSupervisor {
       this.options.telemetry.resetDeclarations();
       this.runFile(fallback.path);
     } else {
-      this.store.update({
+      this.store.updateState({
         isStopped: true,
         hasStarted: false,
         trial: { deployId, crashCount: 0, elapsedMs: 0 },

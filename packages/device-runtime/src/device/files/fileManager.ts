@@ -22,21 +22,22 @@ export class FileManager {
   }
 
   readChunk(path: string, offset: number): DeviceResponse['chunk'] {
-    const sizeBytes = this.getExistingSize(path);
+    this.checkPresent(path);
+    const sizeBytes = this.files.getSize(path) ?? 0;
     const data = this.system.encoding.encodeBase64(this.files.read(path, offset, CHUNK_BYTES));
     const isLast = offset + CHUNK_BYTES >= sizeBytes;
     return { data, sizeBytes, sha256: isLast ? this.hashFile(path, sizeBytes) : undefined };
   }
 
   renameFile(path: string, newPath: string): void {
-    this.getExistingSize(path);
+    this.checkPresent(path);
     if (newPath === path) return;
     this.checkAbsent(newPath);
     if (!this.installer.renameActiveScript(path, newPath)) this.files.rename(path, newPath);
   }
 
   deleteFile(path: string): void {
-    this.getExistingSize(path);
+    this.checkPresent(path);
     this.files.remove(path);
   }
 
@@ -64,10 +65,8 @@ export class FileManager {
     this.system.files.remove(UPLOAD_PATH);
   }
 
-  private getExistingSize(path: string): number {
-    const sizeBytes = this.files.getSize(path);
-    if (sizeBytes === null) throw new FileError('file-not-found', path);
-    return sizeBytes;
+  private checkPresent(path: string): void {
+    if (this.files.getSize(path) === null) throw new FileError('file-not-found', path);
   }
 
   private checkAbsent(path: string): void {

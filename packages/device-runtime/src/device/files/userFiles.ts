@@ -88,7 +88,7 @@ export class UserFiles implements FileSystem {
     }
   }
 
-  /** Also forgets the times of files that no longer exist, whenever it records a new path. */
+  /** Also removes the times of files that no longer exist, whenever it records a new path. */
   setModifiedTime(path: string, ts = this.options.wallClock.getTimestamp()): void {
     let times = new Map(this.modifiedTimes.get());
     if (!times.has(path)) {
@@ -114,6 +114,7 @@ function isValidPath(path: string): boolean {
 }
 
 export function checkPath(path: string): void {
-  if (!isValidPath(path))
+  if (!isValidPath(path)) {
     throw new FileError('invalid-path', path.slice(0, 2 * MAX_FILE_NAME_LENGTH));
+  }
 }

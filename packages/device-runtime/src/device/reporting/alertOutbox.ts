@@ -1,5 +1,4 @@
 import type { DeviceAlert } from '@tinwire/protocol';
-import { MAX_ALERT_MESSAGE_LENGTH } from '@tinwire/protocol/limits';
 import type { System } from '../../hardware/system';
 import type { ScriptAlert } from '../../script/types';
 import type { Session } from '../connection/session';
@@ -45,32 +44,32 @@ export class AlertOutbox {
   setSession(session: Session | null): void {
     this.session = session;
     this.isAwaitingAck = false;
-    this.sendOldest();
+    this.sendOldestAlert();
   }
 
   addAlert(alert: ScriptAlert): void {
     const { firstIndex, endIndex, droppedCount } = this.state;
     if (endIndex - firstIndex === MAX_ALERT_COUNT) {
-      this.removeOldest();
+      this.removeOldestAlert();
       this.updateState({ droppedCount: droppedCount + 1 });
     }
     // The random part keeps ids unique after the flash is erased and the index starts again.
     const id = `${endIndex}-${this.system.getRandom().toString(36).slice(2, 12)}`;
     this.getRecord(endIndex).set({
-      alert: { ...alert, id, message: alert.message.slice(0, MAX_ALERT_MESSAGE_LENGTH) },
+      alert: { ...alert, id },
       ts: this.wallClock.getTimestamp(),
       elapsedMs: this.wallClock.getElapsedMs(),
     });
     this.updateState({ endIndex: endIndex + 1 });
-    this.sendOldest();
+    this.sendOldestAlert();
   }
 
-  private sendOldest(): void {
+  private sendOldestAlert(): void {
     const { firstIndex, endIndex } = this.state;
     if (!this.session || this.isAwaitingAck || firstIndex === endIndex) return;
     this.reportDroppedAlerts();
     const stored = this.getRecord(firstIndex).get();
-    // A power cut can fall between the two writes of removeOldest.
+    // A power cut can fall between the two writes of removeOldestAlert.
     if (!stored) return this.acknowledgeAlert(firstIndex);
     const ts = stored.ts ?? this.estimateTimestamp(stored, firstIndex);
     this.isAwaitingAck = true;
@@ -86,12 +85,12 @@ export class AlertOutbox {
   }
 
   private acknowledgeAlert(index: number): void {
-    if (index === this.state.firstIndex) this.removeOldest();
+    if (index === this.state.firstIndex) this.removeOldestAlert();
     this.isAwaitingAck = false;
-    this.sendOldest();
+    this.sendOldestAlert();
   }
 
-  private removeOldest(): void {
+  private removeOldestAlert(): void {
     this.getRecord(this.state.firstIndex).remove();
     this.updateState({ firstIndex: this.state.firstIndex + 1 });
   }

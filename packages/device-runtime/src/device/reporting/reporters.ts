@@ -4,7 +4,7 @@ import { AlertOutbox } from './alertOutbox';
 import { Telemetry } from './telemetry';
 import { Terminal } from './terminal';
 
-/** What the board tells the server. Each accepts output at any time, online or not. */
+/** The senders of the board's output. Each accepts output at any time, online or not. */
 export interface Reporters {
   terminal: Terminal;
   telemetry: Telemetry;

@@ -1,15 +1,15 @@
 import type { VariableDeclaration, VariableValue } from '@tinwire/protocol';
 import { MAX_VARIABLE_COUNT } from '@tinwire/protocol/limits';
+import { DeferredCall } from '../../hardware/deferredCall';
 import type { System } from '../../hardware/system';
 import type { Session } from '../connection/session';
 import { createMessage } from '../messages';
-import { DeferredCall } from '../timers';
 import { TokenBucket } from '../tokenBucket';
 import type { WallClock } from '../wallClock';
 import { type Batch, readPoints, TelemetryBuffer } from './telemetryBuffer';
 import type { Terminal } from './terminal';
 
-const MAX_UNACKNOWLEDGED_BATCHES = 4;
+const MAX_UNACKNOWLEDGED_BATCH_COUNT = 4;
 /** The buffer takes this share of the memory that is free at boot, up to `MAX_BUFFER_BYTES`. */
 const BUFFER_MEMORY_SHARE = 1 / 6;
 /** A full buffer and the frame rate both stay within what the server accepts from one board. */
@@ -23,12 +23,12 @@ export class Telemetry {
   private session: Session | null = null;
   private readonly buffer: TelemetryBuffer;
   private readonly sentBatches = new Set<Batch>();
-  /** Null until a script starts, so that a stopped board leaves the server's declarations alone. */
+  /** Null until a script starts, so that a stopped board does not clear the server's declarations. */
   private declarations: VariableDeclaration[] | null = null;
   private hasUnsentDeclarations = false;
   private readonly frameBudget: TokenBucket;
-  private readonly sending: DeferredCall;
-  private readonly dropReport: DeferredCall;
+  private readonly deferredSend: DeferredCall;
+  private readonly deferredDropReport: DeferredCall;
 
   constructor(
     system: System,
@@ -38,21 +38,21 @@ export class Telemetry {
     const memoryShareBytes = system.getFreeMemoryBytes() * BUFFER_MEMORY_SHARE;
     this.buffer = new TelemetryBuffer(Math.min(memoryShareBytes, MAX_BUFFER_BYTES));
     this.frameBudget = new TokenBucket(system.clock, FRAME_BUDGET);
-    this.sending = new DeferredCall(system.clock, () => this.sendPending());
-    this.dropReport = new DeferredCall(system.clock, () => this.reportDroppedPoints());
+    this.deferredSend = new DeferredCall(system.clock, () => this.sendPendingFrames());
+    this.deferredDropReport = new DeferredCall(system.clock, () => this.reportDroppedPoints());
   }
 
   setSession(session: Session | null): void {
     this.session = session;
     this.sentBatches.clear();
     this.hasUnsentDeclarations = true;
-    this.sendPending();
+    this.sendPendingFrames();
   }
 
   resetDeclarations(): void {
     this.declarations = [];
     this.hasUnsentDeclarations = true;
-    this.sending.schedule(0);
+    this.deferredSend.schedule();
   }
 
   /** Declarations outlast a restart of the script, so past the limit the least recent is evicted. */
@@ -60,28 +60,28 @@ export class Telemetry {
     const others = this.declarations?.filter(({ key }) => key !== declaration.key) ?? [];
     this.declarations = [...others, declaration].slice(-MAX_VARIABLE_COUNT);
     this.hasUnsentDeclarations = true;
-    this.sending.schedule(0);
+    this.deferredSend.schedule();
   }
 
   publishValue(key: string, value: VariableValue): void {
     this.buffer.addPoint(key, value, this.wallClock.getElapsedMs());
-    if (this.session) this.sending.schedule(0);
+    if (this.session) this.deferredSend.schedule();
   }
 
-  private sendPending(): void {
+  private sendPendingFrames(): void {
     const { session } = this;
     if (!session) return;
     if (this.declarations && this.hasUnsentDeclarations) {
       session.sendFrame({ type: 'declare_variables', variables: this.declarations });
       this.hasUnsentDeclarations = false;
     }
-    for (const batch of this.buffer.getOldestBatches(MAX_UNACKNOWLEDGED_BATCHES)) {
-      const hasWindow = this.sentBatches.size < MAX_UNACKNOWLEDGED_BATCHES;
+    for (const batch of this.buffer.getOldestBatches(MAX_UNACKNOWLEDGED_BATCH_COUNT)) {
+      const hasWindow = this.sentBatches.size < MAX_UNACKNOWLEDGED_BATCH_COUNT;
       if (!hasWindow || this.sentBatches.has(batch)) continue;
       if (this.frameBudget.takeTokens(1)) this.sendBatch(session, batch);
-      else this.sending.schedule(THROTTLE_DELAY_MS);
+      else this.deferredSend.schedule(THROTTLE_DELAY_MS);
     }
-    this.dropReport.schedule(DROP_REPORT_DELAY_MS);
+    this.deferredDropReport.schedule(DROP_REPORT_DELAY_MS);
   }
 
   private sendBatch(session: Session, batch: Batch): void {
@@ -99,7 +99,7 @@ export class Telemetry {
       () => {
         this.sentBatches.delete(batch);
         this.buffer.removeBatch(batch);
-        this.sendPending();
+        this.sendPendingFrames();
       },
     );
   }

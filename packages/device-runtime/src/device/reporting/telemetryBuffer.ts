@@ -1,8 +1,8 @@
 import type { VariableValue } from '@tinwire/protocol';
 
 const POINTS_PER_BATCH = 32;
-/** How far the stamps of one key may run ahead of the clock in order to stay distinct. */
-const MAX_STAMP_LEAD_MS = 1_000;
+/** How far the timestamps of one key may run ahead of the clock in order to stay distinct. */
+const MAX_TIMESTAMP_LEAD_MS = 1_000;
 
 type BufferedPoint = [key: string, value: VariableValue, elapsedMs: number];
 
@@ -22,16 +22,16 @@ export class TelemetryBuffer {
   private openPoints: BufferedPoint[] = [];
   private sizeBytes = 0;
   private droppedCount = 0;
-  private readonly lastStamps = new Map<string, number>();
+  private readonly lastPointMsByKey = new Map<string, number>();
 
   constructor(private readonly capacityBytes: number) {}
 
-  /** The server identifies a point by its key and time, so points of one key get distinct stamps. */
+  /** The server identifies a point by its key and time, so points of one key get distinct times. */
   addPoint(key: string, value: VariableValue, elapsedMs: number): void {
-    const stamp = Math.max(elapsedMs, (this.lastStamps.get(key) ?? -Infinity) + 1);
-    if (stamp > elapsedMs + MAX_STAMP_LEAD_MS && this.replaceOpenValue(key, value)) return;
-    this.lastStamps.set(key, stamp);
-    this.openPoints.push([key, value, stamp]);
+    const pointMs = Math.max(elapsedMs, (this.lastPointMsByKey.get(key) ?? -Infinity) + 1);
+    if (pointMs > elapsedMs + MAX_TIMESTAMP_LEAD_MS && this.replaceOpenValue(key, value)) return;
+    this.lastPointMsByKey.set(key, pointMs);
+    this.openPoints.push([key, value, pointMs]);
     if (this.openPoints.length === POINTS_PER_BATCH) this.closeBatch();
   }
 

@@ -1,9 +1,9 @@
 import type { CodedMessage, TerminalOutput } from '@tinwire/protocol';
 import { MAX_TERMINAL_TEXT_LENGTH } from '@tinwire/protocol/limits';
+import { DeferredCall } from '../../hardware/deferredCall';
 import type { Clock } from '../../hardware/system';
 import type { Session } from '../connection/session';
 import { createMessage } from '../messages';
-import { DeferredCall } from '../timers';
 import { TokenBucket } from '../tokenBucket';
 import type { WallClock } from '../wallClock';
 
@@ -21,7 +21,7 @@ export class Terminal {
   private offlineLines: string[] = [];
   private offlineBytes = 0;
   private droppedCount = 0;
-  private readonly dropReport: DeferredCall;
+  private readonly deferredDropReport: DeferredCall;
   private readonly printBudget: TokenBucket;
   /** Separate from `printBudget`, so that a flood of prints cannot hide an error. */
   private readonly errorBudget: TokenBucket;
@@ -30,7 +30,7 @@ export class Terminal {
     clock: Clock,
     private readonly wallClock: WallClock,
   ) {
-    this.dropReport = new DeferredCall(clock, () => this.reportDroppedLines());
+    this.deferredDropReport = new DeferredCall(clock, () => this.reportDroppedLines());
     this.printBudget = new TokenBucket(clock, SCRIPT_LINE_BUDGET);
     this.errorBudget = new TokenBucket(clock, SCRIPT_LINE_BUDGET);
   }
@@ -91,7 +91,7 @@ export class Terminal {
 
   private countDroppedLine(): void {
     this.droppedCount += 1;
-    this.dropReport.schedule(DROP_REPORT_DELAY_MS);
+    this.deferredDropReport.schedule(DROP_REPORT_DELAY_MS);
   }
 
   private reportDroppedLines(): void {

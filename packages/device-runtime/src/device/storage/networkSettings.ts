@@ -7,7 +7,7 @@ export interface ServerSettings {
   deviceToken: string;
 }
 
-/** What set-up gives a board. */
+/** The Wi-Fi credentials and the server settings that set-up stores. */
 export class NetworkSettings {
   private readonly server: StoredRecord<ServerSettings>;
   private readonly wifi: StoredRecord<{ ssid: number[]; password: number[] }>;

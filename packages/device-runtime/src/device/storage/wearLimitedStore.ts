@@ -1,5 +1,5 @@
+import { DeferredCall } from '../../hardware/deferredCall';
 import type { Clock, KeyValueStore } from '../../hardware/system';
-import { DeferredCall } from '../timers';
 import { TokenBucket } from '../tokenBucket';
 
 /** Bytes that one key may write. Four keys at this rate take 10 years to wear out 128 KB of NVS. */
@@ -15,13 +15,13 @@ const RETRY_DELAY_MS = 1_000;
 export class WearLimitedStore implements KeyValueStore {
   private readonly unwrittenValues = new Map<string, string>();
   private readonly budgets = new Map<string, TokenBucket>();
-  private readonly retry: DeferredCall;
+  private readonly deferredWrite: DeferredCall;
 
   constructor(
     private readonly store: KeyValueStore,
     private readonly clock: Clock,
   ) {
-    this.retry = new DeferredCall(clock, () => this.writeWithinBudget());
+    this.deferredWrite = new DeferredCall(clock, () => this.writeWithinBudget());
   }
 
   get(key: string): string | null {
@@ -48,7 +48,7 @@ export class WearLimitedStore implements KeyValueStore {
       const budget = this.budgets.get(key) ?? new TokenBucket(this.clock, WRITE_BUDGET);
       this.budgets.set(key, budget);
       if (budget.takeTokens(value.length + WRITE_OVERHEAD_BYTES)) this.writeValue(key, value);
-      else this.retry.schedule(RETRY_DELAY_MS);
+      else this.deferredWrite.schedule(RETRY_DELAY_MS);
     }
   }
 

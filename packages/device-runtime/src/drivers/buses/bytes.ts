@@ -5,11 +5,15 @@ import {
   type Value,
 } from '@tinwire/language/board';
 
+/** The byte order argument of a `DataView` getter. */
+export const LITTLE_ENDIAN = true;
+
 /** Converts a list of the script, and refuses an item that would be truncated. */
 export function toBytes(list: Value[]): Uint8Array {
   return Uint8Array.from(list, (item) => {
-    if (typeof item === 'number' && Number.isInteger(item) && item >= 0 && item <= 0xff)
+    if (typeof item === 'number' && Number.isInteger(item) && item >= 0 && item <= 0xff) {
       return item;
+    }
     throw new RuntimeError<DriverErrorCode>('invalid-byte', { value: formatValue(item) });
   });
 }

@@ -23,8 +23,9 @@ function isChannel(value: Value): value is number {
 function findColor(value: Value): Color | undefined {
   if (typeof value === 'string') return parseColorText(value);
   if (typeof value === 'number') return (value & WHITE) === value ? value : undefined;
-  if (Array.isArray(value) && value.length === 3 && value.every(isChannel))
+  if (Array.isArray(value) && value.length === 3 && value.every(isChannel)) {
     return joinChannels(value);
+  }
   return undefined;
 }
 
@@ -36,7 +37,7 @@ export function parseColor(value: Value): Color {
 }
 
 /** The fully saturated colour at `hue` degrees: 0 is red, 120 green and 240 blue. */
-export function convertHue(hue: number): Color {
+export function convertHueToColor(hue: number): Color {
   const channels = [0, 120, 240].map((peakHue) => {
     const offset = Math.abs(hue - peakHue) % 360;
     const distance = Math.min(offset, 360 - offset);

@@ -38,8 +38,9 @@ export function createLedMatrix(
     fillRectangle(left, top, width, height, color) {
       if (width * height === pixelCount) return chain.fillAll(color);
       for (let y = top; y < top + height; y++) {
-        for (let x = left; x < left + width; x++)
+        for (let x = left; x < left + width; x++) {
           chain.setPixel(getPixelIndex(options, x, y), color);
+        }
       }
     },
   };

@@ -1,6 +1,6 @@
 import type { Driver, DriverOptions } from '../driver';
 import type { DriverContext } from '../driverContext';
-import { BLACK, convertHue, parseColor } from './color';
+import { BLACK, convertHueToColor, parseColor } from './color';
 import { PixelChain } from './pixelChain';
 
 export function createLedStrip(
@@ -11,7 +11,7 @@ export function createLedStrip(
 
   function fillRainbow(firstHue: number): void {
     for (let index = 0; index < options.pixel_count; index++) {
-      chain.setPixel(index, convertHue(firstHue + (360 * index) / options.pixel_count));
+      chain.setPixel(index, convertHueToColor(firstHue + (360 * index) / options.pixel_count));
     }
   }
 

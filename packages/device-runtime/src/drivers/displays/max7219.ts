@@ -1,8 +1,8 @@
+import { DeferredCall } from '../../hardware/deferredCall';
 import type { Driver, DriverOptions } from '../driver';
 import type { DriverContext } from '../driverContext';
 import { Bitmap } from './bitmap';
 import type { Surface } from './canvas';
-import { deferFlush } from './deferFlush';
 import { createMatrixMethods } from './matrixMethods';
 
 const FIRST_ROW_REGISTER = 0x01;
@@ -61,13 +61,13 @@ export function createMax7219(
     writeRegister(SHUTDOWN_REGISTER, () => Number(brightness > 0));
   }
 
-  const requestFlush = deferFlush(context, writeFrame);
+  const deferredFlush = new DeferredCall(context, writeFrame);
   const surface: Surface = {
     width,
     height: MODULE_SIZE,
     fillRectangle(...rectangle) {
       bitmap.fillRectangle(...rectangle);
-      requestFlush();
+      deferredFlush.schedule();
     },
   };
   const methods = createMatrixMethods(surface, context);
@@ -77,7 +77,7 @@ export function createMax7219(
       ...methods,
       set_brightness(newBrightness) {
         brightness = newBrightness;
-        requestFlush();
+        deferredFlush.schedule();
       },
     },
     enterSafeState() {

@@ -74,8 +74,9 @@ export function createSsd1306(
   function finishFrame(): void {
     writeUnchecked(COMMAND_STREAM, [brightness > 0 ? DISPLAY_ON : DISPLAY_OFF]);
     // During an animation the next frame follows without a set-up from `requestFlush`.
-    if (pendingPageCount > 0)
+    if (pendingPageCount > 0) {
       writeUnchecked(COMMAND_STREAM, listSetupCommands(options, brightness));
+    }
   }
 
   // Each frame repeats the set-up, so that a display which is plugged in again recovers.

@@ -12,11 +12,12 @@ const RESET_MS = 20;
  */
 export async function initializeEs8311(
   device: I2cDevice,
-  hasMclk: boolean,
+  clockSource: 'mclk' | 'bclk',
   context: DriverContext,
 ): Promise<void> {
   device.write([RESET_REGISTER, RESET_ALL]);
   await context.sleep(RESET_MS);
+  const hasMclk = clockSource === 'mclk';
   const settings = [
     [RESET_REGISTER, 0x00], // Release the reset
     [RESET_REGISTER, 0x80], // Power on, as an I2S slave

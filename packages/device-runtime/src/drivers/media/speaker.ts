@@ -58,11 +58,8 @@ class Speaker {
   private async initializeCodec(): Promise<void> {
     const { bus, address, mclk } = this.options;
     if (!bus) return;
-    await initializeEs8311(
-      new I2cDevice({ bus, address }, this.context),
-      mclk !== null,
-      this.context,
-    );
+    const codec = new I2cDevice({ bus, address }, this.context);
+    await initializeEs8311(codec, mclk === null ? 'bclk' : 'mclk', this.context);
   }
 
   private openOutput({ sampleRateHz, channelCount }: AudioFormat): I2sOutput {

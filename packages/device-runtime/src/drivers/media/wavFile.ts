@@ -1,22 +1,26 @@
 import { type DriverErrorCode, RuntimeError } from '@tinwire/language/board';
 import type { FileSystem } from '../../hardware/system';
-import { toDataView } from '../buses/bytes';
+import { LITTLE_ENDIAN, toDataView } from '../buses/bytes';
 import type { AudioFormat, Sound } from './sound';
 
-const LITTLE_ENDIAN = true;
 const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
 const MAX_CHUNK_COUNT = 32;
 
 const PCM_FORMAT = 0x0001;
 const PCM_FORMAT_BYTES = 16;
-/** Its sub-format, at byte 24, starts with the real format tag. */
+/** Its sub-format starts with the real format tag. */
 const EXTENSIBLE_FORMAT = 0xfffe;
 const EXTENSIBLE_FORMAT_BYTES = 26;
+const FORMAT_OFFSETS = { tag: 0, channelCount: 2, sampleRate: 4, bitsPerSample: 14, subFormat: 24 };
 
 const MIN_SAMPLE_RATE_HZ = 8000;
 const MAX_SAMPLE_RATE_HZ = 48_000;
 const READ_SAMPLE_COUNT = 1024;
+
+interface WavFormat extends AudioFormat {
+  bytesPerSample: number;
+}
 
 interface Chunk {
   offset: number;
@@ -40,21 +44,32 @@ function findChunk(files: FileSystem, path: string, tag: string): Chunk | null {
   return null;
 }
 
-function parseFormat(view: DataView): (AudioFormat & { bytesPerSample: number }) | null {
+function readFormatTag(view: DataView): number {
+  const tag = view.getUint16(FORMAT_OFFSETS.tag, LITTLE_ENDIAN);
+  const isExtensible = tag === EXTENSIBLE_FORMAT && view.byteLength >= EXTENSIBLE_FORMAT_BYTES;
+  return isExtensible ? view.getUint16(FORMAT_OFFSETS.subFormat, LITTLE_ENDIAN) : tag;
+}
+
+function parseFormat(view: DataView): WavFormat | null {
   if (view.byteLength < PCM_FORMAT_BYTES) return null;
-  const isExtensible =
-    view.getUint16(0, LITTLE_ENDIAN) === EXTENSIBLE_FORMAT &&
-    view.byteLength >= EXTENSIBLE_FORMAT_BYTES;
-  const channelCount = view.getUint16(2, LITTLE_ENDIAN);
-  const sampleRateHz = view.getUint32(4, LITTLE_ENDIAN);
-  const bytesPerSample = view.getUint16(14, LITTLE_ENDIAN) / 8;
+  const channelCount = view.getUint16(FORMAT_OFFSETS.channelCount, LITTLE_ENDIAN);
+  const sampleRateHz = view.getUint32(FORMAT_OFFSETS.sampleRate, LITTLE_ENDIAN);
+  const bytesPerSample = view.getUint16(FORMAT_OFFSETS.bitsPerSample, LITTLE_ENDIAN) / 8;
   const isSupported =
-    view.getUint16(isExtensible ? 24 : 0, LITTLE_ENDIAN) === PCM_FORMAT &&
+    readFormatTag(view) === PCM_FORMAT &&
     [1, 2].includes(channelCount) &&
     [1, 2].includes(bytesPerSample) &&
     sampleRateHz >= MIN_SAMPLE_RATE_HZ &&
     sampleRateHz <= MAX_SAMPLE_RATE_HZ;
   return isSupported ? { sampleRateHz, channelCount, bytesPerSample } : null;
+}
+
+/** Returns null for a file that is not a WAV file, or whose format cannot be played. */
+function readFormat(files: FileSystem, path: string): WavFormat | null {
+  const header = files.read(path, 0, RIFF_HEADER_BYTES);
+  if (readTag(header, 0) !== 'RIFF' || readTag(header, CHUNK_HEADER_BYTES) !== 'WAVE') return null;
+  const chunk = findChunk(files, path, 'fmt ');
+  return chunk && parseFormat(toDataView(files.read(path, chunk.offset, EXTENSIBLE_FORMAT_BYTES)));
 }
 
 /** 8-bit samples are unsigned. 16-bit ones are little-endian, as every supported chip is. */
@@ -65,13 +80,8 @@ function decodeSamples(bytes: Uint8Array, bytesPerSample: number): Int16Array {
 
 /** Opens a PCM WAV file for reading in pieces, since a sound is larger than the script heap. */
 export function openWavFile(files: FileSystem, path: string): Sound {
-  const header = files.read(path, 0, RIFF_HEADER_BYTES);
-  const isWav = readTag(header, 0) === 'RIFF' && readTag(header, 8) === 'WAVE';
-  const formatChunk = isWav && findChunk(files, path, 'fmt ');
-  const dataChunk = isWav && findChunk(files, path, 'data');
-  const format =
-    formatChunk &&
-    parseFormat(toDataView(files.read(path, formatChunk.offset, EXTENSIBLE_FORMAT_BYTES)));
+  const format = readFormat(files, path);
+  const dataChunk = findChunk(files, path, 'data');
   if (!format || !dataChunk) throw new RuntimeError<DriverErrorCode>('unsupported-audio', { path });
 
   const { sampleRateHz, channelCount, bytesPerSample } = format;

@@ -6,7 +6,7 @@ interface OnDurationLimit {
   retry_after: number | null;
 }
 
-/** Stands between a script and an output, and enforces `max_on_duration`. Level 0 is off. */
+/** Passes a script's levels to an output, and enforces `max_on_duration`. Level 0 is off. */
 export class OnDurationLimiter {
   private requestedLevel = 0;
   private isHeldOff = false;

@@ -13,6 +13,8 @@ const CALIBRATION_MS = 11;
 const MEASUREMENT_MS = 85;
 /** Some sensors take longer than the datasheet's 80 ms. */
 const MAX_POLL_COUNT = 3;
+/** A status byte, 20 bits of humidity, 20 bits of temperature and the CRC. */
+const RESULT_BYTES = 7;
 const FULL_SCALE = 2 ** 20;
 
 export function createAht20(
@@ -27,11 +29,10 @@ export function createAht20(
     await context.sleep(CALIBRATION_MS);
   }
 
-  /** Returns a status byte, 20 bits of humidity, 20 bits of temperature and the CRC. */
   async function waitForResult(): Promise<Uint8Array> {
     for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
       await context.sleep(MEASUREMENT_MS);
-      const bytes = device.read(7);
+      const bytes = device.read(RESULT_BYTES);
       if (!(toDataView(bytes).getUint8(0) & STATUS_BUSY)) return bytes;
     }
     throw context.createFault('invalid-reading');
@@ -41,7 +42,7 @@ export function createAht20(
     await ensureCalibrated();
     device.write(MEASURE_COMMAND);
     const bytes = await waitForResult();
-    if (computeCrc8(bytes.subarray(0, 6)) !== bytes[6]) {
+    if (computeCrc8(bytes.subarray(0, -1)) !== bytes.at(-1)) {
       throw context.createFault('part-checksum-mismatch');
     }
     const view = toDataView(bytes);

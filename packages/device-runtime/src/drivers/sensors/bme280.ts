@@ -16,6 +16,11 @@ const HUMIDITY_CONTROL_REGISTER = 0xf2;
 const MEASUREMENT_CONTROL_REGISTER = 0xf4;
 const DATA_REGISTER = 0xf7;
 
+const TRIMMING_BYTES = 26;
+const HUMIDITY_TRIMMING_BYTES = 7;
+/** Pressure and temperature, each as the high 20 bits of three bytes, then 16 bits of humidity. */
+const DATA_BYTES = 8;
+
 const BME280_CHIP_ID = 0x60;
 /** Often sold as a BME280. It has the same registers, but no humidity sensor. */
 const BMP280_CHIP_ID = 0x58;
@@ -32,19 +37,20 @@ export function createBme280(
 ): Driver<'bme280'> {
   const device = new I2cDevice(options, context);
 
-  function detectHumiditySensor(): boolean {
+  function readChipId(): number {
     const chipId = device.readRegisters(CHIP_ID_REGISTER, 1).getUint8(0);
-    if (chipId === BME280_CHIP_ID || chipId === BMP280_CHIP_ID) return chipId === BME280_CHIP_ID;
+    if (chipId === BME280_CHIP_ID || chipId === BMP280_CHIP_ID) return chipId;
     throw context.createFault('wrong-part', { type: 'BME280' });
   }
 
   // The trimming is read each time, so that a replaced sensor never uses its predecessor's.
-  function readResults(hasHumidity: boolean) {
-    const data = device.readRegisters(DATA_REGISTER, 8);
-    const trimming = device.readRegisters(TRIMMING_REGISTER, 26);
-    const humidityTrimming = hasHumidity
-      ? device.readRegisters(HUMIDITY_TRIMMING_REGISTER, 7)
-      : null;
+  function readResults(chipId: number) {
+    const data = device.readRegisters(DATA_REGISTER, DATA_BYTES);
+    const trimming = device.readRegisters(TRIMMING_REGISTER, TRIMMING_BYTES);
+    const humidityTrimming =
+      chipId === BME280_CHIP_ID
+        ? device.readRegisters(HUMIDITY_TRIMMING_REGISTER, HUMIDITY_TRIMMING_BYTES)
+        : null;
     const rawPressure = data.getUint32(0) >>> 12;
     const rawTemperature = data.getUint32(3) >>> 12;
     if (rawPressure === RAW_VALUE_AFTER_RESET && rawTemperature === RAW_VALUE_AFTER_RESET) {
@@ -61,11 +67,11 @@ export function createBme280(
   }
 
   const measure = shareMeasurement(context, async () => {
-    const hasHumidity = detectHumiditySensor();
-    if (hasHumidity) device.write([HUMIDITY_CONTROL_REGISTER, HUMIDITY_ONE_SAMPLE]);
+    const chipId = readChipId();
+    if (chipId === BME280_CHIP_ID) device.write([HUMIDITY_CONTROL_REGISTER, HUMIDITY_ONE_SAMPLE]);
     device.write([MEASUREMENT_CONTROL_REGISTER, FORCED_ONE_SAMPLE]);
     await context.sleep(MEASUREMENT_MS);
-    return readResults(hasHumidity);
+    return readResults(chipId);
   });
 
   async function readHumidity(): Promise<number> {

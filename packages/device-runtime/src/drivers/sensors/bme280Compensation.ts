@@ -1,7 +1,7 @@
 // The floating-point compensation formulas of the BME280 datasheet, section 8.1.
 // t1 to t3, p1 to p9 and h1 to h6 are its trimming parameters dig_T1 to dig_H6.
 
-const LITTLE_ENDIAN = true;
+import { LITTLE_ENDIAN } from '../buses/bytes';
 
 /** Returns the datasheet's t_fine. `trimming` holds the registers from 0x88 to 0xA1. */
 export function computeFineTemperature(rawTemperature: number, trimming: DataView): number {

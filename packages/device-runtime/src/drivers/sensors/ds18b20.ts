@@ -1,4 +1,4 @@
-import { formatHexByte, toDataView } from '../buses/bytes';
+import { formatHexByte, LITTLE_ENDIAN, toDataView } from '../buses/bytes';
 import type { Driver, DriverOptions } from '../driver';
 import type { DriverContext } from '../driverContext';
 import { computeOneWireCrc } from './crc';
@@ -10,12 +10,14 @@ const CONVERT_TEMPERATURE = 0x44;
 const READ_SCRATCHPAD = 0xbe;
 
 const FAMILY_CODE = 0x28;
+/** The last byte is the CRC. */
+const SCRATCHPAD_BYTES = 9;
 const CONVERSION_MS = 760;
 /** Lets one handler read several probes after a single conversion. */
 const CONVERSION_MAX_AGE_MS = 200;
 const COUNTS_PER_CELSIUS = 16;
 
-// After a loss of power the scratchpad holds 85 °C. Byte 6 tells that from a measured 85 °C.
+// After a loss of power the scratchpad holds 85 °C. Byte 6 distinguishes that from a measured 85 °C.
 const POWER_ON_COUNT = 0x0550;
 const POWER_ON_BYTE_6 = 0x0c;
 
@@ -26,10 +28,10 @@ function formatProbeId(romCode: Uint8Array): string {
 function decodeScratchpad(scratchpad: Uint8Array, context: DriverContext): number {
   // A line that is stuck low reads as zeros, whose CRC is also zero.
   const isStuckLow = scratchpad.every((byte) => byte === 0);
-  if (isStuckLow || computeOneWireCrc(scratchpad.subarray(0, 8)) !== scratchpad[8]) {
+  if (isStuckLow || computeOneWireCrc(scratchpad.subarray(0, -1)) !== scratchpad.at(-1)) {
     throw context.createFault('part-checksum-mismatch');
   }
-  const count = toDataView(scratchpad).getInt16(0, true);
+  const count = toDataView(scratchpad).getInt16(0, LITTLE_ENDIAN);
   if (count === POWER_ON_COUNT && scratchpad[6] === POWER_ON_BYTE_6) {
     throw context.createFault('invalid-reading');
   }
@@ -67,7 +69,7 @@ export function createDs18b20(
   async function readTemperature(probeId: string | null): Promise<number> {
     await convertTemperatures();
     sendCommand([MATCH_ROM, ...findRomCode(probeId), READ_SCRATCHPAD]);
-    return decodeScratchpad(bus.read(9), context);
+    return decodeScratchpad(bus.read(SCRATCHPAD_BYTES), context);
   }
 
   return {

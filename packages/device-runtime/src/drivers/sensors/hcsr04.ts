@@ -3,7 +3,7 @@ import type { DriverContext } from '../driverContext';
 import { shareMeasurement } from './shareMeasurement';
 
 const TRIGGER_US = 10;
-/** The datasheet's measurement cycle, in which the previous burst dies away. */
+/** The datasheet's measurement cycle, in which the previous burst decays. */
 const CYCLE_MS = 60;
 /** Without an echo, a module ends its pulse after 38 ms, and some clones after 200 ms. */
 const PULSE_TIMEOUT_MS = 240;

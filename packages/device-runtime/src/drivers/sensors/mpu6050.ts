@@ -9,6 +9,9 @@ const DATA_REGISTER = 0x3b;
 const POWER_REGISTER = 0x6b;
 const WHO_AM_I_REGISTER = 0x75;
 
+const DATA_BYTES = 14;
+const DATA_OFFSETS = { acceleration: 0, temperature: 6, rotation: 8 };
+
 /** The MPU-6050, and the two chips with the same motion registers that are sold as one. */
 const CHIP_IDS = { mpu6050: 0x68, mpu6500: 0x70, icm20689: 0x98 };
 
@@ -77,11 +80,11 @@ export function createMpu6050(
   async function readSample() {
     const chipId = readChipId();
     await ensureAwake();
-    const data = device.readRegisters(DATA_REGISTER, 14);
+    const data = device.readRegisters(DATA_REGISTER, DATA_BYTES);
     return {
-      acceleration: decodeVector(data, 0, COUNTS_PER_G),
-      temperature: decodeCelsius(data.getInt16(6), chipId),
-      rotation: decodeVector(data, 8, COUNTS_PER_DEGREE_PER_SECOND),
+      acceleration: decodeVector(data, DATA_OFFSETS.acceleration, COUNTS_PER_G),
+      temperature: decodeCelsius(data.getInt16(DATA_OFFSETS.temperature), chipId),
+      rotation: decodeVector(data, DATA_OFFSETS.rotation, COUNTS_PER_DEGREE_PER_SECOND),
     };
   }
 

@@ -2,6 +2,19 @@ import { Position } from '@tinwire/language/board';
 
 const KILOMETERS_PER_NAUTICAL_MILE = 1.852;
 
+// Field indexes. Field 0 is the talker and the sentence type.
+const RMC_INDEX = {
+  status: 2,
+  lat: 3,
+  latHemisphere: 4,
+  lon: 5,
+  lonHemisphere: 6,
+  knots: 7,
+  course: 8,
+};
+const GGA_INDEX = { fixQuality: 6, satelliteCount: 7, altitude: 9 };
+const VALID_STATUS = 'A';
+
 /** From an RMC sentence. Every value is null without a fix. */
 interface Motion {
   position: Position | null;
@@ -42,19 +55,22 @@ function parseCoordinate(field?: string, hemisphere?: string): number | null {
 }
 
 export function parseMotion(fields: string[]): Motion {
-  const lat = parseCoordinate(fields[3], fields[4]);
-  const lon = parseCoordinate(fields[5], fields[6]);
-  const knots = parseField(fields[7]);
-  const hasFix = fields[2] === 'A' && lat !== null && lon !== null;
+  const lat = parseCoordinate(fields[RMC_INDEX.lat], fields[RMC_INDEX.latHemisphere]);
+  const lon = parseCoordinate(fields[RMC_INDEX.lon], fields[RMC_INDEX.lonHemisphere]);
+  const knots = parseField(fields[RMC_INDEX.knots]);
+  const hasFix = fields[RMC_INDEX.status] === VALID_STATUS && lat !== null && lon !== null;
   if (!hasFix) return { position: null, speed: null, course: null };
   return {
     position: new Position(lat, lon),
     speed: knots === null ? null : knots * KILOMETERS_PER_NAUTICAL_MILE,
-    course: parseField(fields[8]),
+    course: parseField(fields[RMC_INDEX.course]),
   };
 }
 
 export function parseFixQuality(fields: string[]): FixQuality {
-  const hasFix = Boolean(parseField(fields[6]));
-  return { altitude: hasFix ? parseField(fields[9]) : null, satelliteCount: parseField(fields[7]) };
+  const hasFix = Boolean(parseField(fields[GGA_INDEX.fixQuality]));
+  return {
+    altitude: hasFix ? parseField(fields[GGA_INDEX.altitude]) : null,
+    satelliteCount: parseField(fields[GGA_INDEX.satelliteCount]),
+  };
 }

@@ -22,7 +22,7 @@ export class AlertLimiter {
     this.raisedTimestamps = new StoredMap(host.values, 'alertTimes');
   }
 
-  /** Continues the minutes that began before a restart. */
+  /** Resumes the cooldowns that began before a restart. */
   restoreCooldowns(): void {
     const ts = this.host.wallClock.getTimestamp();
     if (ts === null) return;
@@ -43,16 +43,16 @@ export class AlertLimiter {
   }
 
   private raiseWaitingAlert(key: string): void {
-    const waiting = [...this.waitingRequests].find(([, { alert }]) => alert.key === key);
-    if (!waiting) return;
-    const [id, { alert, onRaised }] = waiting;
+    const entry = [...this.waitingRequests].find(([, { alert }]) => alert.key === key);
+    if (!entry) return;
+    const [id, { alert, onRaised }] = entry;
     this.waitingRequests.delete(id);
     this.startCooldown(key, COOLDOWN_MS);
     this.host.raiseAlert(alert);
     onRaised?.();
 
     const ts = this.host.wallClock.getTimestamp();
-    this.raisedTimestamps.removeWhere((other) => !this.keysInCooldown.has(other));
+    this.raisedTimestamps.removeWhere((storedKey) => !this.keysInCooldown.has(storedKey));
     if (ts !== null) this.raisedTimestamps.set(key, ts);
   }
 

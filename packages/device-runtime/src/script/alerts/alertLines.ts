@@ -5,12 +5,13 @@ import {
   formatValue,
   type AlertEvaluation,
 } from '@tinwire/language/board';
-import { MAX_ALERT_MESSAGE_LENGTH, MAX_VARIABLE_KEY_LENGTH } from '@tinwire/protocol/limits';
+import { MAX_ALERT_MESSAGE_LENGTH } from '@tinwire/protocol/limits';
 import type { Timer } from '../../hardware/system';
 import type { Scheduler } from '../scheduler';
 import { StoredMap } from '../storedMap';
 import type { ScriptAlert, StoredValues } from '../types';
 import type { AlertLimiter } from './alertLimiter';
+import { createAlert } from './createAlert';
 
 /** A line whose condition holds and which has not fired yet. */
 interface Crossing {
@@ -20,7 +21,7 @@ interface Crossing {
   timer: Timer | null;
 }
 
-/** The state of each `alert` line. A line that has fired stays silent, also across restarts. */
+/** The state of each `alert` line. A line that has fired stays disarmed, also across restarts. */
 export class AlertLines {
   private readonly crossings = new Map<string, Crossing>();
   private readonly storedFiredIds: StoredMap<true>;
@@ -47,14 +48,14 @@ export class AlertLines {
     }
   }
 
-  /** Forgets the lines of earlier scripts. */
+  /** Removes the stored state of the lines of earlier scripts. */
   removeObsoleteStates(currentIds: readonly string[]): void {
     this.storedFiredIds.removeWhere((id) => !currentIds.includes(id));
   }
 
   private recordCrossing(evaluation: AlertEvaluation): void {
     const { id } = evaluation;
-    const alert = createAlert(evaluation);
+    const alert = createLineAlert(evaluation);
     const crossing = this.crossings.get(id) ?? this.startCrossing(evaluation, alert);
     crossing.alert = alert;
     if (!crossing.timer) this.requestAlert(id, crossing);
@@ -89,7 +90,7 @@ export class AlertLines {
 
   private rearmLine(id: string): void {
     this.firedIds.delete(id);
-    this.storedFiredIds.removeWhere((other) => other === id);
+    this.storedFiredIds.removeWhere((storedId) => storedId === id);
   }
 }
 
@@ -100,17 +101,14 @@ function isPastLimit({ value, operator, limit }: AlertEvaluation, margin: number
   return COMPARISONS[operator](expectNumber(value), expectNumber(limit) + shift);
 }
 
-function createAlert({ key, operator, value, limit, message }: AlertEvaluation): ScriptAlert {
-  const texts = {
-    key: key.slice(0, MAX_VARIABLE_KEY_LENGTH),
-    message: formatValue(message ?? '').slice(0, MAX_ALERT_MESSAGE_LENGTH),
-  };
-  if (!operator) return { kind: 'condition', ...texts, value: null, limit: null, parameters: {} };
-  return {
-    kind: 'limit',
-    ...texts,
+function createLineAlert(evaluation: AlertEvaluation): ScriptAlert {
+  const { key, operator, value, limit } = evaluation;
+  const message = formatValue(evaluation.message ?? '').slice(0, MAX_ALERT_MESSAGE_LENGTH);
+  if (!operator) return createAlert('condition', key, { message });
+  return createAlert('limit', key, {
+    message,
     value: expectNumber(value),
     limit: expectNumber(limit),
     parameters: { operator },
-  };
+  });
 }

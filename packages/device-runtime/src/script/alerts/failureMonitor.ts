@@ -1,8 +1,8 @@
 import type { RuntimeErrorCode } from '@tinwire/language/board';
 import type { CodedMessage } from '@tinwire/protocol';
-import { MAX_VARIABLE_KEY_LENGTH } from '@tinwire/protocol/limits';
-import type { ScriptAlert, ScriptHost } from '../types';
+import type { ScriptHost } from '../types';
 import type { AlertLimiter } from './alertLimiter';
+import { createAlert } from './createAlert';
 
 const FAILING_STREAK_LENGTH = 3;
 const SCRIPT_ALERT_KEY = 'script';
@@ -18,13 +18,14 @@ export interface SensorRead {
   callId: string;
 }
 
+/** Consecutive failures of one sensor or one handler. */
 interface Streak {
   kind: 'sensor_fault' | 'script_failing';
   length: number;
   cause: CodedMessage;
 }
 
-/** Counts failures in a row for each sensor and each handler, and raises the runtime's own alerts. */
+/** Counts consecutive failures for each sensor and each handler, and raises the runtime's own alerts. */
 export class FailureMonitor {
   private readonly streaks = new Map<string, Streak>();
   /** The latest calls of each peripheral's streak. */
@@ -35,19 +36,16 @@ export class FailureMonitor {
     private readonly limiter: AlertLimiter,
   ) {}
 
-  /** One probe of several can die, so only a call that has failed can end a peripheral's streak. */
+  /** One probe of several can fail, so only a call that has failed can end a peripheral's streak. */
   recordRead({ peripheralName, callId }: SensorRead, error: CodedMessage | null): void {
-    const id = `read ${peripheralName}`;
-    const failedCallIds = this.failedCallIds.get(peripheralName) ?? [];
+    const failedCallIds = this.failedCallIds.get(peripheralName);
     if (error) {
-      this.failedCallIds.set(
-        peripheralName,
-        [...failedCallIds, callId].slice(-FAILING_STREAK_LENGTH),
-      );
-      this.extendStreak(id, 'sensor_fault', peripheralName, error);
-    } else if (failedCallIds.includes(callId)) {
+      const latestCallIds = [...(failedCallIds ?? []), callId].slice(-FAILING_STREAK_LENGTH);
+      this.failedCallIds.set(peripheralName, latestCallIds);
+      this.extendStreak(`read ${peripheralName}`, 'sensor_fault', peripheralName, error);
+    } else if (failedCallIds?.includes(callId)) {
       this.failedCallIds.delete(peripheralName);
-      this.endStreak(id);
+      this.endStreak(`read ${peripheralName}`);
     }
   }
 
@@ -58,7 +56,7 @@ export class FailureMonitor {
   }
 
   recordTimeout(peripheralName: string, durationMs: number): void {
-    const alert = { ...createAlert('output_timeout', peripheralName), parameters: { durationMs } };
+    const alert = createAlert('output_timeout', peripheralName, { parameters: { durationMs } });
     this.limiter.requestAlert(`timeout ${peripheralName}`, { alert });
   }
 
@@ -68,7 +66,7 @@ export class FailureMonitor {
     if (length !== FAILING_STREAK_LENGTH) return;
     this.reportStatus();
     if (!this.isCausedByFailingSensor(cause)) {
-      this.limiter.requestAlert(id, { alert: { ...createAlert(kind, key), cause } });
+      this.limiter.requestAlert(id, { alert: createAlert(kind, key, { cause }) });
     }
   }
 
@@ -80,7 +78,7 @@ export class FailureMonitor {
     this.reportStatus();
   }
 
-  /** A dead sensor also fails the handlers that use its value. The owner gets one alert for both. */
+  /** A failing sensor also fails the handlers that use its value. The owner gets one alert for both. */
   private isCausedByFailingSensor(cause: CodedMessage): boolean {
     return (
       MISSING_VALUE_CODES.includes(cause.code) &&
@@ -95,9 +93,4 @@ export class FailureMonitor {
   private reportStatus(): void {
     this.host.setFailing(this.listFailingStreaks()[0]?.cause ?? null);
   }
-}
-
-function createAlert(kind: ScriptAlert['kind'], name: string): ScriptAlert {
-  const key = name.slice(0, MAX_VARIABLE_KEY_LENGTH);
-  return { kind, key, value: null, limit: null, message: '', parameters: {} };
 }

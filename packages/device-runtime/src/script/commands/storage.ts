@@ -26,7 +26,7 @@ export const STORAGE_COMMANDS = {
     checkSerializable(value);
     const savedValues = getSavedValues(context);
     if (value === null) {
-      savedValues.removeWhere((other) => other === key);
+      savedValues.removeWhere((storedKey) => storedKey === key);
     } else if (!savedValues.set(key, encodeValue(value))) {
       throw new RuntimeError('storage-full', { key });
     }

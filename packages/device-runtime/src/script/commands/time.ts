@@ -46,8 +46,10 @@ export function formatLocalTime(wallClock: ScriptWallClock, pattern: string, ts?
   return pattern.replace(/YYYY|MM|DD|HH|mm|ss/g, (token) => padTwoDigits(fields[token] ?? 0));
 }
 
-/** The UTC fields of the result show the owner's clock. */
+/** The UTC fields of the result show the owner's clock. Null also for a `ts` out of range. */
 function getLocalDate(wallClock: ScriptWallClock, ts?: number): Date | null {
-  const date = new Date(getLocalMs(wallClock, ts) ?? NaN);
+  const localMs = getLocalMs(wallClock, ts);
+  if (localMs === null) return null;
+  const date = new Date(localMs);
   return Number.isNaN(date.getTime()) ? null : date;
 }

@@ -9,8 +9,8 @@ const PERIHELION_DEGREES_PER_DAY = 4.70935e-5;
 /** The sun's centre when its upper edge touches the horizon, with refraction. */
 const HORIZON_ALTITUDE_DEGREES = -0.833;
 
-const sin = (degrees: number) => Math.sin((degrees * Math.PI) / 180);
-const cos = (degrees: number) => Math.cos((degrees * Math.PI) / 180);
+const computeSine = (degrees: number) => Math.sin((degrees * Math.PI) / 180);
+const computeCosine = (degrees: number) => Math.cos((degrees * Math.PI) / 180);
 
 /**
  * The sunrise equation, good to about two minutes. `dayIndex` counts days since 1970.
@@ -23,15 +23,16 @@ export function computeSunEventTs(
 ): number | null {
   const meanNoon = dayIndex - J2000_DAY_INDEX - lon / 360;
   const anomaly = 357.5291 + 0.98560028 * meanNoon;
-  const centre = 1.9148 * sin(anomaly) + 0.02 * sin(2 * anomaly);
+  const centre = 1.9148 * computeSine(anomaly) + 0.02 * computeSine(2 * anomaly);
   const perihelion = PERIHELION_LONGITUDE_DEGREES + PERIHELION_DEGREES_PER_DAY * meanNoon;
   const longitude = anomaly + centre + perihelion;
-  const transit = meanNoon + 0.0053 * sin(anomaly) - 0.0069 * sin(2 * longitude);
+  const transit = meanNoon + 0.0053 * computeSine(anomaly) - 0.0069 * computeSine(2 * longitude);
 
-  const sinDeclination = sin(longitude) * sin(AXIAL_TILT_DEGREES);
+  const sinDeclination = computeSine(longitude) * computeSine(AXIAL_TILT_DEGREES);
   const cosDeclination = Math.sqrt(1 - sinDeclination ** 2);
   const cosHourAngle =
-    (sin(HORIZON_ALTITUDE_DEGREES) - sin(lat) * sinDeclination) / (cos(lat) * cosDeclination);
+    (computeSine(HORIZON_ALTITUDE_DEGREES) - computeSine(lat) * sinDeclination) /
+    (computeCosine(lat) * cosDeclination);
   if (Math.abs(cosHourAngle) > 1) return null;
 
   const halfDaylight = Math.acos(cosHourAngle) / (2 * Math.PI);

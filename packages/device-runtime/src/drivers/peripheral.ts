@@ -13,7 +13,8 @@ interface UntypedDriver {
 
 type UntypedFactory = (options: object, context: DriverContext) => UntypedDriver;
 
-interface PeripheralConfig {
+/** A declaration of the config block whose `bus` option is the open bus. */
+interface ResolvedConfig {
   name: string;
   type: string;
   /** Every parameter of the catalog entry. An omitted optional one is null. */
@@ -54,7 +55,7 @@ export class Peripheral {
 }
 
 /** A missing part does not fail here but in each call, until it is plugged in again. */
-export function openPeripheral(config: PeripheralConfig, host: PeripheralHost): Peripheral {
+export function openPeripheral(config: ResolvedConfig, host: PeripheralHost): Peripheral {
   // The runner has validated the options against the catalog, from which the drivers' types derive.
   const createDriver = (DRIVER_FACTORIES as unknown as Record<string, UntypedFactory>)[config.type];
   if (!createDriver) throw new Error(`type must be in the catalog, got "${config.type}"`);
