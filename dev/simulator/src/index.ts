@@ -1,8 +1,6 @@
 export { DEFAULT_ACCESS_POINT, type SimulatedBoardOptions } from './board/boardOptions';
 export { type SimulatedBoard, startSimulatedBoard } from './board/simulatedBoard';
-export { MemoryFileSystem } from './system/memoryFileSystem';
 export { MemoryKeyValueStore } from './system/memoryKeyValueStore';
-export { nodeEncoding } from './system/nodeEncoding';
 export { VirtualClock } from './system/virtualClock';
 export { TEST_SIGNING_KEY } from './system/nodeCryptography';
 export {

@@ -27,12 +27,10 @@ const BOOT_DURATION_MS = 1000;
 
 export interface SimulationOptions {
   chip?: Chip;
-  /** Varies the sensors and `random`. */
-  seed?: number;
   /** The time at uptime 0, or null for a board that does not know the time. */
   startTs?: number | null;
   getUtcOffsetMs?: ScriptWallClock['getUtcOffsetMs'];
-  /** Virtual time stands still during a request. Without a client, every request fails. */
+  /** Virtual time is paused during a request. Without a client, every request fails. */
   http?: HttpClient;
 }
 
@@ -74,11 +72,10 @@ export class ScriptSimulation {
   private bootedAtMs = 0;
 
   constructor(private readonly options: SimulationOptions = {}) {
-    const { startTs = DEFAULT_START_TS, seed } = options;
+    const { startTs = DEFAULT_START_TS } = options;
     this.startTs = startTs;
     this.io = createSimulatedIo({
       clock: this.clock,
-      seed,
       onPinChange: (pin, level) => this.recordPinChange(pin, level),
     });
     this.host = this.createHost();
@@ -160,7 +157,7 @@ export class ScriptSimulation {
   }
 
   private createHardware(wallClock: ScriptWallClock): ScriptHardware {
-    const { chip = 'S3', seed = 1, http } = this.options;
+    const { chip = 'S3', http } = this.options;
     return {
       identity: { chip, firmwareVersion: 'simulated' },
       clock: {
@@ -180,7 +177,7 @@ export class ScriptSimulation {
           http ? this.clock.pauseDuring(http.sendRequest(request)) : { failure: 'unreachable' },
       },
       wifi: { getRssi: () => WIFI_RSSI },
-      getRandom: createRandom(seed),
+      getRandom: createRandom(),
       getFreeMemoryBytes: () => FREE_MEMORY_BYTES,
       reboot: () => this.reboot(),
     };

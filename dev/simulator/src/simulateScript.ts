@@ -50,7 +50,7 @@ export async function* streamScriptEvents(
   } while (clock.getUptimeMs() < durationMs);
 }
 
-/** The simulated board stands for any chip, so these are the errors on the chip that fits best. */
+/** The simulation has no specific chip, so these are the errors of the chip with the fewest. */
 export function listCheckerErrors(source: string, ts = DEFAULT_START_TS): ScriptEvent[] {
   const errorsByChip = CHIPS.map((chip) =>
     checkScript(source, chip).filter(({ severity }) => severity === 'error'),

@@ -1,4 +1,5 @@
 import {
+  type Clock,
   type FileSystem,
   type Hardware,
   type ResetReason,
@@ -20,7 +21,8 @@ import type { SimulatedFirmware } from '../system/simulatedImage';
 import { SimulatedNetwork } from '../system/simulatedNetwork';
 import { selectBootFirmware, SimulatedSlots } from '../system/simulatedSlots';
 import { SimulatedWifi } from '../system/simulatedWifi';
-import { DEFAULT_ACCESS_POINT, prepareFlash, type SimulatedBoardOptions } from './boardOptions';
+import { DEFAULT_ACCESS_POINT, type SimulatedBoardOptions } from './boardOptions';
+import { prepareFlash } from './prepareFlash';
 
 const BOOT_DURATION_MS = 50;
 const SAVE_DELAY_MS = 200;
@@ -40,13 +42,15 @@ export class SimulatedBoard {
   /** Called after each atomic write to flash. Calling `powerOff` in it cuts the power right there. */
   onFlashWrite: (() => void) | null = null;
   private readonly serialLine = createSerialLine();
+  private readonly clock: Clock;
   private flash: FlashContents;
   private bootClock: BootClock | null = null;
   private saveTimeout: NodeJS.Timeout | undefined;
 
   constructor(private readonly options: SimulatedBoardOptions) {
     this.flash = prepareFlash(options);
-    this.io = createSimulatedIo({ clock: options.clock ?? realClock });
+    this.clock = options.clock ?? realClock;
+    this.io = createSimulatedIo({ clock: this.clock });
     this.network = new SimulatedNetwork(options.openSocket ?? openNodeSocket);
   }
 
@@ -64,7 +68,7 @@ export class SimulatedBoard {
     if (!this.bootClock) this.boot('power-on');
   }
 
-  /** Unplugs the board. The runtime gets no warning, and the server sees only silence. */
+  /** Cuts the power. The runtime is not notified, and its socket is not closed. */
   powerOff(): void {
     this.bootClock?.halt();
     this.bootClock = null;
@@ -84,12 +88,12 @@ export class SimulatedBoard {
   stop(): void {
     this.powerOff();
     this.network.closeAbandonedSockets();
-    this.save();
+    this.persistFlash();
   }
 
   private reset(reason: ResetReason): void {
     this.powerOff();
-    this.bootClock = new BootClock(this.options.clock ?? realClock);
+    this.bootClock = new BootClock(this.clock);
     this.bootClock.setTimeout(() => this.boot(reason), BOOT_DURATION_MS);
   }
 
@@ -97,7 +101,7 @@ export class SimulatedBoard {
     const firmware = selectBootFirmware(this.flash.slots);
     if (firmware.defect === 'crashes-at-boot') return this.crash();
     this.network.closeAbandonedSockets();
-    this.bootClock = new BootClock(this.options.clock ?? realClock);
+    this.bootClock = new BootClock(this.clock);
     const hardware = this.createHardware(this.bootClock, firmware, resetReason);
     startDevice(hardware, (script) => this.io.wireScript(script.peripherals));
   }
@@ -144,12 +148,13 @@ export class SimulatedBoard {
 
   private handleFlashWrite(clock: BootClock): void {
     if (clock.isHalted) return;
-    if (this.options.storageDirectory)
-      this.saveTimeout ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
+    if (this.options.storageDirectory) {
+      this.saveTimeout ??= setTimeout(() => this.persistFlash(), SAVE_DELAY_MS);
+    }
     this.onFlashWrite?.();
   }
 
-  private save(): void {
+  private persistFlash(): void {
     clearTimeout(this.saveTimeout);
     this.saveTimeout = undefined;
     if (this.options.storageDirectory) saveFlash(this.options.storageDirectory, this.flash);

@@ -2,6 +2,7 @@ import { checkScript, type Diagnostic } from '@tinwire/language';
 import { CHIP_NAMES, CHIPS, type Chip } from '@tinwire/protocol';
 import { formatMessage } from '@tinwire/reference';
 import { parseArgs } from 'node:util';
+import { getScriptPath } from './getScriptPath';
 import { readScriptFile } from './readScriptFile';
 
 /** Checks the file that the command line `args` name. Throws if they or the file are unusable. */
@@ -11,10 +12,7 @@ export async function checkFile(args: string[]) {
     allowPositionals: true,
     options: { chip: { type: 'string', default: 'S3' } },
   });
-  const [path] = positionals;
-  if (path === undefined || positionals.length > 1) {
-    throw new Error(`expected one FILE, got ${positionals.length}`);
-  }
+  const path = getScriptPath(positionals);
   const chip = parseChip(values.chip);
   const diagnostics = checkScript(await readScriptFile(path), chip);
   return {

@@ -2,6 +2,7 @@ import { tz, tzOffset } from '@date-fns/tz';
 import { parseScript } from '@tinwire/language';
 import { parseISO } from 'date-fns/parseISO';
 import { parseArgs } from 'node:util';
+import { getScriptPath } from './getScriptPath';
 
 /** Throws an error that names the argument at fault. */
 export function parseRunArguments(args: string[]) {
@@ -14,10 +15,7 @@ export function parseRunArguments(args: string[]) {
       'time-zone': { type: 'string', default: 'UTC' },
     },
   });
-  const [path] = positionals;
-  if (path === undefined || positionals.length > 1) {
-    throw new Error(`expected one FILE, got ${positionals.length}`);
-  }
+  const path = getScriptPath(positionals);
   const timeZone = values['time-zone'];
   if (Number.isNaN(tzOffset(timeZone, new Date()))) {
     throw new Error(`--time-zone must be a name such as Europe/Berlin, got "${timeZone}"`);
@@ -32,9 +30,11 @@ function parseDurationMs(text: string): number {
   if (expression?.kind !== 'literal' || expression.type !== 'duration') {
     throw new Error(`--duration must be a Tin duration such as 30s, 10min or 720h, got "${text}"`);
   }
-  if (Number(expression.value) < 0)
+  const durationMs = Number(expression.value);
+  if (durationMs < 0) {
     throw new Error(`--duration must not be negative, got "${text}"`);
-  return Number(expression.value);
+  }
+  return durationMs;
 }
 
 /** A time without an offset is a local time in `timeZone`. */

@@ -1,12 +1,5 @@
-import type { Clock, Io } from '@tinwire/device-runtime';
-import type { Circuit } from './circuit';
-import type { PinBank } from './pinBank';
-
-export interface SimulatedChip {
-  clock: Clock;
-  pins: PinBank;
-  circuit: Circuit;
-}
+import type { Io } from '@tinwire/device-runtime';
+import type { SimulatedChip } from './simulatedChip';
 
 type Buses = Pick<Io, 'openI2cBus' | 'openSpiBus' | 'openUart' | 'openOneWireBus'>;
 
@@ -24,7 +17,9 @@ export function createBuses({ clock, pins, circuit }: SimulatedChip): Buses {
     openI2cBus: ({ sdaPin, sclPin }) => ({
       close: pins.claimPins([sdaPin, sclPin]).close,
       transfer(address, bytes, readCount) {
-        const part = circuit.findParts('i2c', sdaPin).find((other) => other.address === address);
+        const part = circuit
+          .findParts('i2c', sdaPin)
+          .find((candidate) => candidate.address === address);
         const response = part?.transfer([...bytes], readCount);
         return response && resizeBytes(response, readCount);
       },

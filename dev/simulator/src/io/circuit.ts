@@ -22,7 +22,7 @@ export class Circuit {
       const { bus } = config.options;
       const part = createPart(config, {
         bus: bus instanceof PeripheralHandle ? peripherals[bus.index] : undefined,
-        read: (quantity) => this.readings.getValue(config.name, quantity),
+        readQuantity: (quantity) => this.readings.getValue(config.name, quantity),
         clock: this.clock,
       });
       if (part) this.scriptParts.set(config.name, part);

@@ -21,7 +21,7 @@ export interface PinClaim {
 
 export type PinListener = (pin: number, level: PinLevel) => void;
 
-/** The GPIO pins: who uses each, what the board drives, and what the outside world drives. */
+/** The GPIO pins: their claims, their output signals and the levels that a test applies. */
 export class PinBank {
   private claimedPins = new Set<number>();
   private readonly outputs = new Map<number, PwmSignal>();

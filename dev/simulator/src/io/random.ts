@@ -1,3 +1,6 @@
+/** Fixed, so that every run of a simulation gives the same events. */
+export const RANDOM_SEED = 1;
+
 /** FNV-1a, which turns a name into a seed. */
 export function hashText(text: string): number {
   let hash = 0x811c9dc5;
@@ -16,7 +19,7 @@ export function getRandomFraction(seed: number, index: number): number {
 }
 
 /** A repeatable replacement for `Math.random`. */
-export function createRandom(seed: number): () => number {
+export function createRandom(): () => number {
   let callCount = 0;
-  return () => getRandomFraction(seed, callCount++);
+  return () => getRandomFraction(RANDOM_SEED, callCount++);
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '@tinwire/device-runtime';
-import { getRandomFraction, hashText } from './random';
+import { getRandomFraction, hashText, RANDOM_SEED } from './random';
 
 /** A reading stays within `spread` of `mean`. */
 interface Range {
@@ -55,14 +55,11 @@ function computeNoise(seed: number, position: number): number {
   return (start + (end - start) * weight) * 2 - 1;
 }
 
-/** The physical world: each value depends only on the seed, the sensor's name and the time. */
+/** The measured quantities: each value depends only on the sensor's name and the time. */
 export class Readings {
   private readonly signalsByName = new Map<string, Partial<Record<Quantity, Signal>>>();
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly seed: number,
-  ) {}
+  constructor(private readonly clock: Clock) {}
 
   setValue(name: string, quantity: Quantity, value: number): void {
     this.getSignals(name)[quantity] = () => value;
@@ -82,7 +79,7 @@ export class Readings {
 
   private createSignal(name: string, quantity: Quantity): Signal {
     const { mean, spread } = findRange(name, quantity);
-    const driftSeed = hashText(`${this.seed}/${name}/${quantity}`);
+    const driftSeed = hashText(`${RANDOM_SEED}/${name}/${quantity}`);
     const rippleSeed = hashText(`${driftSeed}/ripple`);
     return (uptimeMs) => {
       const drift = computeNoise(driftSeed, uptimeMs / DRIFT_PERIOD_MS);

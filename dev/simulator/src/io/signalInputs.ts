@@ -1,5 +1,5 @@
 import type { Io } from '@tinwire/device-runtime';
-import type { SimulatedChip } from './buses';
+import type { SimulatedChip } from './simulatedChip';
 
 type SignalInputs = Pick<
   Io,

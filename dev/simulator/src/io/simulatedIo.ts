@@ -10,7 +10,6 @@ import { createSignalInputs } from './signalInputs';
 
 interface SimulatedIoOptions {
   clock: Clock;
-  seed?: number;
   /** Called when an output pin is first driven, and whenever its level changes. */
   onPinChange?: PinListener;
 }
@@ -22,7 +21,7 @@ export interface SimulatedIo extends Io {
   /** Connects a custom part, which replaces the script's part of the same name. */
   attachPart(name: string, part: Part): void;
   setConnected(name: string, isConnected: boolean): void;
-  /** Fixes what a sensor measures, which otherwise drifts with the seed and the time. */
+  /** Fixes what a sensor measures, which otherwise drifts with the time. */
   setReading(name: string, quantity: Quantity, value: number): void;
   /** Drives an input pin from outside. A pressed button is level 0. */
   setInputLevel(pin: number, level: PinLevel): void;
@@ -34,13 +33,9 @@ export interface SimulatedIo extends Io {
 }
 
 /** Pins and buses with parts that answer at bus level. It uses no Node API, so it runs on XS too. */
-export function createSimulatedIo({
-  clock,
-  seed = 1,
-  onPinChange,
-}: SimulatedIoOptions): SimulatedIo {
+export function createSimulatedIo({ clock, onPinChange }: SimulatedIoOptions): SimulatedIo {
   const pins = new PinBank(onPinChange);
-  const readings = new Readings(clock, seed);
+  const readings = new Readings(clock);
   const circuit = new Circuit(clock, readings);
   const chip = { clock, pins, circuit };
   return {

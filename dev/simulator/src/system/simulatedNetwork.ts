@@ -3,7 +3,7 @@ import type { Socket, SocketOptions, System } from '@tinwire/device-runtime';
 /** The path between a board and the server, which a test can cut or stall. */
 export class SimulatedNetwork {
   private state: 'up' | 'cut' | 'stalled' = 'up';
-  private heldEvents: (() => void)[] = [];
+  private queuedEvents: (() => void)[] = [];
   private readonly sockets = new Map<Socket, SocketOptions>();
   private readonly abandonedSockets: Socket[] = [];
 
@@ -22,37 +22,37 @@ export class SimulatedNetwork {
     }
   }
 
-  /** Frames wait in both directions, and neither end is told. */
+  /** Frames wait in both directions, and neither end is notified. */
   stall(): void {
     this.state = 'stalled';
   }
 
-  /** Delivers what a stall held back. */
+  /** Delivers the events that a stall queued. */
   restore(): void {
     this.state = 'up';
-    for (const deliverEvent of this.heldEvents.splice(0)) deliverEvent();
+    for (const deliverEvent of this.queuedEvents.splice(0)) deliverEvent();
   }
 
   openSocket(options: SocketOptions): Socket {
-    const passEvent = (deliverEvent: () => void) => {
+    const forwardEvent = (deliverEvent: () => void) => {
       if (!this.sockets.has(socket)) return;
-      if (this.state === 'stalled') this.heldEvents.push(() => passEvent(deliverEvent));
+      if (this.state === 'stalled') this.queuedEvents.push(() => forwardEvent(deliverEvent));
       else deliverEvent();
     };
     const socket = this.openRealSocket({
       ...options,
-      onOpen: () => passEvent(options.onOpen),
-      onMessage: (text) => passEvent(() => options.onMessage(text)),
-      onClose: () => passEvent(options.onClose),
+      onOpen: () => forwardEvent(options.onOpen),
+      onMessage: (text) => forwardEvent(() => options.onMessage(text)),
+      onClose: () => forwardEvent(options.onClose),
     });
     this.sockets.set(socket, options);
     return {
-      send: (text) => passEvent(() => socket.send(text)),
+      send: (text) => forwardEvent(() => socket.send(text)),
       close: () => this.closeSocket(socket),
     };
   }
 
-  /** A board that loses power closes nothing: the server sees only silence. */
+  /** A board that loses power closes no socket, so the server must time out. */
   abandonSockets(): void {
     this.abandonedSockets.push(...this.sockets.keys());
     this.sockets.clear();

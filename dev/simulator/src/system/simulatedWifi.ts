@@ -21,7 +21,7 @@ export interface AccessPoint {
 }
 
 export class SimulatedWifi implements Wifi {
-  private joined: AccessPoint | null = null;
+  private joinedAccessPoint: AccessPoint | null = null;
 
   constructor(
     private readonly clock: Clock,
@@ -30,7 +30,7 @@ export class SimulatedWifi implements Wifi {
   ) {}
 
   get hasInternet(): boolean {
-    return this.getRssi() !== null && this.joined?.hasInternet !== false;
+    return this.getRssi() !== null && this.joinedAccessPoint?.hasInternet !== false;
   }
 
   async scanNetworks(): Promise<WifiNetwork[]> {
@@ -49,16 +49,18 @@ export class SimulatedWifi implements Wifi {
     const accessPoint = accessPoints.find(({ ssid }) => Buffer.from(ssid).equals(credentials.ssid));
     if (!accessPoint) return 'network-not-found';
     if (!Buffer.from(accessPoint.password).equals(credentials.password)) return 'wrong-password';
-    this.joined = accessPoint;
+    this.joinedAccessPoint = accessPoint;
     return 'connected';
   }
 
   leaveNetwork(): void {
-    this.joined = null;
+    this.joinedAccessPoint = null;
   }
 
   getRssi(): number | null {
-    return this.joined && !this.network.isCut ? (this.joined.rssi ?? DEFAULT_RSSI) : null;
+    return this.joinedAccessPoint && !this.network.isCut
+      ? (this.joinedAccessPoint.rssi ?? DEFAULT_RSSI)
+      : null;
   }
 
   private async findAccessPoints(): Promise<AccessPoint[]> {

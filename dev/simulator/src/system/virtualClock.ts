@@ -13,7 +13,7 @@ class VirtualTimer implements Timer {
   }
 }
 
-/** A clock that moves only when told to. Timers due at the same time run in creation order. */
+/** A clock that only its caller advances. Timers due at the same time run in creation order. */
 export class VirtualClock implements Clock {
   private uptimeMs = 0;
   private readonly queue: VirtualTimer[] = [];

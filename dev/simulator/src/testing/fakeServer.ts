@@ -1,10 +1,5 @@
 import type { Clock, Socket, SocketOptions } from '@tinwire/device-runtime';
-import {
-  type DeviceFrame,
-  deviceFrameSchema,
-  type ServerFrame,
-  type UtcOffset,
-} from '@tinwire/protocol';
+import { type DeviceFrame, deviceFrameSchema, type ServerFrame } from '@tinwire/protocol';
 
 const START_TS = Date.UTC(2027, 0, 1);
 const LATENCY_MS = 5;
@@ -15,7 +10,6 @@ export class FakeServer {
   readonly connectionAttempts: (Pick<SocketOptions, 'url' | 'headers'> & { ts: number })[] = [];
   isAcceptingConnections = true;
   isAcknowledging = true;
-  utcOffsets: UtcOffset[] = [];
   private connection: SocketOptions | null = null;
 
   constructor(private readonly clock: Clock) {}
@@ -37,7 +31,7 @@ export class FakeServer {
       headers: connection.headers,
       ts: this.getTime(),
     });
-    this.deliver(this.isAcceptingConnections ? connection.onOpen : connection.onClose);
+    this.scheduleDelivery(this.isAcceptingConnections ? connection.onOpen : connection.onClose);
     return {
       send: (text) => this.receiveFrame(deviceFrameSchema.parse(JSON.parse(text))),
       close: () => {
@@ -47,14 +41,14 @@ export class FakeServer {
   }
 
   sendFrame(frame: ServerFrame): void {
-    this.deliver(() => this.connection?.onMessage(JSON.stringify(frame)));
+    this.scheduleDelivery(() => this.connection?.onMessage(JSON.stringify(frame)));
   }
 
   private receiveFrame(frame: DeviceFrame): void {
     const serverTime = this.getTime();
     this.frames.push(frame);
     if (frame.type === 'hello') {
-      this.sendFrame({ type: 'hello_ack', serverTime, utcOffsets: this.utcOffsets });
+      this.sendFrame({ type: 'hello_ack', serverTime, utcOffsets: [] });
     } else if (frame.type === 'heartbeat') {
       this.sendFrame({ type: 'heartbeat_ack', serverTime });
     } else if ('sequenceNumber' in frame && this.isAcknowledging) {
@@ -62,7 +56,7 @@ export class FakeServer {
     }
   }
 
-  private deliver(callback: () => void): void {
+  private scheduleDelivery(callback: () => void): void {
     const { connection } = this;
     this.clock.setTimeout(() => this.connection === connection && callback(), LATENCY_MS);
   }

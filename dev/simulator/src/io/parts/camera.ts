@@ -1,4 +1,5 @@
-import { type Part, toBigEndian } from './part';
+import { toBigEndian } from './bytes';
+import type { Part } from './part';
 
 const MARKERS = {
   startOfImage: 0xd8,

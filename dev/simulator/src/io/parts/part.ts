@@ -1,6 +1,6 @@
 import type { I2sOutputOptions, PinLevel } from '@tinwire/device-runtime';
 
-/** What answers on the far side of each kind of connection. */
+/** The behaviour of a simulated part, for each kind of connection. */
 interface Responders {
   /** `pin` is the bus's SDA. `transfer` returns undefined for a NACK. */
   i2c: { address: number; transfer(bytes: number[], readCount: number): number[] | undefined };
@@ -30,12 +30,3 @@ export type Part<Kind extends PartKind = PartKind> = {
 }[Kind];
 
 export type I2cTransfer = Responders['i2c']['transfer'];
-
-/** Rounds `value` and returns its low `byteCount` bytes, the most significant first. */
-export function toBigEndian(value: number, byteCount: number): number[] {
-  const bytes: number[] = [];
-  for (let rest = Math.round(value); bytes.length < byteCount; rest = Math.floor(rest / 256)) {
-    bytes.push(rest & 0xff);
-  }
-  return bytes.reverse();
-}
