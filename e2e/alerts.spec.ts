@@ -30,8 +30,7 @@ async function addAlertingBoard(account) {
 
   async function setTemperature(value) {
     board.io.setReading('air', 'temperature', value);
-    const listVariables = async () =>
-      (await account.request('GET', `${device.path}/variables`)).body;
+    const listVariables = () => account.fetchBody(`${device.path}/variables`);
     await expect.poll(listVariables).toMatchObject([{ lastValue: value }]);
   }
 
@@ -52,7 +51,7 @@ test('acceptance 9: a crossed limit reaches the closed app as one push', async (
   await expect.poll(() => listPushes(server, device)).toHaveLength(1);
   await setTemperature(32);
 
-  expect((await account.request('GET', '/alerts')).body).toMatchObject([{ value: 31 }]);
+  expect(await account.fetchBody('/alerts')).toMatchObject([{ value: 31 }]);
   expect(listPushes(server, device)).toMatchObject([
     { notification: { body: expect.stringContaining('31') } },
   ]);
@@ -78,15 +77,18 @@ test('acceptance 12: a deleted board leaves the list and takes its alerts along'
   await expect(app.getByText('All quiet')).toBeVisible();
 });
 
-test('an alert appears in Alerts although notifications are denied', async ({ app, account }) => {
-  const { setTemperature } = await addAlertingBoard(account);
-  await app.addInitScript("localStorage.setItem('tinwire.dev.pushPermission', 'denied')");
-  await app.goto('/alerts');
-  await app.getByText('Notifications are off').waitFor();
+test.describe('on a phone that denies notifications', () => {
+  test.use({ pushPermission: 'denied' });
 
-  await setTemperature(31);
+  test('an alert still appears in Alerts', async ({ app, account }) => {
+    const { setTemperature } = await addAlertingBoard(account);
+    await app.goto('/alerts');
+    await app.getByText('Notifications are off').waitFor();
 
-  await expect(app.getByText('Temp 31 °C, above 30')).toBeVisible();
+    await setTemperature(31);
+
+    await expect(app.getByText('Temp 31 °C, above 30')).toBeVisible();
+  });
 });
 
 test('the tab counts an unread alert until the user has seen it', async ({ app, account }) => {
@@ -108,9 +110,7 @@ test('the mute toggle mutes its board', async ({ app, account }) => {
 
   await app.getByRole('switch', { name: 'Mute Greenhouse' }).click();
 
-  await expect
-    .poll(async () => (await account.request('GET', device.path)).body)
-    .toMatchObject({ alertsMuted: true });
+  await expect.poll(() => account.fetchBody(device.path)).toMatchObject({ alertsMuted: true });
 });
 
 test('tapping a push opens its board', async ({ app, account }) => {

@@ -1,26 +1,17 @@
 import type { Page } from '@playwright/test';
 import { FAULTY_REPLIES } from '@tinwire/dev-server';
 import { askQuestion, FAULTY_SCRIPT, getAnswers, modelTest, selectMode } from './pages/assistant';
-import {
-  chooseMenuItem,
-  expectCode,
-  getButton,
-  getCode,
-  getDialogButton,
-  replaceCode,
-  saveElsewhere,
-} from './pages/editor';
+import { getButton, getDialogButton, pressButton } from './pages/common';
+import { chooseMenuItem, expectCode, getCode, replaceCode, saveElsewhere } from './pages/editor';
 import type { Account } from './support/account';
 import { expect, test } from './support/fixtures';
-
-const BADGE = 'Verified against reference';
 
 async function askFromEditor(app: Page, account: Account, draft: string) {
   const device = await account.createDevice();
   await saveElsewhere(account, device, 'print("saved")\n');
   await app.goto(`${device.path}/editor`);
   await replaceCode(app, draft);
-  await getButton(app, 'Ask assistant').click();
+  await pressButton(app, 'Ask assistant');
 }
 
 test('a suggested prompt gets a verified answer that names its source', async ({ app }) => {
@@ -37,7 +28,7 @@ test('Write uses the chip of the chosen board', async ({ app, account }) => {
   await account.createDevice({ name: 'Greenhouse' });
   await account.createDevice({ name: 'Cellar', chip: 'C6' });
   await app.goto('/assistant');
-  await getButton(app, 'Greenhouse').click();
+  await pressButton(app, 'Greenhouse');
   await app.getByRole('radio', { name: 'Cellar' }).click();
 
   await askQuestion(app, 'Watch my freezer');
@@ -51,7 +42,7 @@ test('Copy puts the script on the clipboard', async ({ app }) => {
   await selectMode(app, 'Fix');
   await askQuestion(app, 'sleep(2)');
 
-  await getButton(app, 'Copy').click();
+  await pressButton(app, 'Copy');
 
   await expect.poll(() => app.evaluate(() => navigator.clipboard.readText())).toBe('sleep(2s)');
 });
@@ -61,7 +52,7 @@ test('inserting a script keeps the draft that was open', async ({ app, account }
   await selectMode(app, 'Write');
   await askQuestion(app, 'Move a servo');
 
-  await getButton(app, 'Insert into editor').click();
+  await pressButton(app, 'Insert into editor');
 
   await expect(getCode(app)).toContainText('vent = servo(pin: 4)');
   await chooseMenuItem(app, 'main.tin');
@@ -71,16 +62,16 @@ test('inserting a script keeps the draft that was open', async ({ app, account }
 test('Explain walks through the unsaved script of the Editor', async ({ app, account }) => {
   await askFromEditor(app, account, 'print("draft")');
 
-  await getButton(app, 'Explain main.tin').click();
+  await pressButton(app, 'Explain main.tin');
 
   await expect(getAnswers(app)).toContainText('print("draft") Writes a line to the terminal');
 });
 
 test('Fix shows a diff before it corrects the unsaved script', async ({ app, account }) => {
   await askFromEditor(app, account, FAULTY_SCRIPT);
-  await getButton(app, 'Fix main.tin · 2 errors').click();
+  await pressButton(app, 'Fix main.tin · 2 errors');
 
-  await getButton(app, 'Insert into editor').click();
+  await pressButton(app, 'Insert into editor');
 
   await expect(app.getByRole('dialog')).toContainText(/sleep\(2\).*sleep\(2s\)/);
   await getDialogButton(app, 'Apply changes').click();
@@ -99,11 +90,11 @@ test('clearing the conversation deletes it on the server', async ({ app, account
   await account.request('POST', '/assistant', { mode: 'explain', text: 'sleep' });
   await app.goto('/assistant');
 
-  await getButton(app, 'Clear conversation').click();
+  await pressButton(app, 'Clear conversation');
   await getDialogButton(app, 'Clear conversation').click();
 
   await app.getByText('What shall we build?').waitFor();
-  expect((await account.request('GET', '/assistant/messages')).body).toEqual([]);
+  expect(await account.fetchBody('/assistant/messages')).toEqual([]);
 });
 
 test('offline, a question cannot be sent', async ({ app }) => {
@@ -126,7 +117,7 @@ modelTest(
     await askQuestion(app, 'Make an LED breathe');
 
     await expect(getAnswers(app).getByRole('status')).toContainText('Unknown command: breathe_led');
-    await expect(app.getByText(BADGE)).toBeHidden();
+    await expect(app.getByText('Verified against reference')).toBeHidden();
   },
 );
 
@@ -150,7 +141,7 @@ modelTest('a refused question is kept for a retry', async ({ app, model }) => {
   await askQuestion(app, 'Open the gate');
   await app.getByText('The assistant declined this question.').waitFor();
 
-  await getButton(app, 'Try again').click();
+  await pressButton(app, 'Try again');
 
   await expect(getAnswers(app)).toContainText('Gladly.');
   await expect(app.getByText('Open the gate')).toHaveCount(1);
@@ -161,7 +152,7 @@ modelTest('a failed question can be edited', async ({ app, model }) => {
   await app.goto('/assistant');
   await askQuestion(app, 'Open the gate');
 
-  await getButton(app, 'Edit question').click();
+  await pressButton(app, 'Edit question');
 
   await expect(app.getByRole('textbox')).toHaveValue('Open the gate');
 });

@@ -1,10 +1,9 @@
+import { getButton, getDialogButton, pressButton } from './pages/common';
 import {
   DUPLICATE_PIN_SCRIPT,
   expectCode,
   fetchScripts,
-  getButton,
   getCode,
-  getDialogButton,
   getStatus,
   replaceCode,
   runCode,
@@ -12,6 +11,7 @@ import {
 } from './pages/editor';
 import { getCommandInput, getOutput, runCommand } from './pages/terminal';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
 import { submitSignInForm } from './support/signIn';
 
 const SCRIPT = 'let target = 2100';
@@ -27,7 +27,7 @@ test.beforeEach(async ({ account, server }) => {
 
 test('a user signs in, sends a script and sees its output', async ({ page, account }) => {
   await page.goto(editorUrl);
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
   await submitSignInForm(page, account);
 
   await runCode(page, 'print("from the browser")');
@@ -51,7 +51,7 @@ test('a board and a script are picked from the sidebar', async ({ app, account }
   await app.goto(editorUrl);
 
   await app.getByRole('button', { name: /^Freezer/ }).click();
-  await getButton(app, 'defrost.tin').click();
+  await pressButton(app, 'defrost.tin');
 
   await expectCode(app, 'print("defrost")');
 });
@@ -90,8 +90,8 @@ test('a draft survives the end of the session', async ({ app, account }) => {
   await app.goto(editorUrl);
   await replaceCode(app, 'print("draft")');
 
-  await getButton(app, 'Sign out').click();
-  await getButton(app, 'Sign in').click();
+  await pressButton(app, 'Sign out');
+  await pressButton(app, 'Sign in');
   await submitSignInForm(app, account);
 
   await expectCode(app, 'print("draft")');
@@ -99,6 +99,7 @@ test('a draft survives the end of the session', async ({ app, account }) => {
 
 test('two tabs show the same draft', async ({ app }) => {
   await app.goto(editorUrl);
+  await expectCode(app, SCRIPT);
   const otherTab = await app.context().newPage();
   await otherTab.goto(editorUrl);
 
@@ -108,11 +109,11 @@ test('two tabs show the same draft', async ({ app }) => {
 });
 
 test('both sides of a conflict can be kept', async ({ app, account }) => {
-  await app.goto(editorUrl);
+  await startConnected(app, editorUrl);
   await replaceCode(app, 'print("browser")');
   await saveElsewhere(account, device, 'print("phone")');
 
-  await getButton(app, 'Compare').click();
+  await pressButton(app, 'Compare');
   await getDialogButton(app, 'Keep both').click();
 
   await expect(app.getByRole('heading', { name: 'main-2.tin' })).toBeVisible();
@@ -124,7 +125,7 @@ test('both sides of a conflict can be kept', async ({ app, account }) => {
 test('a script starts from a template', async ({ app }) => {
   await app.goto(editorUrl);
 
-  await getButton(app, 'New script').click();
+  await pressButton(app, 'New script');
   await app.getByRole('radio', { name: /^Greenhouse/ }).check();
   await getDialogButton(app, 'Create').click();
 
@@ -136,7 +137,7 @@ test('a sent version can be restored', async ({ app }) => {
   await app.goto(editorUrl);
   await runCode(app, 'print("second")');
 
-  await getButton(app, 'Sent versions').click();
+  await pressButton(app, 'Sent versions');
   await app.getByRole('radio').nth(1).check();
   await getDialogButton(app, 'Restore this version').click();
 
@@ -158,7 +159,7 @@ test('the reference is searched beside the script', async ({ app }) => {
   const reference = app.getByRole('region', { name: 'Reference' });
 
   await reference.getByRole('searchbox').fill('relay');
-  await reference.getByRole('button').first().click();
+  await reference.getByRole('button', { name: /^relay / }).click();
 
   await expect(reference.getByRole('article')).toContainText('max_on_duration');
 });

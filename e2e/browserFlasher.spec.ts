@@ -1,4 +1,5 @@
-import { getHeading, joinDefaultNetwork, pressButton } from './pages/boardSetup';
+import { joinDefaultNetwork } from './pages/boardSetup';
+import { getHeading, pressButton } from './pages/common';
 import { attachSerialBoard, dismissPortChooser, removeWebSerial } from './pages/webSerial';
 import { expect, test } from './support/fixtures';
 
@@ -19,7 +20,7 @@ test('a board flashed over Web Serial comes online and opens in the editor', asy
   await joinDefaultNetwork(app);
   await pressButton(app, 'Write a script');
 
-  const [, device] = (await account.request('GET', '/devices')).body;
+  const [, device] = await account.fetchBody('/devices');
   expect(device).toMatchObject({ name: 'Garage', chip: 'CLASSIC', status: 'online' });
   await expect(app).toHaveURL(`${server.url}/editor?device=${device.id}`);
 });

@@ -7,18 +7,20 @@ import {
   startDrag,
 } from './pages/dashboard';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
+import { expectToast } from './support/toasts';
 
 const TEMP = { key: 'temp', unit: '°C', value: 21.5 };
 const HUMIDITY = { key: 'humidity', unit: '%', value: 62 };
 const FAN = { key: 'fan', writable: true, min: 0, max: 100, step: 5, value: 20 };
 
 function pollTiles(account, device) {
-  return expect.poll(async () => (await account.request('GET', `${device.path}/tiles`)).body);
+  return expect.poll(() => account.fetchBody(`${device.path}/tiles`));
 }
 
 test('acceptance 4: a published value appears as a number tile', async ({ app, account }) => {
   const { device, board } = await connectTestBoard(account, []);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   await app.getByText('No tiles yet').waitFor();
 
   await board.declareVariables({ key: 'temp' });
@@ -30,7 +32,7 @@ test('acceptance 4: a published value appears as a number tile', async ({ app, a
 
 test('acceptance 5: a slider dragged to 62 sends 60 and holds it', async ({ app, account }) => {
   const { device, board } = await connectTestBoard(account, [FAN]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   const slider = app.getByRole('slider', { name: 'Fan' });
 
   await startDrag(slider, 0.2, 0.612);
@@ -47,7 +49,7 @@ test('acceptance 5: a slider dragged to 62 sends 60 and holds it', async ({ app,
 test('acceptance 6: the switch of an unplugged board reverts', async ({ app, account }) => {
   const script = 'control pump = create_switch(false)';
   const { device, board } = await account.addBoard({ script });
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   await getTile(app, 'Pump').getByText('Off').waitFor();
 
   board.stop();
@@ -63,7 +65,7 @@ on change message
   publish_value("shown", message)
 end`;
   const { device } = await account.addBoard({ script });
-  await app.goto(device.path);
+  await startConnected(app, device.path);
 
   await getTile(app, 'Message').click();
   await app.getByRole('textbox').fill('Zurück um 2');
@@ -74,7 +76,7 @@ end`;
 
 test('a slider takes a typed value, also with a decimal comma', async ({ app, account }) => {
   const { device, board } = await connectTestBoard(account, [{ ...FAN, step: 0.5 }]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
 
   await getTile(app, 'Fan').click({ position: { x: 80, y: 24 } });
   await app.getByRole('textbox').fill('37,5');
@@ -85,7 +87,7 @@ test('a slider takes a typed value, also with a decimal comma', async ({ app, ac
 
 test('a long press offers the kinds that fit the variable', async ({ app, account }) => {
   const { device } = await connectTestBoard(account, [TEMP]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
 
   const sheet = await openTileOptions(app, 'Temp');
   await expect(sheet.getByRole('radio')).toHaveText([/Number/, /Gauge/, /Chart/]);
@@ -96,7 +98,7 @@ test('a long press offers the kinds that fit the variable', async ({ app, accoun
 
 test('dragging a tile reorders the dashboard', async ({ app, account }) => {
   const { device } = await connectTestBoard(account, [TEMP, HUMIDITY]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   const target = await getPoint(getTile(app, 'Humidity'), 0.8);
 
   await liftTile(app, 'Temp');
@@ -113,7 +115,7 @@ test('dragging a tile reorders the dashboard', async ({ app, account }) => {
 
 test('Move up reorders the dashboard without dragging', async ({ app, account }) => {
   const { device } = await connectTestBoard(account, [TEMP, HUMIDITY]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
 
   const sheet = await openTileOptions(app, 'Humidity');
   await sheet.getByRole('button', { name: 'Move up' }).click();
@@ -127,19 +129,19 @@ test('Move up reorders the dashboard without dragging', async ({ app, account })
 test('an order that cannot be saved rolls back with the reason', async ({ app, account }) => {
   const { device } = await connectTestBoard(account, [TEMP, HUMIDITY]);
   await app.route('**/tiles/order', (route) => route.abort());
-  await app.goto(device.path);
+  await startConnected(app, device.path);
 
   const sheet = await openTileOptions(app, 'Humidity');
   await sheet.getByRole('button', { name: 'Move up' }).click();
 
-  await expect(app.getByText('The server cannot be reached')).toBeVisible();
+  await expectToast(app, 'The server cannot be reached');
   await expect(app.getByRole('group')).toHaveText([/Temp/, /Humidity/]);
 });
 
 test('a variable that the script no longer publishes can be removed', async ({ app, account }) => {
   const { device, board } = await connectTestBoard(account, [TEMP, HUMIDITY]);
   await board.declareVariables({ key: 'humidity' });
-  await app.goto(device.path);
+  await startConnected(app, device.path);
 
   const sheet = await openTileOptions(app, 'Temp');
   await sheet.getByRole('button', { name: 'Remove' }).click();
@@ -148,12 +150,12 @@ test('a variable that the script no longer publishes can be removed', async ({ a
   await expect(app.getByRole('group')).toHaveText([/Humidity/]);
 });
 
-test('a tile that appears behind another section takes its place in the grid', async ({
+test('a tile that appears behind another section gets its position in the grid', async ({
   app,
   account,
 }) => {
   const { device, board } = await connectTestBoard(account, [TEMP]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   await getTile(app, 'Temp').waitFor();
   await app.getByRole('tab', { name: 'Terminal' }).click();
   await board.declareVariables({ key: 'temp' }, { key: 'humidity' });

@@ -1,9 +1,10 @@
 import { connectTestBoard, swipeCard } from './pages/dashboard';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
 
 test('a card follows the first values of its board', async ({ app, account }) => {
   const { board } = await connectTestBoard(account, [{ key: 'temp', unit: '°C', value: 20.5 }]);
-  await app.goto('/devices');
+  await startConnected(app, '/devices');
   await app.getByText('20.5').waitFor();
 
   await board.publishPoints({ key: 'temp', value: 24.6, ts: Date.now() });
@@ -13,7 +14,7 @@ test('a card follows the first values of its board', async ({ app, account }) =>
 
 test('a card turns offline when the heartbeats end', async ({ app, account }) => {
   const { device } = await account.addBoard();
-  await app.goto('/devices');
+  await startConnected(app, '/devices');
   await app.getByText('Online').waitFor();
 
   await account.takeOffline(device.id);
@@ -23,7 +24,7 @@ test('a card turns offline when the heartbeats end', async ({ app, account }) =>
 
 test('a card says that its script is failing', async ({ app, account }) => {
   const { board } = await connectTestBoard(account, []);
-  await app.goto('/devices');
+  await startConnected(app, '/devices');
   await app.getByText('Online').waitFor();
 
   board.send({ type: 'script_status', state: 'failing', path: 'main.tin' });
@@ -60,6 +61,6 @@ test('offline alerts are switched off in the board settings', async ({ app, acco
   await app.getByRole('switch', { name: 'Offline alerts' }).click();
 
   await expect
-    .poll(() => account.request('GET', device.path))
-    .toMatchObject({ body: { offlineAlertsEnabled: false } });
+    .poll(() => account.fetchBody(device.path))
+    .toMatchObject({ offlineAlertsEnabled: false });
 });

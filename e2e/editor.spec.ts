@@ -1,23 +1,23 @@
+import { getButton, getDialogButton, pollStorage, pressButton } from './pages/common';
 import {
   chooseMenuItem,
   DUPLICATE_PIN_SCRIPT,
   expectCode,
   fetchScripts,
-  getButton,
   getCode,
-  getDialogButton,
-  getStatus,
   replaceCode,
   saveElsewhere,
 } from './pages/editor';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
+import { expectToast } from './support/toasts';
 
 const SCRIPT = 'print("saved")';
 const SENSOR_CONFIG = 'config\n  bus = i2c(sda: 8, scl: 9)\n  air = bme280(bus: bus)\nend\n';
 
 async function openEditor(app, account, options = {}) {
   const { device } = await account.addBoard({ script: SCRIPT, ...options });
-  await app.goto(`${device.path}/editor`);
+  await startConnected(app, `${device.path}/editor`);
   return device;
 }
 
@@ -37,7 +37,7 @@ test('a quick fix corrects the script, which can then be sent', async ({ app, ac
   await openEditor(app, account);
   await replaceCode(app, 'prnt("hi")');
 
-  await getButton(app, 'Use print').click();
+  await pressButton(app, 'Use print');
 
   await expectCode(app, 'print("hi")');
   await expect(getButton(app, 'Send to board')).toBeEnabled();
@@ -57,7 +57,7 @@ test('autocomplete offers the commands of a declared peripheral', async ({ app, 
   await openEditor(app, account);
   await replaceCode(app, `${SENSOR_CONFIG}let temp = air`);
 
-  await getButton(app, 'Insert .').click();
+  await pressButton(app, 'Insert .');
   await app.getByRole('option', { name: 'read_temperature' }).click();
 
   await expectCode(app, `${SENSOR_CONFIG}let temp = air.read_temperature()`);
@@ -67,7 +67,7 @@ test('the hint bar names the arguments of the call at the cursor', async ({ app,
   await openEditor(app, account);
   await replaceCode(app, 'publish_value');
 
-  await getButton(app, 'Insert (').click();
+  await pressButton(app, 'Insert (');
 
   await expect(app.getByRole('note')).toContainText('publish_value(key, value, unit');
 });
@@ -76,10 +76,10 @@ test('Undo and Redo step through the edits', async ({ app, account }) => {
   await openEditor(app, account);
   await replaceCode(app, 'print("edited")');
 
-  await getButton(app, 'Undo').click();
+  await pressButton(app, 'Undo');
   await expectCode(app, SCRIPT);
 
-  await getButton(app, 'Redo').click();
+  await pressButton(app, 'Redo');
   await expectCode(app, 'print("edited")');
 });
 
@@ -92,6 +92,15 @@ test('a draft survives a restart of the app', async ({ app, account }) => {
   await expectCode(app, 'print("draft")');
 });
 
+test('a board that is deleted elsewhere takes its draft along', async ({ app, account }) => {
+  const device = await openEditor(app, account);
+  await replaceCode(app, 'print("draft")');
+
+  await account.request('DELETE', device.path);
+
+  await pollStorage(app).not.toContain(device.id);
+});
+
 test('a save made offline reaches the server once the phone is online', async ({
   app,
   account,
@@ -99,7 +108,7 @@ test('a save made offline reaches the server once the phone is online', async ({
   const device = await openEditor(app, account);
   await replaceCode(app, 'print("offline")');
   await app.context().setOffline(true);
-  await getButton(app, 'Save').click();
+  await pressButton(app, 'Save');
   await app.getByText('Saved on this device').waitFor();
 
   await app.context().setOffline(false);
@@ -109,20 +118,20 @@ test('a save made offline reaches the server once the phone is online', async ({
     .toMatchObject([{ content: 'print("offline")' }]);
 });
 
-test('a script that was changed in two places shows both versions to choose from', async ({
+test('a script that was also changed elsewhere shows both versions to choose from', async ({
   app,
   account,
 }) => {
   const device = await openEditor(app, account);
   await replaceCode(app, 'print("phone")');
-  await getButton(app, 'Hide keyboard').click();
+  await pressButton(app, 'Hide keyboard');
   await saveElsewhere(account, device, 'print("browser")');
 
-  await getButton(app, 'Compare').click();
+  await pressButton(app, 'Compare');
   await expect(app.getByText('−print("browser")')).toBeVisible();
   await expect(app.getByText('+print("phone")')).toBeVisible();
 
-  await getButton(app, 'Keep the other version').click();
+  await pressButton(app, 'Keep the other version');
   await expectCode(app, 'print("browser")');
 });
 
@@ -134,8 +143,8 @@ test('a template gets pins that suit the chip', async ({ app, account }) => {
   await getDialogButton(app, 'Create').click();
 
   await expect(getCode(app)).toContainText('bme280');
-  await getButton(app, 'Check').click();
-  await expect(getStatus(app, 'No problems found')).toBeVisible();
+  await pressButton(app, 'Check');
+  await expectToast(app, 'No problems found');
 });
 
 test('discarding a draft brings the saved text back', async ({ app, account }) => {
@@ -163,7 +172,7 @@ test('a deleted script gives way to the active one', async ({ app, account }) =>
 test('Ask assistant opens the Assistant', async ({ app, account }) => {
   await openEditor(app, account);
 
-  await getButton(app, 'Ask assistant').click();
+  await pressButton(app, 'Ask assistant');
 
   await expect(app).toHaveURL('/assistant');
 });

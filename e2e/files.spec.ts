@@ -1,11 +1,14 @@
-import { DUPLICATE_PIN_SCRIPT, expectCode, getButton, getDialogButton } from './pages/editor';
+import { getDialogButton, pressButton } from './pages/common';
+import { DUPLICATE_PIN_SCRIPT, expectCode } from './pages/editor';
 import { chooseFileAction, getFile, storeFiles, uploadFile } from './pages/files';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
+import { expectToast } from './support/toasts';
 
 async function openFiles(app, account, files = {}, boardOptions = {}) {
   const { device, board } = await account.addBoard({ script: 'print("main")', ...boardOptions });
   await storeFiles(account, device, files);
-  await app.goto(`${device.path}/files`);
+  await startConnected(app, `${device.path}/files`);
   return board;
 }
 
@@ -22,9 +25,9 @@ test('an upload replaces a file only when the user says so', async ({ app, accou
   await uploadFile(app, 'notes.txt', 'new text');
   await expect(app.getByRole('alert')).toContainText('already exists');
 
-  await getButton(app, 'Replace').click();
+  await pressButton(app, 'Replace');
 
-  await app.getByText('notes.txt is on the board').waitFor();
+  await expectToast(app, 'notes.txt is on the board');
   await getFile(app, 'notes.txt').click();
   await expect(app.getByText('new text')).toBeVisible();
 });
@@ -57,7 +60,7 @@ test('an interrupted upload can be tried again', async ({ app, account }) => {
   await uploadFile(app, 'notes.txt', 'text');
   await expect(app.getByRole('alert')).toContainText('The connection was lost');
 
-  await getButton(app, 'Try again').click();
+  await pressButton(app, 'Try again');
 
   await expect(getFile(app, 'notes.txt')).toBeVisible();
 });
@@ -85,7 +88,7 @@ test('a file is deleted after a confirmation', async ({ app, account }) => {
 test('the active script cannot be deleted', async ({ app, account }) => {
   await openFiles(app, account);
 
-  await getButton(app, 'Actions for main.tin').click();
+  await pressButton(app, 'Actions for main.tin');
 
   await expect(
     app.getByRole('button', { name: /Delete The board uses this script/ }),

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
   connectBoard,
-  getHeading,
   joinDefaultNetwork,
   plugBoard,
-  pressButton,
   removeUsbSupport,
   selectNetwork,
   submitPassword,
   unplugBoard,
 } from './pages/boardSetup';
+import { getHeading, pressButton } from './pages/common';
+import { getTile } from './pages/dashboard';
 import { attachSerialBoard } from './pages/webSerial';
 import { expect, test } from './support/fixtures';
 import { openHostedPage, submitSignInForm } from './support/signIn';
@@ -47,7 +47,7 @@ test('the guide leads from a blank board to a live dashboard', async ({ app }) =
 
   await expect(getHeading(app, 'Balcony')).toBeVisible();
   await expect(app.getByText('Online', { exact: true })).toBeVisible();
-  await expect(app.getByText('Wave')).toBeVisible();
+  await expect(getTile(app, 'Wave')).toBeVisible();
 });
 
 test('a missing board gets advice on the cable, and a retry', async ({ app }) => {
@@ -84,7 +84,7 @@ test('a hidden network is joined by its typed name', async ({ app }) => {
 
 test('a set-up that was left halfway resumes from its card', async ({ app }) => {
   await flashFirstBoard(app);
-  await app.getByText('Workshop').waitFor();
+  await selectNetwork(app, 'Workshop');
   await pressButton(app, 'Close');
   await pressButton(app, 'Leave');
 
@@ -116,6 +116,6 @@ test('an iPhone continues by itself once a computer has set the board up', async
   await joinDefaultNetwork(computer);
   await nameBoard(app, 'Balcony');
 
-  await expect(app.getByText('Wave')).toBeVisible();
+  await expect(getTile(app, 'Wave')).toBeVisible();
   await computer.close();
 });

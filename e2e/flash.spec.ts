@@ -1,12 +1,12 @@
 import {
   connectBoard,
-  getHeading,
   joinDefaultNetwork,
-  pressButton,
   removeUsbSupport,
   selectNetwork,
 } from './pages/boardSetup';
+import { getHeading, pressButton } from './pages/common';
 import { expect, test } from './support/fixtures';
+import { expectToast } from './support/toasts';
 
 async function installAndJoin(app) {
   await pressButton(app, 'Install Tinwire');
@@ -28,7 +28,7 @@ test('acceptance 2: a known board keeps its name and stays one device', async ({
   await installAndJoin(app);
 
   await expect(app.getByText('Greenhouse', { exact: true })).toHaveCount(1);
-  expect((await account.request('GET', '/devices')).body).toMatchObject([{ id, status: 'online' }]);
+  expect(await account.fetchBody('/devices')).toMatchObject([{ id, status: 'online' }]);
 });
 
 test('acceptance 3: an S3 without PSRAM shows 0 MB and gets the no-PSRAM build', async ({
@@ -71,7 +71,7 @@ test('changing Wi-Fi goes from detection straight to the networks', async ({ app
   await connectBoard(app, { mac });
   await selectNetwork(app, 'Makerspace');
 
-  await expect(app.getByText('Greenhouse is online')).toBeVisible();
+  await expectToast(app, 'Greenhouse is online');
 });
 
 test('an iPhone returns to the list when the new board appears', async ({ app, account }) => {

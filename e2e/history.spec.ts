@@ -1,12 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import {
-  connectTestBoard,
-  getPoint,
-  getTile,
-  startLongPress,
-  storeHistory,
-} from './pages/dashboard';
+import { connectTestBoard, getPoint, getTile, startPress, storeHistory } from './pages/dashboard';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -14,7 +9,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 async function openChart({ app, account, server }, values, intervalMs = HOUR_MS) {
   const { device, board } = await connectTestBoard(account, [{ key: 'temp', unit: '°C' }]);
   await storeHistory(server, { deviceId: device.id, key: 'temp', intervalMs }, values);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   await getTile(app, 'Temp').click();
   const chart = app.getByRole('img', { name: 'Chart of Temp' });
   await chart.waitFor();
@@ -28,7 +23,7 @@ async function openMap({ app, account, server }) {
     { lat: 52.5, lon: 13.4 },
     { lat: 52.51, lon: 13.4 },
   ]);
-  await app.goto(device.path);
+  await startConnected(app, device.path);
   await getTile(app, 'Bike').click();
   await app.getByText('52.51000, 13.40000').waitFor();
   return { board };
@@ -96,7 +91,7 @@ test('holding the chart reads the value under the finger', async ({ app, account
   const values = [...Array(12).fill(11.5), ...Array(11).fill(28.5)];
   const { chart } = await openChart({ app, account, server }, values);
 
-  await startLongPress(app, await getPoint(chart, 0.2));
+  await startPress(app, await getPoint(chart, 0.2));
 
   await expect(app.getByText(/^(Today|Yesterday) \d/).locator('..')).toContainText('11.5 °C');
 });

@@ -1,24 +1,19 @@
-import { connectTestBoard, getTile, startInAirplaneMode } from './pages/dashboard';
+import { pollStorage } from './pages/common';
+import { connectTestBoard, getTile } from './pages/dashboard';
 import { expect, test } from './support/fixtures';
+import { startConnected, startInAirplaneMode } from './support/network';
 
 const WEEK_MS = 7 * 86_400_000;
 const TEMP = { key: 'temp', unit: '°C', value: 21.5 };
 const OFFLINE_BANNER = 'You are offline. Showing saved data.';
 
-function pollStorage(page) {
-  return expect.poll(() => page.evaluate('JSON.stringify(localStorage)'));
-}
-
 /** Opens Devices, and waits until the app has saved the dashboard and a live value of 23.75. */
 async function fillCache(app, account) {
   const { board } = await connectTestBoard(account, [TEMP]);
-  await app.goto('/devices');
+  await startConnected(app, '/devices');
   await pollStorage(app).toContain('variableKey');
-  // The app's socket may still be connecting, so the board repeats the value.
-  await expect(async () => {
-    await board.publishPoints({ key: 'temp', value: 23.75, ts: Date.now() });
-    expect(await app.evaluate("localStorage['tinwire.readings']")).toContain('23.75');
-  }).toPass();
+  await board.publishPoints({ key: 'temp', value: 23.75, ts: Date.now() });
+  await pollStorage(app).toContain('"value":23.75');
 }
 
 async function signOut(app) {

@@ -1,4 +1,6 @@
+import { pollStorage } from './pages/common';
 import { expect, test } from './support/fixtures';
+import { expectToast } from './support/toasts';
 
 async function chooseLanguage(page, language) {
   await page.getByRole('button', { name: 'Language of the Reference' }).click();
@@ -51,7 +53,7 @@ test('Copy puts the example on the clipboard', async ({ page, context }) => {
 
   await page.getByRole('button', { name: 'Copy' }).click();
 
-  await expect(page.getByText('Copied')).toBeVisible();
+  await expectToast(page, 'Copied');
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
     'print(round(21.56))\nprint(round(21.56, decimals: 1))',
   );
@@ -66,16 +68,23 @@ test('a search without results leads back to the topics', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Basics' })).toBeVisible();
 });
 
-test('the chosen language outlasts a restart, and applies only to the Reference', async ({
-  app,
-}) => {
+test('the chosen language applies only to the Reference', async ({ app }) => {
+  await app.goto('/reference');
+
+  await chooseLanguage(app, 'Español');
+
+  await app.getByText('Crea una variable', { exact: true }).waitFor();
+  await expect(app.getByRole('tab', { name: 'Settings' })).toBeVisible();
+});
+
+test('the chosen language outlasts a restart', async ({ app }) => {
   await app.goto('/reference');
   await chooseLanguage(app, 'Español');
+  await pollStorage(app).toContain('"es"');
 
   await app.reload();
 
   await expect(app.getByText('Crea una variable', { exact: true })).toBeVisible();
-  await expect(app.getByRole('tab', { name: 'Settings' })).toBeVisible();
 });
 
 test.describe('on a French phone', () => {

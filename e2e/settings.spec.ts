@@ -2,10 +2,6 @@ import { findUserByEmail } from '@tinwire/server';
 import { expect, test } from './support/fixtures';
 import { openHostedPage } from './support/signIn';
 
-async function getUser(account) {
-  return (await account.request('GET', '/me')).body;
-}
-
 test('a chosen language changes the app and the account', async ({ app, account }) => {
   await app.goto('/settings');
 
@@ -13,7 +9,7 @@ test('a chosen language changes the app and the account', async ({ app, account 
   await app.getByRole('radio', { name: 'Deutsch' }).click();
 
   await expect(app.getByRole('heading', { name: 'Optionen' })).toBeVisible();
-  await expect.poll(() => getUser(account)).toMatchObject({ locale: 'de' });
+  await expect.poll(() => account.fetchBody('/me')).toMatchObject({ locale: 'de' });
 });
 
 test('a time zone is found by its city', async ({ app, account }) => {
@@ -23,7 +19,9 @@ test('a time zone is found by its city', async ({ app, account }) => {
   await app.getByRole('searchbox').fill('são paulo');
   await app.getByRole('radio', { name: 'Sao Paulo' }).click();
 
-  await expect.poll(() => getUser(account)).toMatchObject({ timeZone: 'America/Sao_Paulo' });
+  await expect
+    .poll(() => account.fetchBody('/me'))
+    .toMatchObject({ timeZone: 'America/Sao_Paulo' });
 });
 
 test('the password is changed on the hosted page', async ({ app, account }) => {
@@ -44,7 +42,9 @@ test('signing out ends the session on the server', async ({ app, account }) => {
   await app.getByRole('button', { name: 'Sign out of this phone' }).click();
 
   await expect(app).toHaveURL('/sign-in');
-  await expect.poll(() => getUser(account)).toMatchObject({ error: { code: 'unauthorized' } });
+  await expect
+    .poll(() => account.fetchBody('/me'))
+    .toMatchObject({ error: { code: 'unauthorized' } });
 });
 
 test('the account is deleted after a confirmation', async ({ app, account, server }) => {

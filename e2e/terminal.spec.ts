@@ -1,10 +1,11 @@
-import { getButton, getDialogButton } from './pages/editor';
+import { getDialogButton, pressButton } from './pages/common';
 import { getCommandInput, getOutput, runCommand } from './pages/terminal';
 import { expect, test } from './support/fixtures';
+import { startConnected } from './support/network';
 
 async function openTerminal(app, account, script = 'let target = 2100\nprint("ready")') {
   const { device } = await account.addBoard({ script });
-  await app.goto(`${device.path}/terminal`);
+  await startConnected(app, `${device.path}/terminal`);
   return device;
 }
 
@@ -19,7 +20,7 @@ test('a command is evaluated inside the running script', async ({ app, account }
 test('a suggested command runs with one tap', async ({ app, account }) => {
   await openTerminal(app, account);
 
-  await getButton(app, 'print("Hello")').click();
+  await pressButton(app, 'print("Hello")');
 
   await expect(getOutput(app).getByText('Hello', { exact: true })).toBeVisible();
 });
@@ -28,7 +29,7 @@ test('an earlier command is recalled from the history', async ({ app, account })
   await openTerminal(app, account);
   await runCommand(app, 'target = 22');
 
-  await getButton(app, 'Command history').click();
+  await pressButton(app, 'Command history');
   await getDialogButton(app, 'target = 22').click();
 
   await expect(getCommandInput(app)).toHaveValue('target = 22');
@@ -36,16 +37,17 @@ test('an earlier command is recalled from the history', async ({ app, account })
 
 test('a stopped script can be restarted', async ({ app, account }) => {
   await openTerminal(app, account);
-  await getButton(app, 'Stop script').click();
+  await pressButton(app, 'Stop script');
   await expect(getOutput(app)).toContainText('Script stopped');
 
-  await getButton(app, 'Restart script').click();
+  await pressButton(app, 'Restart script');
 
   await expect(getOutput(app).getByText('ready')).toHaveCount(2);
 });
 
 test('an offline board shows its last lines and takes no command', async ({ app, account }) => {
   const device = await openTerminal(app, account);
+  await getOutput(app).getByText('ready').waitFor();
 
   await account.takeOffline(device.id);
 
@@ -67,6 +69,6 @@ test('the output is followed unless it is scrolled up', async ({ app, account })
   await app.mouse.wheel(0, -400);
   await expect(markerLine).not.toBeInViewport();
 
-  await getButton(app, 'Latest output').click();
+  await pressButton(app, 'Latest output');
   await expect(markerLine).toBeInViewport();
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { startScriptedModel, type ScriptedModel } from '@tinwire/dev-server';
 import { loadLanguageModel } from '@tinwire/server';
 import { test } from '../support/fixtures';
-import { getButton } from './editor';
+import { pressButton } from './common';
 
 /** Has two errors that the checker can fix. */
 export const FAULTY_SCRIPT = `config
@@ -35,7 +35,7 @@ export const modelTest = test.extend<object, { model: ScriptedModel }>({
 
 export async function askQuestion(app: Page, text: string): Promise<void> {
   await app.getByRole('textbox').fill(text);
-  await getButton(app, 'Send').click();
+  await pressButton(app, 'Send');
 }
 
 export async function selectMode(app: Page, name: 'Write' | 'Explain' | 'Fix'): Promise<void> {

@@ -2,17 +2,10 @@ import { randomBytes } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { DEFAULT_ACCESS_POINT } from '@tinwire/simulator';
 import type { UsbBoardOptions } from '@tinwire/simulator/usb';
+import { pressButton } from './common';
 
 function createMac(): string {
   return randomBytes(6).toString('hex').toUpperCase();
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Plugs a simulated board into the app's preview. The dev server keeps one board for each MAC. */

@@ -4,8 +4,6 @@ import type { VariableDeclaration, VariableValue } from '@tinwire/protocol';
 import { importHistory } from '@tinwire/server';
 import type { Account } from '../support/account';
 
-const LONG_PRESS_DURATION_MS = 900;
-
 interface TestVariable extends Partial<VariableDeclaration> {
   key: string;
   value?: VariableValue;
@@ -60,27 +58,27 @@ export async function getPoint(locator: Locator, fractionX = 0.5, fractionY = 0.
 }
 
 /** Presses at `point` and leaves the pointer down. */
-export async function startLongPress(page: Page, { x, y }: Point): Promise<void> {
+export async function startPress(page: Page, { x, y }: Point): Promise<void> {
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
 }
 
 /** Drags across `locator` between two fractions of its width, and leaves the pointer down. */
 export async function startDrag(locator: Locator, fromX: number, toX: number): Promise<void> {
-  const { mouse } = locator.page();
+  const page = locator.page();
   const start = await getPoint(locator, fromX);
   const end = await getPoint(locator, toX);
-  await mouse.move(start.x, start.y);
-  await mouse.down();
-  await mouse.move(end.x, end.y, { steps: 10 });
+  await startPress(page, start);
+  await page.mouse.move(end.x, end.y, { steps: 10 });
 }
 
-/** Leaves the pointer down. The grid ignores a press until it has positioned its tiles absolutely. */
+/** Holds a tile until it has grown to its lifted size, and leaves the pointer down. */
 export async function liftTile(page: Page, name: string): Promise<void> {
   const tile = getTile(page, name);
+  // The grid ignores a press until it has positioned its tiles absolutely.
   await tile.locator('xpath=../parent::*[contains(@style, "position: absolute")]').waitFor();
-  await startLongPress(page, await getPoint(tile, 0.5, 0.2));
+  await startPress(page, await getPoint(tile, 0.5, 0.2));
+  await page.locator('[style*="scale(1.03)"]', { has: tile }).waitFor();
 }
 
 export async function openTileOptions(page: Page, name: string): Promise<Locator> {
@@ -92,11 +90,4 @@ export async function openTileOptions(page: Page, name: string): Promise<Locator
 export async function swipeCard(page: Page, name: string): Promise<void> {
   await startDrag(page.getByRole('button', { name }), 0.9, 0.3);
   await page.mouse.up();
-}
-
-/** The preview itself still loads, as the app on a phone does. */
-export async function startInAirplaneMode(page: Page, server: DevServer, path: string) {
-  await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
-  await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: false })");
-  await page.goto(path);
 }

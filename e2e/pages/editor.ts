@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Script } from '@tinwire/protocol';
 import type { Account } from '../support/account';
+import { pollStorage, pressButton } from './common';
 
 // The app's Editor and the browser editor have the same labels, so these serve both.
 
@@ -15,28 +16,25 @@ end
 export const FAILING_STATEMENTS =
   'let limit = load_value("limit")\nif limit > 1\n  print("high")\nend\n';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getDialogButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
+/** The view becomes editable when it has loaded its script. */
 export function getCode(page: Page) {
-  return page.getByRole('textbox', { name: 'Script', exact: true });
+  const editable = page.locator('[contenteditable=true]');
+  return page.getByRole('textbox', { name: 'Script', exact: true }).and(editable);
 }
 
 export function getStatus(page: Page, text: string) {
   return page.getByRole('status').filter({ hasText: text });
 }
 
+/** Resolves once the draft is stored, so `content` must differ from the saved script. */
 export async function replaceCode(page: Page, content: string): Promise<void> {
   await getCode(page).press('ControlOrMeta+a');
   await page.keyboard.insertText(content);
+  await pollStorage(page).toContain(`"content":${JSON.stringify(content)}`);
 }
 
 export async function expectCode(page: Page, expectedContent: string): Promise<void> {
+  // A poll fails at once if the page navigates while it reads.
   await getCode(page).waitFor();
   const lines = getCode(page).locator('.cm-line');
   await expect.poll(async () => (await lines.allTextContents()).join('\n')).toBe(expectedContent);
@@ -44,7 +42,7 @@ export async function expectCode(page: Page, expectedContent: string): Promise<v
 
 export async function sendCode(page: Page, content: string): Promise<void> {
   await replaceCode(page, content);
-  await getButton(page, 'Send to board').click();
+  await pressButton(page, 'Send to board');
 }
 
 export async function runCode(page: Page, content: string): Promise<void> {
@@ -54,13 +52,13 @@ export async function runCode(page: Page, content: string): Promise<void> {
 
 /** The app only. */
 export async function chooseMenuItem(app: Page, name: string): Promise<void> {
-  await getButton(app, 'Scripts and versions').click();
+  await pressButton(app, 'Scripts and versions');
   await app.getByRole('dialog').getByText(name, { exact: true }).click();
   await app.getByRole('dialog', { name: 'Scripts' }).waitFor({ state: 'hidden' });
 }
 
 export async function fetchScripts(account: Account, device: { path: string }) {
-  return (await account.request('GET', `${device.path}/scripts`)).body as Script[];
+  return (await account.fetchBody(`${device.path}/scripts`)) as Script[];
 }
 
 /** Saves a script as another phone or browser would. */

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Account } from '../support/account';
-import { getButton, getDialogButton } from './editor';
+import { getDialogButton, pressButton } from './common';
 
 export function getFile(app: Page, path: string) {
   return app.getByRole('button').getByText(path, { exact: true });
@@ -19,13 +19,13 @@ export async function storeFiles(
 
 export async function uploadFile(app: Page, name: string, content: string | Buffer): Promise<void> {
   const fileChooser = app.waitForEvent('filechooser');
-  await getButton(app, 'Upload a file').click();
+  await pressButton(app, 'Upload a file');
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
 }
 
 export async function chooseFileAction(app: Page, path: string, action: string): Promise<void> {
-  await getButton(app, `Actions for ${path}`).click();
+  await pressButton(app, `Actions for ${path}`);
   await getDialogButton(app, action).click();
   await app.getByRole('dialog', { name: path, exact: true }).waitFor({ state: 'hidden' });
 }

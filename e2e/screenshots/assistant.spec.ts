@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { FAULTY_REPLIES } from '@tinwire/dev-server';
 import { readExampleSource } from '@tinwire/server';
 import { askQuestion, FAULTY_SCRIPT, getAnswers, modelTest, selectMode } from '../pages/assistant';
-import { getButton, getDialogButton, saveElsewhere } from '../pages/editor';
+import { getButton, getDialogButton, pressButton } from '../pages/common';
+import { saveElsewhere } from '../pages/editor';
 import type { Account } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -70,10 +71,10 @@ test('Write from the reference', async ({ app, account }) => {
   await app.getByText('Verified against reference').scrollIntoViewIfNeeded();
   await captureScreen(app, 'assistant-write-end');
 
-  await getButton(app, 'Clear conversation').click();
+  await pressButton(app, 'Clear conversation');
   await captureScreen(app, 'assistant-clear');
   await getDialogButton(app, 'Cancel').click();
-  await getButton(app, 'Garage freezer').click();
+  await pressButton(app, 'Garage freezer');
   await captureScreen(app, 'assistant-boards');
 });
 
@@ -83,7 +84,7 @@ test('Explain from the reference', async ({ app, account }) => {
   await askQuestion(app, 'How do alerts work?');
   await getAnswers(app).waitFor();
   await captureScreen(app, 'assistant-explain-command');
-  await getButton(app, 'Explain main.tin').click();
+  await pressButton(app, 'Explain main.tin');
   await getAnswers(app).nth(1).waitFor();
   await captureScreen(app, 'assistant-explain-script');
 });
@@ -91,10 +92,10 @@ test('Explain from the reference', async ({ app, account }) => {
 test('Fix from the reference', async ({ app, account }) => {
   await openAssistant(app, account, FAULTY_SCRIPT);
   await selectMode(app, 'Fix');
-  await getButton(app, 'Fix main.tin · 2 errors').click();
+  await pressButton(app, 'Fix main.tin · 2 errors');
   await getAnswers(app).waitFor();
   await captureScreen(app, 'assistant-fix');
-  await getButton(app, 'Insert into editor').click();
+  await pressButton(app, 'Insert into editor');
   await captureScreen(app, 'assistant-diff');
 });
 
@@ -104,7 +105,7 @@ test('without a board', async ({ app }) => {
   await getAnswers(app).waitFor();
   await captureScreen(app, 'assistant-no-match');
   await askQuestion(app, 'Move a servo');
-  await getButton(app, 'Insert into editor').click();
+  await pressButton(app, 'Insert into editor');
   await captureScreen(app, 'assistant-no-board');
 });
 
@@ -148,7 +149,7 @@ modelTest('waiting and failures', async ({ app, account, model }) => {
   await captureScreen(app, 'assistant-timeout');
 
   for (const state of ['refused', 'rate-limited', 'unavailable']) {
-    await getButton(app, 'Try again').click();
+    await pressButton(app, 'Try again');
     await app.getByRole('alert').waitFor();
     await captureScreen(app, `assistant-${state}`);
   }

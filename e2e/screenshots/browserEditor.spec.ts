@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { getButton, pressButton } from '../pages/common';
 import {
   DUPLICATE_PIN_SCRIPT,
   FAILING_STATEMENTS,
-  getButton,
   getStatus,
   replaceCode,
   runCode,
@@ -38,7 +38,7 @@ test('editing', async ({ app, account, server }) => {
   await app.getByRole('listbox').waitFor();
   await capturePage(app, 'browser-editor-problems');
 
-  await getButton(app, 'New script').click();
+  await pressButton(app, 'New script');
   await app.getByRole('radio', { name: /^Thermostat/ }).check();
   await capturePage(app, 'browser-editor-templates');
 });
@@ -50,13 +50,13 @@ test('deploys', async ({ app, account, server }) => {
   await capturePage(app, 'browser-editor-rolled-back');
 
   await runCode(app, SCRIPT.replace('every 5s', 'every 2s').replace('temp > 28', 'temp > 26'));
-  await getButton(app, 'Sent versions').click();
+  await pressButton(app, 'Sent versions');
   await app.getByRole('radio').nth(2).check();
   await capturePage(app, 'browser-editor-versions');
 
-  await getButton(app, 'Restore this version').click();
+  await pressButton(app, 'Restore this version');
   await saveElsewhere(account, device, SCRIPT.replace('temp > 30', 'temp > 32'));
-  await getButton(app, 'Compare').click();
+  await pressButton(app, 'Compare');
   await capturePage(app, 'browser-editor-conflict');
 });
 
@@ -75,7 +75,7 @@ test('without a board', async ({ app, server }) => {
   await app.getByText('No boards yet').waitFor();
   await capturePage(app, 'browser-editor-empty');
 
-  await getButton(app, 'Sign out').click();
+  await pressButton(app, 'Sign out');
   await getButton(app, 'Sign in').waitFor();
   await capturePage(app, 'browser-editor-signed-out');
 });

@@ -1,4 +1,5 @@
-import { pressButton, selectNetwork, submitPassword } from '../pages/boardSetup';
+import { selectNetwork, submitPassword } from '../pages/boardSetup';
+import { pressButton } from '../pages/common';
 import { attachSerialBoard, dismissPortChooser, removeWebSerial } from '../pages/webSerial';
 import { capturePage } from '../support/captureScreen';
 import { test } from '../support/fixtures';

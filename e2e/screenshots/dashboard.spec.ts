@@ -3,7 +3,7 @@ import {
   getPoint,
   getTile,
   openTileOptions,
-  startLongPress,
+  startPress,
 } from '../pages/dashboard';
 import { capturePage, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -43,7 +43,8 @@ test('the sample boards', async ({ app, account }) => {
   const chart = app.getByRole('img', { name: 'Chart of' });
   await chart.waitFor();
   await captureScreen(app, 'chart-day');
-  await startLongPress(app, await getPoint(chart, 0.7));
+  await startPress(app, await getPoint(chart, 0.7));
+  await app.getByText(/^(Today|Yesterday) \d/).waitFor();
   await capturePage(app, 'chart-held');
   await app.mouse.up();
   await app.getByRole('tab', { name: '30 d' }).click();

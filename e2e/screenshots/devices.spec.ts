@@ -1,6 +1,7 @@
-import { connectTestBoard, startInAirplaneMode, swipeCard } from '../pages/dashboard';
+import { connectTestBoard, swipeCard } from '../pages/dashboard';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { startInAirplaneMode } from '../support/network';
 
 const LONGEST_NAME = 'Weather station behind the old tool shed';
 

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { getButton, pressButton } from '../pages/common';
 import {
   chooseMenuItem,
   DUPLICATE_PIN_SCRIPT,
   FAILING_STATEMENTS,
-  getButton,
   getCode,
   getStatus,
   replaceCode,
@@ -41,7 +41,7 @@ test('typing', async ({ app, account }) => {
   await captureScreen(app, 'editor-hint');
 
   await app.keyboard.type('"°C"');
-  await getButton(app, 'Check').click();
+  await pressButton(app, 'Check');
   await captureScreen(app, 'editor-problems');
 });
 
@@ -85,13 +85,13 @@ test('drafts', async ({ app, account }) => {
   await app.context().setOffline(false);
   await getButton(app, 'Compare').waitFor();
   await captureScreen(app, 'editor-conflict');
-  await getButton(app, 'Compare').click();
+  await pressButton(app, 'Compare');
   await captureScreen(app, 'editor-conflict-diff');
 
-  await getButton(app, 'Keep both').click();
-  await getButton(app, 'Scripts and versions').click();
+  await pressButton(app, 'Keep both');
+  await pressButton(app, 'Scripts and versions');
   await captureScreen(app, 'editor-menu');
-  await getButton(app, 'New script').click();
+  await pressButton(app, 'New script');
   await captureScreen(app, 'editor-templates');
   await app.getByRole('button', { name: /^Thermostat/ }).click();
   await captureScreen(app, 'editor-template-name');
@@ -110,13 +110,13 @@ test('without a script', async ({ app, account }) => {
   await captureScreen(app, 'editor-error');
 
   await app.unrouteAll();
-  await getButton(app, 'Try again').click();
+  await pressButton(app, 'Try again');
   await getButton(app, 'New script').waitFor();
   await captureScreen(app, 'editor-empty');
 
-  await getButton(app, 'New script').click();
+  await pressButton(app, 'New script');
   await app.getByRole('button', { name: /^Empty script/ }).click();
-  await getButton(app, 'Create').click();
+  await pressButton(app, 'Create');
   await getCode(app).waitFor();
   await captureScreen(app, 'editor-blank');
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { DUPLICATE_PIN_SCRIPT, getButton, getDialogButton } from '../pages/editor';
+import { getButton, getDialogButton, pressButton } from '../pages/common';
+import { DUPLICATE_PIN_SCRIPT } from '../pages/editor';
 import { chooseFileAction, getFile, storeFiles, uploadFile } from '../pages/files';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -30,19 +31,19 @@ test('actions', async ({ app, account }) => {
   await openFiles(app, account);
   await captureScreen(app, 'files-list');
 
-  await getButton(app, 'Actions for winter.tin').click();
+  await pressButton(app, 'Actions for winter.tin');
   await captureScreen(app, 'files-menu');
   await getDialogButton(app, 'Rename').click();
   await app.getByRole('textbox').fill('log.csv');
   await app.keyboard.press('Enter');
   await captureScreen(app, 'files-rename-exists');
-  await getButton(app, 'Close').click();
+  await pressButton(app, 'Close');
 
   await chooseFileAction(app, 'winter.tin', 'Set as active script');
   await getDialogButton(app, 'Set as active script').click();
   await app.getByRole('alert').waitFor();
   await captureScreen(app, 'files-activate-errors');
-  await getButton(app, 'Close').click();
+  await pressButton(app, 'Close');
 
   await chooseFileAction(app, 'log.csv', 'Delete');
   await captureScreen(app, 'files-delete');
@@ -55,7 +56,7 @@ test('viewer', async ({ app, account }) => {
     await getFile(app, path).click();
     await getButton(app, 'Share').waitFor();
     await captureScreen(app, `files-viewer-${state}`);
-    await getButton(app, 'Back').click();
+    await pressButton(app, 'Back');
   }
 });
 
@@ -66,11 +67,11 @@ test('uploads', async ({ app, account, server }) => {
   await captureScreen(app, 'files-upload-exists');
 
   await app.route('**/files/content?*', () => {});
-  await getButton(app, 'Replace').click();
+  await pressButton(app, 'Replace');
   const progress = { deviceId: device.id, path: 'log.csv', sentBytes: 39, sizeBytes: LOG.length };
   server.context.appSockets.publish(account.id, { type: 'upload', ...progress });
   await captureScreen(app, 'files-uploading');
-  await getButton(app, 'Cancel').click();
+  await pressButton(app, 'Cancel');
 
   await account.takeOffline(device.id);
   await app.getByText('The board is offline').waitFor();

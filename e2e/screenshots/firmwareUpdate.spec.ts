@@ -5,7 +5,7 @@ const REFUSAL = { code: 'firmware-signature-invalid', parameters: {} };
 
 test('an update from its offer to its success', async ({ app, account }) => {
   const { device } = await account.addBoard({ firmwareVersion: '0.9.0' });
-  await app.goto(`/devices/${device.id}`);
+  await app.goto(device.path);
   await app.getByRole('button', { name: 'Update available' }).waitFor();
   await captureScreen(app, 'update-hint');
   await app.getByRole('button', { name: 'Update available' }).click();
@@ -27,7 +27,7 @@ for (const [name, title, fields] of [
     const { device } = await account.addBoard({ firmwareVersion: '0.9.0' });
     const json = { version: '1.0.0', progress: 100, error: null, ...fields };
     await app.route('**/devices/*/update', (route) => route.fulfill({ json }));
-    await app.goto(`/devices/${device.id}/settings`);
+    await app.goto(`${device.path}/settings`);
     await app.getByText(title).waitFor();
     await captureScreen(app, `update-${name}`);
   });
@@ -36,7 +36,7 @@ for (const [name, title, fields] of [
 test('an update for a board that is offline', async ({ app, account }) => {
   const { device } = await account.addBoard({ firmwareVersion: '0.9.0' });
   await account.takeOffline(device.id);
-  await app.goto(`/devices/${device.id}/settings`);
+  await app.goto(`${device.path}/settings`);
   await app.getByText('The board must be online to update.').waitFor();
   await captureScreen(app, 'update-offline');
 });

@@ -1,4 +1,5 @@
-import { connectBoard, getHeading, pressButton } from '../pages/boardSetup';
+import { connectBoard, removeUsbSupport } from '../pages/boardSetup';
+import { getHeading, pressButton } from '../pages/common';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -41,4 +42,12 @@ test('Wi-Fi change', async ({ app, account }) => {
   await connectBoard(app);
   await getHeading(app, 'This is another board').waitFor();
   await captureScreen(app, 'flash-different-board');
+});
+
+test('Wi-Fi change on an iPhone', async ({ app, account }) => {
+  const { device } = await account.addBoard({ name: 'Greenhouse' });
+  await removeUsbSupport(app);
+  await app.goto(`/flash?deviceId=${device.id}&mode=wifi`);
+  await getHeading(app, 'Continue on a computer').waitFor();
+  await captureScreen(app, 'flash-change-wifi-hand-over');
 });

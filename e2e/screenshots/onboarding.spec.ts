@@ -1,14 +1,13 @@
 import {
   connectBoard,
-  getHeading,
   joinDefaultNetwork,
   plugBoard,
-  pressButton,
   removeUsbSupport,
   selectNetwork,
   submitPassword,
   unplugBoard,
 } from '../pages/boardSetup';
+import { getHeading, pressButton } from '../pages/common';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 

@@ -1,4 +1,4 @@
-import { getButton } from '../pages/editor';
+import { getButton, pressButton } from '../pages/common';
 import { getOutput, runCommand } from '../pages/terminal';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -22,9 +22,9 @@ test('output', async ({ app, account }) => {
   }
   await captureScreen(app, 'terminal-output');
 
-  await getButton(app, 'Command history').click();
+  await pressButton(app, 'Command history');
   await captureScreen(app, 'terminal-history');
-  await getButton(app, 'Close').click();
+  await pressButton(app, 'Close');
 
   await runCommand(app, `print("${'All readings are in range. '.repeat(30)}")`);
   await runCommand(app, 'get_status()');
@@ -64,7 +64,7 @@ test('without output', async ({ app, account, server }) => {
     device.id,
   ]);
   await app.unrouteAll();
-  await getButton(app, 'Try again').click();
+  await pressButton(app, 'Try again');
   await app.getByText('Nothing printed yet').waitFor();
   await captureScreen(app, 'terminal-empty');
 });

@@ -1,5 +1,5 @@
 import { seedDevices, startSampleBoards, type DevServer } from '@tinwire/dev-server';
-import { OFFLINE_TIMEOUT_MS, type Device } from '@tinwire/protocol';
+import { OFFLINE_TIMEOUT_MS, type Device, type Script } from '@tinwire/protocol';
 import { getDevice, listDevices, saveScript, sendScript } from '@tinwire/server';
 import { createTestUser, waitUntil } from '@tinwire/server/testing';
 import {
@@ -20,12 +20,22 @@ export async function createAccount({ url, context }: DevServer) {
   const user = await createTestUser({ url, database, clock }, { timeZone: 'Europe/Berlin' });
   const boards = new Map<string, SimulatedBoard>();
 
-  function waitForDevice(deviceId: string, predicate: (device: Device) => boolean) {
-    return waitUntil(async () => predicate(await getDevice(database, deviceId)));
+  async function fetchBody(path: string): Promise<unknown> {
+    return (await user.request('GET', path)).body;
+  }
+
+  /** The board reports its script and the result of the deploy in separate frames. */
+  async function waitForScriptStart(deviceId: string): Promise<void> {
+    await waitUntil(async () => (await getDevice(database, deviceId)).scriptState !== 'none');
+    await waitUntil(async () => {
+      const scripts = (await fetchBody(`/devices/${deviceId}/scripts`)) as Script[];
+      return scripts.every(({ deployState }) => deployState !== 'sending');
+    });
   }
 
   return {
     ...user,
+    fetchBody,
 
     /** Resolves once the simulated board runs its script. */
     async addBoard({ name = 'Workbench', chip = 'S3', script, ...options }: BoardOptions = {}) {
@@ -37,16 +47,16 @@ export async function createAccount({ url, context }: DevServer) {
       const connection = { serverUrl: url, deviceToken: device.token };
       const board = startSimulatedBoard({ chip, ...connection, ...options });
       boards.set(device.id, board);
-      await waitForDevice(device.id, ({ scriptState }) => scriptState !== 'none');
+      await waitForScriptStart(device.id);
       return { device, board };
     },
 
     /** Adds the four devices of `npm run dev` and returns them in that order. Takes seconds. */
     async addSampleDevices(): Promise<Device[]> {
       await seedDevices(context, user.id);
-      for (const entry of await startSampleBoards(context, user.id)) {
-        boards.set(...entry);
-        await waitForDevice(entry[0], ({ scriptState }) => scriptState === 'running');
+      for (const [deviceId, board] of await startSampleBoards(context, user.id)) {
+        boards.set(deviceId, board);
+        await waitForScriptStart(deviceId);
       }
       return listDevices(database, user.id);
     },
@@ -54,12 +64,16 @@ export async function createAccount({ url, context }: DevServer) {
     /** Cuts the board's power, and skips the heartbeat timeout. */
     async takeOffline(deviceId: string): Promise<void> {
       boards.get(deviceId)?.stop();
-      await presence.saveHeartbeats();
-      await database.execute('UPDATE devices SET last_seen_at = $2 WHERE id = $1', [
-        deviceId,
-        clock.now() - OFFLINE_TIMEOUT_MS,
-      ]);
-      await waitForDevice(deviceId, ({ status }) => status === 'offline');
+      const lastSeenAt = clock.now() - OFFLINE_TIMEOUT_MS;
+      // A heartbeat that is still in flight would undo a single update.
+      await waitUntil(async () => {
+        await presence.saveHeartbeats();
+        await database.execute(
+          'UPDATE devices SET last_seen_at = $2 WHERE id = $1 AND last_seen_at > $2',
+          [deviceId, lastSeenAt],
+        );
+        return (await getDevice(database, deviceId)).status === 'offline';
+      });
     },
 
     stopBoards(): void {

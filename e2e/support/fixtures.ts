@@ -3,6 +3,7 @@ import { startDevServer, type DevServer } from '@tinwire/dev-server';
 import type { ServerDependencies } from '@tinwire/server';
 import { createTestDatabase, findFreePort } from '@tinwire/server/testing';
 import { createAccount, type Account } from './account';
+import { recordToasts } from './toasts';
 
 interface TestFixtures {
   account: Account;
@@ -28,6 +29,20 @@ async function presetStorage(page: Page, key: string, value: string): Promise<vo
     },
     { key, value },
   );
+}
+
+/**
+ * A sheet rests below the screen until its animation starts. Playwright would scroll the sheet's
+ * container to reach it there, and the click would land as it begins to move.
+ */
+async function preventSheetScrolling(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(
+      'div:has(> [style*=translateY] [role=dialog]) { overflow: clip !important }',
+    );
+    document.adoptedStyleSheets.push(styleSheet);
+  });
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -57,6 +72,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   async page({ page, server, pushPermission }, provide) {
     await page.context().addInitScript(`globalThis.tinwireServerUrl = '${server.url}'`);
     if (pushPermission) await presetStorage(page, 'tinwire.dev.pushPermission', pushPermission);
+    await preventSheetScrolling(page);
+    await recordToasts(page);
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await provide(page);
