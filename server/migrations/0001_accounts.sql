@@ -36,6 +36,8 @@ CREATE TABLE authorization_codes (
   client_id text NOT NULL,
   redirect_uri text NOT NULL,
   code_challenge text NOT NULL,
+  -- The hash that the sign-in verified. The code is invalid once the user has another.
+  password_hash text NOT NULL,
   expires_at bigint NOT NULL
 );
 

@@ -54,11 +54,11 @@ export function registerChangePassword(context: ServerContext, guard: FormGuard)
   router.post(CHANGE_PASSWORD_PATH, parseFormBody, async (request, response) => {
     const form = parseForm(request, getFields(request));
     if (form.errors) return sendFormPage(response.status(400), form);
-    const { userId, errors } = await guard.verifyCredentials(response, form.values);
+    const { user, errors } = await guard.verifyCredentials(response, form.values);
     if (errors) return sendFormPage(response, { errors });
 
     const link = await findPasswordLink(context, 'change', request.query.token);
-    await replacePassword(context, userId, form.values.newPassword, link?.sessionId);
+    await replacePassword(context, user.id, form.values.newPassword, link?.sessionId);
     sendPage(response, { ...getPageTexts(request).notices.passwordChanged, symbol: 'success' });
   });
 }

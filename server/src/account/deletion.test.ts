@@ -35,9 +35,10 @@ afterEach(() => server.close());
 async function fillAccountTables() {
   await user.request('POST', '/push-token', { token: 'phone', platform: 'ios' });
   await user.request('POST', '/me/password-link');
-  await server.database.execute("INSERT INTO authorization_codes VALUES ('', $1, '', '', '', 0)", [
-    user.id,
-  ]);
+  await server.database.execute(
+    "INSERT INTO authorization_codes VALUES ('', $1, '', '', '', '', 0)",
+    [user.id],
+  );
 }
 
 async function fillDeviceTables() {

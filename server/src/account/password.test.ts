@@ -1,8 +1,11 @@
 import { UNAUTHORIZED_CLOSE_CODE } from '@tinwire/protocol';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { verifyPassword } from '../auth/passwords';
 import { startTestServer } from '../testing';
 import { createOAuthFlow, postForm } from '../testing/oauthFlow';
 import { PASSWORD_LINK_LIFETIME_MS } from './passwordLinks';
+
+vi.mock('../auth/passwords', { spy: true });
 
 const NEW_PASSWORD = 'a new password';
 
@@ -67,6 +70,15 @@ describe('changing the password', () => {
   test('revokes a code that the old password obtained', async () => {
     const code = await flow.requestCode(user);
     await changePassword();
+    expect(await flow.exchangeCode(code)).toMatchObject({ error: 'invalid_grant' });
+  });
+
+  test('revokes a sign-in that was verifying the old password', async () => {
+    verifyPassword.mockImplementationOnce(async () => {
+      await changePassword();
+      return true;
+    });
+    const code = await flow.requestCode(user);
     expect(await flow.exchangeCode(code)).toMatchObject({ error: 'invalid_grant' });
   });
 });

@@ -5,6 +5,8 @@ import { ApiError } from '../http/apiError';
 
 const USER_COLUMNS = 'id, email, display_name, locale, time_zone, created_at';
 
+export type UserWithPassword = User & { passwordHash: string };
+
 interface NewUser {
   email: string;
   password: string;
@@ -16,11 +18,11 @@ interface NewUser {
 /** Returns undefined if `email`, which must be in lower case, already has an account. */
 export async function createUser(database: Queryable, user: NewUser, now: number) {
   const passwordHash = await hashPassword(user.password);
-  return database.queryOptionalRow<User>(
+  return database.queryOptionalRow<UserWithPassword>(
     `INSERT INTO users (email, password_hash, display_name, locale, time_zone, created_at)
      VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (email) DO NOTHING
-     RETURNING ${USER_COLUMNS}`,
+     RETURNING ${USER_COLUMNS}, password_hash`,
     [user.email, passwordHash, user.displayName, user.locale, user.timeZone, now],
   );
 }
@@ -38,7 +40,7 @@ export async function getUser(database: Queryable, userId: string): Promise<User
 }
 
 export function findUserByEmail(database: Queryable, email: string) {
-  return database.queryOptionalRow<User & { passwordHash: string }>(
+  return database.queryOptionalRow<UserWithPassword>(
     `SELECT ${USER_COLUMNS}, password_hash FROM users WHERE email = $1`,
     [email],
   );
@@ -73,4 +75,10 @@ export function deleteUser(database: Queryable, userId: string) {
 /** Serialises the transactions that call this for the same user. */
 export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
   await transaction.execute('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
+/** Returns false if the password has changed. Otherwise it cannot change until the commit. */
+export async function lockPassword(transaction: Queryable, userId: string, passwordHash: string) {
+  const statement = 'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE';
+  return (await transaction.execute(statement, [userId, passwordHash])) > 0;
 }

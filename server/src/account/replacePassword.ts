@@ -8,12 +8,18 @@ export async function replacePassword(
   password: string,
   keptSessionId?: string | null,
 ): Promise<void> {
-  const endedSessions = await database.queryRows<{ id: string }>(
-    `WITH updated AS (UPDATE users SET password_hash = $2 WHERE id = $1),
-          links AS (DELETE FROM password_links WHERE user_id = $1),
-          codes AS (DELETE FROM authorization_codes WHERE user_id = $1)
-     DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $3 RETURNING id`,
-    [userId, await hashPassword(password), keptSessionId],
-  );
+  const passwordHash = await hashPassword(password);
+  const endedSessions = await database.runTransaction(async (transaction) => {
+    // The update waits for `lockPassword`, so the deletion also sees a session that was being created.
+    await transaction.execute('UPDATE users SET password_hash = $2 WHERE id = $1', [
+      userId,
+      passwordHash,
+    ]);
+    await transaction.execute('DELETE FROM password_links WHERE user_id = $1', [userId]);
+    return transaction.queryRows<{ id: string }>(
+      'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id',
+      [userId, keptSessionId],
+    );
+  });
   bus.publish('sessions-ended', { sessionIds: endedSessions.map(({ id }) => id) });
 }

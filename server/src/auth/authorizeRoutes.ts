@@ -1,5 +1,5 @@
 import type { Request } from 'express';
-import { createUser } from '../account/queries';
+import { createUser, type UserWithPassword } from '../account/queries';
 import type { ServerContext } from '../context';
 import { parseForm, parseFormBody } from '../pages/form';
 import { getPageTexts, selectLocale } from '../pages/locale';
@@ -21,21 +21,18 @@ function isSignUpRequest(request: Request): boolean {
 export function registerAuthorizeRoutes(context: ServerContext, guard: FormGuard): void {
   const { clock, database, router, settings } = context;
 
-  async function redirectWithCode(response: AuthorizationResponse, userId: string) {
-    const code = await issueAuthorizationCode(
-      database,
-      { ...response.locals, userId },
-      clock.now(),
-    );
+  async function redirectWithCode(response: AuthorizationResponse, user: UserWithPassword) {
+    const grant = { ...response.locals, userId: user.id, passwordHash: user.passwordHash };
+    const code = await issueAuthorizationCode(database, grant, clock.now());
     redirectToClient(response, response.locals.redirectUri, { code });
   }
 
   async function handleSignIn(request: Request, response: AuthorizationResponse) {
     const form = parseForm(request, getSignInFields(request));
     if (form.errors) return sendSignInPage(response.status(400), settings, form.errors);
-    const { userId, errors } = await guard.verifyCredentials(response, form.values);
+    const { user, errors } = await guard.verifyCredentials(response, form.values);
     if (errors) return sendSignInPage(response, settings, errors);
-    await redirectWithCode(response, userId);
+    await redirectWithCode(response, user);
   }
 
   async function handleSignUp(request: Request, response: AuthorizationResponse) {
@@ -47,7 +44,7 @@ export function registerAuthorizeRoutes(context: ServerContext, guard: FormGuard
 
     const newUser = { ...form.values, locale: selectLocale(request) };
     const user = await createUser(database, newUser, clock.now());
-    if (user) return redirectWithCode(response, user.id);
+    if (user) return redirectWithCode(response, user);
     const { emailTaken } = getPageTexts(request).errors;
     sendSignUpPage(response.status(409), settings, { email: emailTaken });
   }

@@ -1,5 +1,5 @@
 import type { Response } from 'express';
-import { findUserByEmail } from '../account/queries';
+import { findUserByEmail, type UserWithPassword } from '../account/queries';
 import type { Database } from '../database/database';
 import { RateLimiter } from '../database/rateLimiter';
 import {
@@ -12,7 +12,8 @@ import { getPageTexts } from '../pages/locale';
 import { MINUTE_MS, SECOND_MS } from '../runtime/clock';
 import { verifyPassword } from './passwords';
 
-type CredentialResult = { userId: string; errors?: never } | { userId?: never; errors: FormErrors };
+type CredentialResult =
+  { user: UserWithPassword; errors?: never } | { user?: never; errors: FormErrors };
 
 async function consumeAttempt(response: Response, limiter: RateLimiter, key: string) {
   const { isAllowed, retryAfterMs } = await limiter.consume(key);
@@ -61,6 +62,6 @@ export class FormGuard {
     }
     await this.emailAndAddressLimiter.reset(emailAndAddress);
     await this.emailLimiter.reset(email);
-    return { userId: user.id };
+    return { user };
   }
 }

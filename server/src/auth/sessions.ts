@@ -34,18 +34,16 @@ async function insertTokens(
   return { accessToken, refreshToken };
 }
 
-export function createSession(
-  database: Database,
+export async function createSession(
+  database: Queryable,
   { userId, clientId }: { userId: string; clientId: string },
   now: number,
 ): Promise<SessionTokens> {
-  return database.runTransaction(async (transaction) => {
-    const { id } = await transaction.queryRow<{ id: string }>(
-      'INSERT INTO sessions (user_id, client_id, refreshed_at) VALUES ($1, $2, $3) RETURNING id',
-      [userId, clientId, now],
-    );
-    return insertTokens(transaction, id, null, now);
-  });
+  const { id } = await database.queryRow<{ id: string }>(
+    'INSERT INTO sessions (user_id, client_id, refreshed_at) VALUES ($1, $2, $3) RETURNING id',
+    [userId, clientId, now],
+  );
+  return insertTokens(database, id, null, now);
 }
 
 export function findSession(

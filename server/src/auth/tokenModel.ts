@@ -1,4 +1,5 @@
 import OAuth2Server from '@node-oauth/oauth2-server';
+import { lockPassword } from '../account/queries';
 import type { ServerContext } from '../context';
 import { consumeAuthorizationCode } from './authorizationCodes';
 import { listRedirectUris } from './clients';
@@ -6,17 +7,26 @@ import { createSession, endSession, findIssuingSession, rotateRefreshToken } fro
 
 export const GRANT_TYPES = ['authorization_code', 'refresh_token'];
 
-/** What the library hands from the grant that it verified to `saveToken`. */
-interface GrantOwner {
+interface CodeOwner {
   userId: string;
-  refreshToken?: string;
+  passwordHash: string;
 }
 
-async function issueTokens(context: ServerContext, clientId: string, owner: GrantOwner) {
-  const { clock, database } = context;
-  const { userId, refreshToken } = owner;
-  if (!refreshToken) return createSession(database, { userId, clientId }, clock.now());
+/** The `user` that the library passes from the grant that it verified to `saveToken`. */
+type GrantOwner = CodeOwner | { refreshToken: string };
 
+function startSession({ clock, database }: ServerContext, clientId: string, owner: CodeOwner) {
+  const { userId, passwordHash } = owner;
+  return database.runTransaction(async (transaction) => {
+    if (!(await lockPassword(transaction, userId, passwordHash))) {
+      throw new OAuth2Server.InvalidGrantError('Invalid grant: the password has changed');
+    }
+    return createSession(transaction, { userId, clientId }, clock.now());
+  });
+}
+
+async function refreshSession(context: ServerContext, refreshToken: string) {
+  const { clock, database } = context;
   const tokens = await rotateRefreshToken(database, refreshToken, clock.now());
   if (tokens) return tokens;
   // Two parties hold tokens of this session, and the server cannot tell which one is the owner.
@@ -45,19 +55,22 @@ export function createTokenModel(context: ServerContext) {
         codeChallengeMethod: 'S256',
         expiresAt: new Date(grant.expiresAt),
         client: describeClient(grant.clientId),
-        user: { userId: grant.userId },
+        user: { userId: grant.userId, passwordHash: grant.passwordHash },
       };
     },
 
     async getRefreshToken(refreshToken: string) {
       const session = await findIssuingSession(database, refreshToken);
       if (!session?.isRefreshToken) return undefined;
-      const user = { userId: session.userId, refreshToken };
-      return { refreshToken, client: describeClient(session.clientId), user };
+      return { refreshToken, client: describeClient(session.clientId), user: { refreshToken } };
     },
 
     async saveToken(token: object, client: OAuth2Server.Client, user: GrantOwner) {
-      return { ...token, ...(await issueTokens(context, client.id, user)), client, user };
+      const tokens =
+        'refreshToken' in user
+          ? await refreshSession(context, user.refreshToken)
+          : await startSession(context, client.id, user);
+      return { ...token, ...tokens, client, user };
     },
 
     revokeAuthorizationCode: () => Promise.resolve(true),
