@@ -35,13 +35,13 @@ export function createSubsystems(hardware: Hardware, beforeScriptStart?: ScriptS
     getActiveScriptPath: () => store.state.active?.path ?? null,
   });
 
-  function reboot(): void {
+  function rebootBoard(): void {
     process.stop();
     wearLimitedStore.flush();
     hardware.reboot();
   }
 
-  const scriptReboot = new DeferredCall(clock, reboot);
+  const scriptReboot = new DeferredCall(clock, rebootBoard);
   function scheduleScriptReboot(): void {
     const minUptimeMs = hardware.resetReason === 'software' ? MIN_UPTIME_FOR_REPEATED_REBOOT_MS : 0;
     scriptReboot.schedule(Math.max(SCRIPT_REBOOT_DELAY_MS, minUptimeMs - clock.getUptimeMs()));
@@ -62,7 +62,7 @@ export function createSubsystems(hardware: Hardware, beforeScriptStart?: ScriptS
   const supervisor = new ScriptSupervisor({ system: hardware, store, process, ...reporters });
   const installer = new ScriptInstaller({ system: hardware, files, store, supervisor });
   const fileManager = new FileManager(hardware, files, installer);
-  const updater = new FirmwareUpdater(hardware, reboot);
+  const updater = new FirmwareUpdater(hardware, rebootBoard);
   const transfers = new Transfers(hardware, (start) => {
     const { target, sizeBytes } = start;
     switch (target.kind) {

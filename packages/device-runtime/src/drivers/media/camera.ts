@@ -2,8 +2,8 @@ import type { CameraOptions } from '../../hardware/io';
 import type { Driver, DriverOptions } from '../driver';
 import type { DriverContext } from '../driverContext';
 
-/** A photo replaces the previous one only when it is complete. */
-const PARTIAL_PHOTO_PATH = 'photo.part';
+/** A photo replaces the previous one only when it is complete. The prefix avoids users' names. */
+const PARTIAL_PHOTO_PATH = 'tinwire-photo.part';
 
 function toCameraOptions(options: DriverOptions<'camera'>): CameraOptions {
   const { d0, d1, d2, d3, d4, d5, d6, d7 } = options;
