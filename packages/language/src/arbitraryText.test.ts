@@ -18,25 +18,10 @@ const OPTIONS = { seed: 20270108, numRuns: 1000 };
 const EXAMPLES = [...Object.values(COMMANDS), ...Object.values(PERIPHERALS)].map(
   ({ example }) => example,
 );
-const FRAGMENTS = [
-  ...KEYWORDS,
-  ...'( ) [ ] { } , . : = == < + - * " “ ” \\ # ; && 1 5s 07:30 x led print relay pin edn loop'.split(
-    ' ',
-  ),
-  ...[
-    '} else {',
-    '__proto__',
-    'constructor',
-    '🔥',
-    '\ud83d',
-    '\ufeff',
-    '\0',
-    '\r',
-    '\r\n',
-    '\n',
-    '\n  ',
-  ],
-];
+const SYMBOLS = '( ) [ ] { } , . : = == < + - * " “ ” \\ # ; &&'.split(' ');
+const WORDS = '1 5s 07:30 x led print relay pin edn loop __proto__ constructor'.split(' ');
+const SPECIAL_CHARACTERS = ['🔥', '\ud83d', '\ufeff', '\0', '\r', '\r\n', '\n', '\n  '];
+const FRAGMENTS = [...KEYWORDS, ...SYMBOLS, ...WORDS, '} else {', ...SPECIAL_CHARACTERS];
 
 const fragment = fc.constantFrom(...FRAGMENTS);
 const example = fc.constantFrom(...EXAMPLES);
@@ -53,7 +38,8 @@ function applyEdit(text, { position, removedCount, insert }) {
 
 function isParseable(source) {
   try {
-    return Array.isArray([...parseScript(source)]);
+    Array.from(parseScript(source));
+    return true;
   } catch {
     return false;
   }
@@ -68,7 +54,7 @@ describe.each([
   ['any characters', fc.string({ unit: 'binary', size: 'medium' })],
   ['shuffled tokens', fc.array(fragment, { size: 'medium' }).map((words) => words.join(' '))],
   [
-    'damaged examples',
+    'mutated examples',
     fc
       .tuple(example, fc.array(edit, { maxLength: 4 }))
       .map(([text, edits]) => edits.reduce(applyEdit, text)),
@@ -122,32 +108,32 @@ describe.each([
     });
   });
 
-  test('highlighted spans are in order and do not overlap', () => {
+  test('highlighted spans have ascending offsets', () => {
     assertForEachSource((source) => expectAscendingOffsets(highlightLine(source), source));
   });
 });
 
 test('CRLF, a byte order mark and no-break indentation change no diagnostic', () => {
-  const listMistakes = (text) =>
+  const listDiagnostics = (text) =>
     checkScript(text, 'C3').map(({ line, column, code }) => [line, column, code]);
   for (const source of EXAMPLES) {
-    const retyped = `\ufeff${source.replaceAll('\n  ', '\n\u00a0\u00a0').replaceAll('\n', '\r\n')}`;
+    const variant = `\ufeff${source.replaceAll('\n  ', '\n\u00a0\u00a0').replaceAll('\n', '\r\n')}`;
 
-    expect(listMistakes(retyped)).toEqual(listMistakes(source));
+    expect(listDiagnostics(variant)).toEqual(listDiagnostics(source));
   }
 });
 
 test('omitting any one letter, digit, quote or closing bracket gives at most one error', () => {
-  const damagedSources = EXAMPLES.flatMap((source) =>
+  const mutatedSources = EXAMPLES.flatMap((source) =>
     Array.from(
       source.matchAll(/[\w")\]}]/g),
       ({ index }) => source.slice(0, index) + source.slice(index + 1),
     ),
   );
 
-  const noisySources = damagedSources.filter(
+  const multipleErrorSources = mutatedSources.filter(
     (source) => checkScript(source, 'S3').filter(({ severity }) => severity === 'error').length > 1,
   );
 
-  expect(noisySources).toEqual([]);
+  expect(multipleErrorSources).toEqual([]);
 });

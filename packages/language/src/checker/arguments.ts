@@ -93,26 +93,41 @@ function checkLiteral(
   node: Expression,
   value: number | string | boolean,
 ): void {
-  const { name: argument, min = -Infinity, max = Infinity, isInteger, choices } = parameter;
-  const format = (limit: number | string | boolean) => formatLiteral(limit, parameter);
-  if (choices && !choices.some((choice) => choice === value)) {
-    const allowed = choices.map(format);
-    const nearest = allowed.find((choice) => choice.toLowerCase() === format(value).toLowerCase());
-    const fix = nearest ? createReplacement(node, nearest) : undefined;
-    context.report(
-      'invalid-value/not-allowed',
-      node,
-      { argument, allowed: allowed.join(', ') },
-      fix,
-    );
+  if (parameter.choices) {
+    checkChoice(context, parameter, node, formatLiteral(value, parameter));
+  } else if (typeof value === 'number') {
+    checkNumber(context, parameter, node, value);
   } else if (parameter.isColor && typeof value === 'string') {
     checkColorText(context, node, value);
-  } else if (typeof value !== 'number') {
-    return;
-  } else if (value < min) {
-    context.report('invalid-value/too-small', node, { argument, min: format(min) });
+  }
+}
+
+function checkChoice(
+  context: CheckContext,
+  parameter: ValueParameter,
+  node: Expression,
+  literal: string,
+): void {
+  const choices = (parameter.choices ?? []).map((choice) => formatLiteral(choice, parameter));
+  if (choices.includes(literal)) return;
+  const nearest = choices.find((choice) => choice.toLowerCase() === literal.toLowerCase());
+  const fix = nearest ? createReplacement(node, nearest) : undefined;
+  const parameters = { argument: parameter.name, allowed: choices.join(', ') };
+  context.report('invalid-value/not-allowed', node, parameters, fix);
+}
+
+function checkNumber(
+  context: CheckContext,
+  parameter: ValueParameter,
+  node: Expression,
+  value: number,
+): void {
+  const { name: argument, min = -Infinity, max = Infinity, isInteger } = parameter;
+  const formatLimit = (limit: number) => formatLiteral(limit, parameter);
+  if (value < min) {
+    context.report('invalid-value/too-small', node, { argument, min: formatLimit(min) });
   } else if (value > max) {
-    context.report('invalid-value/too-large', node, { argument, max: format(max) });
+    context.report('invalid-value/too-large', node, { argument, max: formatLimit(max) });
   } else if (isInteger && !Number.isInteger(value)) {
     context.report('invalid-value/not-integer', node, { argument });
   }

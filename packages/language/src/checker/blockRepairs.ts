@@ -14,8 +14,8 @@ export function checkWithRepairedBlocks(
   collectFindings: (source: SourceText) => Finding[],
 ): Finding[] {
   const findings = collectFindings(source);
-  const faultyLines = new Set(findings.map(({ range }) => source.findLine(range.start)));
-  const repairs = [...faultyLines]
+  const reportedLines = new Set(findings.map(({ range }) => source.findLine(range.start)));
+  const repairs = [...reportedLines]
     .flatMap((line) => findRepair(source.getText(line), line.start) ?? [])
     .sort((a, b) => a.from - b.from);
   if (repairs.length === 0) return findings;
@@ -51,11 +51,14 @@ function findIntendedLine(code: string): string | undefined {
 }
 
 function restoreOffsets(finding: Finding, repairs: readonly TextEdit[]): Finding {
-  const restore = (offset: number) => getOriginalOffset(offset, repairs);
+  const restoreOffset = (offset: number) => getOriginalOffset(offset, repairs);
   const edits = finding.fix?.edits.map(({ from, to, insert }) => {
-    return { from: restore(from), to: restore(to), insert };
+    return { from: restoreOffset(from), to: restoreOffset(to), insert };
   });
-  const range = { start: restore(finding.range.start), end: restore(finding.range.end) };
+  const range = {
+    start: restoreOffset(finding.range.start),
+    end: restoreOffset(finding.range.end),
+  };
   return { ...finding, range, fix: edits && { edits } };
 }
 

@@ -35,8 +35,9 @@ export function checkCall(context: CheckContext, call: TypedCall): ResultType {
 }
 
 function reportUnknownCommand(context: CheckContext, callee: Identifier): void {
-  if (METHOD_NAMES.has(callee.name))
+  if (METHOD_NAMES.has(callee.name)) {
     return context.reportName('unknown-command/without-peripheral', callee);
+  }
   const suggestion = suggestCommand(callee, context.functions.keys());
   if (suggestion) context.calledNames.add(suggestion);
   context.reportUnknownName('unknown-command', callee, suggestion);

@@ -9,12 +9,12 @@ import {
   type QuickFix,
   type SourceRange,
 } from './diagnostic';
-import { Scope, type StaticType, type Variable } from './scope';
+import { Scope, type ScopeKind, type StaticType, type Variable } from './scope';
 import type { SourceText } from './sourceText';
 
 export const MAX_DIAGNOSTIC_COUNT = 200;
 
-/** Ends a pass over text that has too many mistakes to be worth reading on. */
+/** Aborts a pass that has more than `MAX_DIAGNOSTIC_COUNT` findings. */
 export class DiagnosticLimitError extends Error {
   constructor(readonly findings: readonly Finding[]) {
     super(`more than ${MAX_DIAGNOSTIC_COUNT} diagnostics`);
@@ -25,11 +25,11 @@ export class DiagnosticLimitError extends Error {
 export class CheckContext {
   readonly findings: Finding[] = [];
   readonly functions = new Map<string, FunctionStatement>();
-  /** The line of each top-level `let` and `control`, including those that are not yet in scope. */
+  /** The line of each peripheral, top-level `let` and `control`, even before it is in scope. */
   readonly globalLines = new Map<string, number>();
   /** The line of the latest `let` of each name, whether or not its block has ended. */
   readonly letLines = new Map<string, number>();
-  /** The commands and functions that the script calls, or means to. */
+  /** The commands and functions that the script calls, and those suggested for a misspelled call. */
   readonly calledNames = new Set<string>();
   readonly dashboardKeys = new Set<string>();
   scope = new Scope('block');
@@ -93,7 +93,7 @@ export class CheckContext {
     });
   }
 
-  checkInScope(kind: 'block' | 'loop' | 'routine', check: () => void): void {
+  checkInScope(kind: ScopeKind, check: () => void): void {
     const outerScope = this.scope;
     this.scope = new Scope(kind, outerScope);
     check();

@@ -13,12 +13,13 @@ export function checkOperation(
   operation: Operation,
   right: TypedValue,
 ): StaticType {
-  if (isMeantAsPower(context, left, operation)) context.report('xor-as-power', operation);
+  if (isXorUsedAsPower(context, left, operation)) context.report('xor-as-power', operation);
   const resultType = inferResultType(context, left, operation, right);
   if (resultType) return resultType;
-  const part = [left, right].find(({ type }) => isPeripheralType(type));
-  if (part) {
-    context.report('type-mismatch/peripheral-as-value', part.node, describePeripheral(part.type));
+  const peripheral = [left, right].find(({ type }) => isPeripheralType(type));
+  if (peripheral) {
+    const parameters = describePeripheral(peripheral.type);
+    context.report('type-mismatch/peripheral-as-value', peripheral.node, parameters);
   } else {
     const parameters = { operator: operation.operator, leftType: left.type, rightType: right.type };
     context.report('type-mismatch/operands', operation, parameters);
@@ -27,7 +28,7 @@ export function checkOperation(
 }
 
 /** `x ^ 2` and `10 ^ n` read as powers. A mask written as `0x02` or `0b10` does not. */
-function isMeantAsPower(
+function isXorUsedAsPower(
   { source }: CheckContext,
   left: TypedValue,
   { operator, operand }: Operation,

@@ -35,7 +35,7 @@ export function listPinUses({ name: owner, call }: PeripheralDeclaration): PinUs
   });
 }
 
-/** Reports the gravest problem of each pin. An error comes with a free pin that suits the part. */
+/** Reports the most severe finding of each pin. The fix of an error is a free, suitable pin. */
 export function checkPins(context: CheckContext, declarations: readonly PeripheralDeclaration[]) {
   const { chip } = context;
   const uses = declarations.flatMap(listPinUses);

@@ -15,7 +15,7 @@ import { checkDashboardKey } from './dashboard';
 import { createReplacement } from './diagnostic';
 import { checkArgumentValues, expectExpression } from './expressions';
 import { resolveVariable } from './names';
-import { checkBlock, checkOption, checkStatement } from './statements';
+import { checkBlock, checkOperand, checkStatement } from './statements';
 import { checkUnreachableCode } from './unreachableCode';
 
 /** Checks the top level in order, then the functions and handlers, which see every global. */
@@ -88,7 +88,7 @@ function checkControl(context: CheckContext, { name, call }: ControlStatement): 
 function checkTrigger(context: CheckContext, { trigger, start }: HandlerStatement): void {
   switch (trigger.kind) {
     case 'every':
-      return checkOption(context, trigger.period, { name: 'every', type: 'duration', min: 1 });
+      return checkOperand(context, trigger.period, { name: 'every', type: 'duration', min: 1 });
     case 'at':
       return expectExpression(context, trigger.time, 'time');
     case 'sunrise':

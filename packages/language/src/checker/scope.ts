@@ -27,12 +27,15 @@ export function describePeripheral(type: StaticType) {
   return { peripheral: type, available: methodNames.join(', ') };
 }
 
+/** `routine` is the body of a function or of a handler. */
+export type ScopeKind = 'block' | 'loop' | 'routine';
+
 /** The variables of one block. */
 export class Scope {
   readonly variables = new Map<string, Variable>();
 
   constructor(
-    private readonly kind: 'block' | 'loop' | 'routine',
+    private readonly kind: ScopeKind,
     private readonly parent?: Scope,
   ) {}
 
@@ -40,7 +43,7 @@ export class Scope {
     return this.variables.get(name) ?? this.parent?.findVariable(name);
   }
 
-  isInside(kind: 'loop' | 'routine'): boolean {
+  isInside(kind: ScopeKind): boolean {
     return this.kind === kind || (this.parent?.isInside(kind) ?? false);
   }
 

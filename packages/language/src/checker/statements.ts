@@ -20,14 +20,14 @@ import {
   expectExpression,
 } from './expressions';
 import { resolveVariable } from './names';
-import type { StaticType } from './scope';
+import type { ScopeKind, StaticType } from './scope';
 
 const NUMERIC_TYPES = ['number', 'duration'] as const;
 
 /** Checks `body` in a scope of its own, which starts with `variables` of `variableType`. */
 export function checkBlock(
   context: CheckContext,
-  kind: 'block' | 'loop' | 'routine',
+  kind: ScopeKind,
   body: readonly Statement[],
   variables: readonly Identifier[] = [],
   variableType: StaticType = 'any',
@@ -87,26 +87,27 @@ export function checkStatement(context: CheckContext, statement: Statement): voi
   }
 }
 
-function checkLet(context: CheckContext, { name, value, start }: LetStatement): void {
+function checkLet(context: CheckContext, statement: LetStatement): void {
+  const { name, value, start } = statement;
   if (value.kind === 'call' && CONTROL_COMMAND_NAMES.includes(value.callee.name)) {
     const isGlobal = context.globalLines.get(name.name) === name.line;
     const fix = createReplacement({ start, end: start + 'let'.length }, 'control');
     context.reportName('misplaced-command/control', value.callee, {}, isGlobal ? fix : undefined);
     return context.declareVariable(name, 'any', 'control');
   }
-  const outer = context.scope.findVariable(name.name);
-  const hidesGlobal = outer?.declaration.line === context.globalLines.get(name.name);
-  if (
-    outer &&
-    hidesGlobal &&
-    outer.kind !== 'peripheral' &&
-    !context.scope.variables.has(name.name)
-  ) {
-    const fix = createReplacement({ start, end: name.start }, '');
-    context.reportName('shadowed-name', name, { firstLine: outer.declaration.line }, fix);
-  }
+  checkShadowing(context, statement);
   context.declareVariable(name, checkExpression(context, value));
   context.letLines.set(name.name, name.line);
+}
+
+/** A local `let` with the name of a global variable was probably meant to assign the global. */
+function checkShadowing(context: CheckContext, { name, start }: LetStatement): void {
+  const outer = context.scope.findVariable(name.name);
+  if (!outer || outer.kind === 'peripheral' || context.scope.variables.has(name.name)) return;
+  const firstLine = outer.declaration.line;
+  if (firstLine !== context.globalLines.get(name.name)) return;
+  const fix = createReplacement({ start, end: name.start }, '');
+  context.reportName('shadowed-name', name, { firstLine }, fix);
 }
 
 function checkAssignment(context: CheckContext, { target, value }: AssignmentStatement): void {
@@ -128,11 +129,12 @@ function assignVariable(context: CheckContext, target: Identifier, value: TypedV
     context.suppressedNames.add(target.name);
   }
   const variable = resolveVariable(context, target, 'assign');
-  if (variable?.kind === 'peripheral') {
-    context.reportName('type-mismatch/peripheral-assigned', target);
-  } else if (!variable || variable.type === 'any' || variable.type === value.type) {
-    return;
-  } else if (variable.kind === 'control') {
+  if (!variable) return;
+  if (variable.kind === 'peripheral') {
+    return context.reportName('type-mismatch/peripheral-assigned', target);
+  }
+  if (variable.type === 'any' || variable.type === value.type) return;
+  if (variable.kind === 'control') {
     expectType(context, value, [variable.type as 'number' | 'bool' | 'string']);
   } else if (variable.type === 'duration' && value.type === 'number') {
     expectType(context, value, ['duration']);
@@ -160,13 +162,13 @@ function checkAlert(context: CheckContext, alert: AlertStatement): void {
   const watched = checkValue(context, name);
   expectType(context, watched, comparison ? NUMERIC_TYPES : ['bool']);
   const type = NUMERIC_TYPES.find((numericType) => numericType === watched.type) ?? NUMERIC_TYPES;
-  if (comparison) checkOption(context, comparison.limit, { name: 'limit', type });
-  if (duration) checkOption(context, duration, { name: 'for', type: 'duration', min: 0 });
+  if (comparison) checkOperand(context, comparison.limit, { name: 'limit', type });
+  if (duration) checkOperand(context, duration, { name: 'for', type: 'duration', min: 0 });
   if (message) expectExpression(context, message, 'string');
-  if (hysteresis) checkOption(context, hysteresis, { name: 'hysteresis', type, min: 0 });
+  if (hysteresis) checkOperand(context, hysteresis, { name: 'hysteresis', type, min: 0 });
 }
 
-/** Checks a part of a statement by the rules for an argument of `parameter`. */
-export function checkOption(context: CheckContext, node: Expression, parameter: ValueParameter) {
+/** Checks an operand of `every` or `alert` by the rules for an argument of `parameter`. */
+export function checkOperand(context: CheckContext, node: Expression, parameter: ValueParameter) {
   checkArgument(context, { parameter, argument: { name: null, ...checkValue(context, node) } });
 }

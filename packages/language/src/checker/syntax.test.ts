@@ -139,13 +139,23 @@ test.each([
   expect(checkScript(PREAMBLE + mistake, 'S3')).toMatchObject([{ parameters: { reason } }]);
 });
 
-test('a misspelled config hides no mistake below it, and shifts none', () => {
-  const source = 'confg\n  led = output(pin: 4)\nend\nled.set_stat(true)';
+describe('an error below a misspelled config', () => {
+  const SOURCE = 'confg\n  led = output(pin: 4)\nend\nled.set_stat(true)';
 
-  const diagnostics = checkScript(source, 'S3');
+  test('has its range in the original text', () => {
+    const diagnostics = checkScript(SOURCE, 'S3');
 
-  expect(diagnostics.map(({ from, to }) => source.slice(from, to))).toEqual(['confg', 'set_stat']);
-  expect(applyEdits(source, diagnostics[1].fix.edits)).toContain('led.set_state(true)');
+    expect(diagnostics.map(({ from, to }) => SOURCE.slice(from, to))).toEqual([
+      'confg',
+      'set_stat',
+    ]);
+  });
+
+  test('has a fix that applies to the original text', () => {
+    const [, { fix }] = checkScript(SOURCE, 'S3');
+
+    expect(applyEdits(SOURCE, fix.edits)).toContain('led.set_state(true)');
+  });
 });
 
 test('a variable whose name resembles a keyword may stand alone in a list', () => {

@@ -43,9 +43,6 @@ function bindOptions({ call }: PeripheralDeclaration, earlier: readonly Peripher
 
 function evaluateConstant(expression: Expression, earlier: readonly PeripheralConfig[]): Value {
   if (expression.kind === 'literal') return expression.value;
-  if (expression.kind === 'list') {
-    return expression.items.map((item) => evaluateConstant(item, earlier));
-  }
   if (expression.kind !== 'identifier') throw new RuntimeError('config-not-constant');
   const index = earlier.findIndex(({ name }) => name === expression.name);
   const bus = earlier[index];

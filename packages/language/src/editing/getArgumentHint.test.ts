@@ -5,7 +5,7 @@ function getHintAtEnd(source) {
   return getArgumentHint(source, source.length);
 }
 
-test('lists the parameters and marks the one at the cursor', () => {
+test('describes the call at the cursor', () => {
   expect(getHintAtEnd('round(1.5, ')).toEqual({
     name: 'round',
     referenceName: 'round',

@@ -79,8 +79,11 @@ function isValueEnd(token: Token): boolean {
   return isClosingBracket(token) || !KINDS_BEFORE_WORD.includes(token.kind);
 }
 
-function listDeclarationOptions(outline: Outline, fits: (declaration: Declaration) => unknown) {
-  return outline.declarations.filter(fits).map(createDeclarationOption);
+function listDeclarationOptions(
+  outline: Outline,
+  predicate: (declaration: Declaration) => boolean,
+) {
+  return outline.declarations.filter(predicate).map(createDeclarationOption);
 }
 
 function listStatementOptions(outline: Outline): Completion[] {
@@ -113,7 +116,10 @@ function listTriggerOptions(outline: Outline, line: readonly Token[]): Completio
     return listDeclarationOptions(outline, ({ kind }) => kind === 'control');
   }
   if (line.length > 1) return [];
-  const sources = listDeclarationOptions(outline, ({ type = '' }) => findPeripheral(type)?.events);
+  const sources = listDeclarationOptions(
+    outline,
+    ({ type = '' }) => findPeripheral(type)?.events !== undefined,
+  );
   return [...listKeywordOptions(['change']), ...sources];
 }
 

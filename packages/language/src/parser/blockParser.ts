@@ -25,8 +25,8 @@ interface OpenBlock {
 
 /**
  * Parses the line and block structure, and recovers from errors so that one mistake gives one
- * error. Indentation has no meaning in a valid script: it only decides which block is blamed for a
- * missing `end`, and whether an invalid line opens a block.
+ * error. Indentation has no meaning in a valid script: it only decides at which block a missing
+ * `end` is reported, and whether an invalid line opens a block.
  */
 export class BlockParser {
   readonly tokens: TokenStream;
@@ -74,8 +74,8 @@ export class BlockParser {
   /** Parses a block's contents and its `end`. */
   parseBlock<Contents>(
     opener: Token,
-    hasInvalidHeader: boolean,
     parseContents: () => Contents,
+    { hasInvalidHeader = false } = {},
   ): Contents {
     if (this.isAtTopLevel) this.suspectBlocks = [];
     const block: OpenBlock = {

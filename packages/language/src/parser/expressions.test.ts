@@ -44,10 +44,12 @@ test('fields and indexes apply from left to right', () => {
   });
 });
 
-test('map keys keep their letter case, and may be keywords or strings', () => {
-  const { entries } = parseExpression('{Temp: 1, end: 2, "X-Key": 3}');
-
-  expect(entries.map(({ key }) => key)).toEqual(['Temp', 'end', 'X-Key']);
+test.each([
+  ['keeps its letter case', '{Temp: 1}', 'Temp'],
+  ['may be a keyword', '{end: 1}', 'end'],
+  ['may be a string', '{"X-Key": 1}', 'X-Key'],
+])('a map key %s', (_rule, source, key) => {
+  expect(parseExpression(source).entries).toMatchObject([{ key }]);
 });
 
 test('a call takes positional arguments, then named ones', () => {
@@ -71,9 +73,10 @@ test('a string with braces is a template of its parts', () => {
   expect(parts).toMatchObject([{ value: 'It is ' }, { kind: 'binary' }, { value: ' °C' }]);
 });
 
-test('a line continues inside open brackets, past comments and a trailing comma', () => {
-  expect(parseExpression('[\n  1, # first\n\n  2,\n]').items).toMatchObject([
-    { value: 1 },
-    { value: 2 },
-  ]);
+test.each([
+  ['line breaks', '[\n  1,\n\n  2\n]'],
+  ['a comment', '[1, # first\n  2]'],
+  ['a trailing comma', '[1, 2,]'],
+])('a list may contain %s', (_case, source) => {
+  expect(parseExpression(source).items).toMatchObject([{ value: 1 }, { value: 2 }]);
 });

@@ -208,8 +208,9 @@ function parseTemplate(tokens: TokenStream): Expression {
     }
     parts.push(parseExpression(tokens));
     const { kind } = tokens.current;
-    if (kind !== 'stringMiddle' && kind !== 'stringEnd')
+    if (kind !== 'stringMiddle' && kind !== 'stringEnd') {
       throw tokens.createError('unexpected-token');
+    }
   }
 }
 

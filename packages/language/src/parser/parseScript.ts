@@ -76,14 +76,16 @@ function parseBlockStatement(
   const opener = parser.tokens.current;
   const header = parser.parseLine(parseHeader);
   if (!header) return parseAfterInvalidLine(parser, opener);
-  const body = parser.parseBlock(opener, false, () => parser.parseBody(parseStatement));
+  const body = parser.parseBlock(opener, () => parser.parseBody(parseStatement));
   return { ...header, body, ...parser.tokens.getSpanFrom(opener) };
 }
 
 function parseAfterInvalidLine(parser: BlockParser, firstToken: Token): Statement {
   let body: Statement[] = [];
   if (parser.isBlockOpener(firstToken)) {
-    body = parser.parseBlock(firstToken, true, () => parser.parseBody(parseStatement));
+    body = parser.parseBlock(firstToken, () => parser.parseBody(parseStatement), {
+      hasInvalidHeader: true,
+    });
   } else if (firstToken.kind === 'name') {
     // It may be a misspelled keyword in a script without indentation.
     parser.tolerateSurplusEnd();
@@ -93,7 +95,7 @@ function parseAfterInvalidLine(parser: BlockParser, firstToken: Token): Statemen
 
 function parseConfig(parser: BlockParser): ConfigStatement {
   const opener = parser.tokens.current;
-  const declarations = parser.parseBlock(opener, false, () => {
+  const declarations = parser.parseBlock(opener, () => {
     parser.parseLine((tokens) => tokens.expect('config'));
     return parser.parseBody(() => parser.parseLine(parsePeripheralDeclaration));
   });
@@ -103,7 +105,7 @@ function parseConfig(parser: BlockParser): ConfigStatement {
 function parseIf(parser: BlockParser): IfStatement {
   const { tokens } = parser;
   const opener = tokens.current;
-  const clauses = parser.parseBlock(opener, false, () => {
+  const clauses = parser.parseBlock(opener, () => {
     const branches = [parseIfBranch(parser)];
     let elseBody: Statement[] | null = null;
     while (tokens.isAt('else')) {

@@ -103,8 +103,9 @@ function validateArgument(command: string, parameter: ParameterDefinition, value
       actualType,
     });
   }
-  if (parameter.type !== 'pin' && parameter.type !== 'bus')
+  if (parameter.type !== 'pin' && parameter.type !== 'bus') {
     validateRange(command, parameter, value);
+  }
 }
 
 function validateRange(command: string, parameter: ValueParameter, value: Value): void {

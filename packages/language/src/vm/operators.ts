@@ -50,8 +50,9 @@ function createOrdering(operator: OrderingOperator): Operation {
 /** Three-valued logic: an operand equal to `decisive` decides even when the other is missing. */
 function createLogic(decisive: boolean): Operation {
   return (left, right) => {
-    if (expectBoolOrNull(left) === decisive || expectBoolOrNull(right) === decisive)
+    if (expectBoolOrNull(left) === decisive || expectBoolOrNull(right) === decisive) {
       return decisive;
+    }
     return left === null || right === null ? null : !decisive;
   };
 }

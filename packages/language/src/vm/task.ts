@@ -117,6 +117,7 @@ export class Task {
         return this.callMethod(this.getName(operand));
       case Opcode.SetGlobal: {
         const name = this.getName(operand);
+        // Throws if no `let` has defined the name.
         this.getGlobal(name);
         environment.setGlobal(name, popValue(stack));
         return;

@@ -7,6 +7,6 @@ export function createUndefinedError(
   name: string,
   knownNames: Iterable<string>,
 ): RuntimeError {
-  const suggestion = findNearestName(name, [...knownNames]);
+  const suggestion = findNearestName(name, knownNames);
   return new RuntimeError(code, suggestion ? { name, suggestion } : { name });
 }
