@@ -2,7 +2,7 @@ import type { TerminalLine } from '@tinwire/protocol';
 import { useRef, useState } from 'react';
 
 /** About one line. */
-const END_TOLERANCE = 24;
+const END_TOLERANCE_PX = 24;
 
 /**
  * Follows the output until the user scrolls up, and then holds the lines still: a full log drops
@@ -13,7 +13,7 @@ export function useFollowedLines(latestLines: TerminalLine[]) {
   const previousOffsetRef = useRef(0);
 
   function handleScroll(offset: number, maxOffset: number) {
-    if (maxOffset - offset <= END_TOLERANCE) setPausedLines(null);
+    if (maxOffset - offset <= END_TOLERANCE_PX) setPausedLines(null);
     else if (offset < previousOffsetRef.current) setPausedLines(pausedLines ?? latestLines);
     previousOffsetRef.current = offset;
   }

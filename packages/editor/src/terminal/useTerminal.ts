@@ -36,7 +36,7 @@ export function useTerminal(device: Device, isOnline: boolean) {
     linesQuery,
     output,
     isConnected,
-    /** A script prints as soon as it starts, so they also stay until the user's first command. */
+    /** A script prints as soon as it starts, so output alone does not hide the suggestions. */
     showsSuggestions: isConnected && (output.lines.length === 0 || history.length === 0),
     canRestart: isConnected && device.scriptState !== 'none',
     canStop: isConnected && (device.scriptState === 'running' || device.scriptState === 'failing'),

@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff';
+import { normalizeLineBreaks } from './lineBreaks';
 
 /** `lineNumber` counts in the old text for a removed line, and in the new text otherwise. */
 export type DiffRow =
@@ -13,7 +14,7 @@ const CONTEXT_LINE_COUNT = 3;
 const MAX_EDIT_COUNT = 1000;
 
 function splitLines(text: string): string[] {
-  return text === '' ? [] : text.replace(/\r?\n$/, '').split(/\r?\n/);
+  return text === '' ? [] : normalizeLineBreaks(text).replace(/\n$/, '').split('\n');
 }
 
 function compareLines(oldLines: string[], newLines: string[]) {

@@ -14,5 +14,6 @@ test('turns any text into any other', () => {
       const { from, to, insert } = computeTextEdit(oldText, newText);
       expect(oldText.slice(0, from) + insert + oldText.slice(to)).toBe(newText);
     }),
+    { seed: 1 },
   );
 });

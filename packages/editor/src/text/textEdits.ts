@@ -1,8 +1,4 @@
-interface TextEdit {
-  from: number;
-  to: number;
-  insert: string;
-}
+import type { TextEdit } from '@tinwire/language';
 
 /** The smallest single edit that turns `oldText` into `newText`. */
 export function computeTextEdit(oldText: string, newText: string): TextEdit {

@@ -19,10 +19,11 @@ interface Section {
 function listSections(source: string): Section[] {
   const sections: Section[] = [{ keyword: '', head: '', from: 0 }];
   let depth = 0;
-  for (const { 0: head, 1: word = '', index: from } of source.matchAll(HEAD_PATTERN)) {
+  for (const match of source.matchAll(HEAD_PATTERN)) {
+    const [head, word = ''] = match;
     const keyword = word.toLowerCase();
     if (TOP_LEVEL_KEYWORDS.some((other) => other === keyword)) depth = 0;
-    if (depth === 0) sections.push({ keyword, head, from });
+    if (depth === 0) sections.push({ keyword, head, from: match.index });
     if (BLOCK_KEYWORDS.some((other) => other === keyword)) depth++;
     if (keyword === 'end' && depth > 0) depth--;
   }
@@ -35,7 +36,7 @@ function getDeclaration({ keyword, head }: Section): string {
 }
 
 /** The excerpt's text before and after the cursor's line. */
-function readSurroundings(state: EditorState) {
+function readLineContext(state: EditorState) {
   const source = state.doc.toString();
   const line = getCursorLine(state);
   const sections = listSections(source);
@@ -71,9 +72,9 @@ function staysOnCursorLine({ startState, state, changes }: Transaction): boolean
 }
 
 export const excerptField = StateField.define({
-  create: readSurroundings,
-  update: (surroundings, transaction) =>
-    staysOnCursorLine(transaction) ? surroundings : readSurroundings(transaction.state),
+  create: readLineContext,
+  update: (lineContext, transaction) =>
+    staysOnCursorLine(transaction) ? lineContext : readLineContext(transaction.state),
 });
 
 /**

@@ -6,10 +6,13 @@ import { getWrapIndent } from '../text/wrapIndent';
 /** The rest of a longer line stays plain, so that one huge line cannot slow typing down. */
 const MAX_HIGHLIGHTED_LENGTH = 2000;
 
+/** The columns by which a wrapped line is indented beyond its own indent. */
+const HANGING_INDENT = 2;
+
 /** The theme starts the wrapped part of a line at `--wrap-indent`. */
 function createWrapIndent(lineText: string): Decoration {
   return Decoration.line({
-    attributes: { style: `--wrap-indent: ${getWrapIndent(lineText) + 2}ch` },
+    attributes: { style: `--wrap-indent: ${getWrapIndent(lineText) + HANGING_INDENT}ch` },
   });
 }
 

@@ -1,7 +1,8 @@
 import { indentOnInput, indentService, indentUnit, type IndentContext } from '@codemirror/language';
 import { EditorState } from '@codemirror/state';
+import { BLOCK_KEYWORDS } from '@tinwire/language';
 
-const BLOCK_START = /^\s*(config|every|at|on|function|if|while|for)([\s#(]|$)/i;
+const BLOCK_START = new RegExp(`^\\s*(${BLOCK_KEYWORDS.join('|')})([\\s#(]|$)`, 'i');
 const BLOCK_BRANCH = /^\s*else(\s|#|$)/i;
 const BLOCK_END = /^\s*end(\s|#|$)/i;
 const BRACKET_START = /[([{]\s*$/;

@@ -33,10 +33,13 @@ test('does not verify a script with a checker error', () => {
   });
 });
 
-test('checks pins against the given chip', () => {
+test.each([
+  ['S3', true],
+  ['C3', false],
+])('checks pins against the given chip, %s', (chip, expected) => {
   const text = '```tin\nconfig\n  led = output(pin: 40)\nend\n```';
 
-  expect([verifyText(text, 'S3').verified, verifyText(text, 'C3').verified]).toEqual([true, false]);
+  expect(verifyText(text, chip).verified).toBe(expected);
 });
 
 test('verifies a script that has only a warning', () => {

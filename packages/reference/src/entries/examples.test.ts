@@ -3,6 +3,8 @@ import { simulateScript } from '@tinwire/simulator';
 import { expect, test } from 'vitest';
 import { getReferenceEntries } from './lookup';
 
+const PHONE_COLUMN_COUNT = 46;
+
 const entries = getReferenceEntries('en');
 const http = { sendRequest: async () => ({ status: 200, body: '{"main": {"temp": 21.5}}' }) };
 
@@ -19,7 +21,7 @@ test.each(entries)('the example of $id runs on a simulated board', async ({ exam
 test('each line of an example fits the width of a phone', () => {
   const lines = entries.flatMap(({ example }) => example.split('\n'));
 
-  expect(lines.filter((line) => line.length > 46)).toEqual([]);
+  expect(lines.filter((line) => line.length > PHONE_COLUMN_COUNT)).toEqual([]);
 });
 
 test('each example uses what its entry describes', () => {

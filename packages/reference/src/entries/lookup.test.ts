@@ -124,7 +124,7 @@ describe('describeReference', () => {
     expect(describeOption('round(1, ', 'decimals:')).toBe('How many digits follow the point');
   });
 
-  test("has nothing to say about the script's own names", () => {
+  test("gives no description for the script's own names", () => {
     expect(describeOption('let sleep = 1\nprint(', 'sleep')).toBeUndefined();
   });
 });

@@ -48,8 +48,9 @@ export function parseExampleConfig(type: PeripheralType) {
   const [config] = parseScript(example);
   const declarations = config?.kind === 'config' ? config.declarations : [];
   const partName = declarations.at(-1)?.name.text;
-  if (!config || !partName)
+  if (!config || !partName) {
     throw new Error(`the example of ${type} must start with a config block`);
+  }
   return { text: example.slice(0, config.end), declarations, partName };
 }
 

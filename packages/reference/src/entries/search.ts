@@ -62,16 +62,17 @@ const getIndex = cacheByLocale((locale) => {
   return index;
 });
 
-function allowEdits(editCount: number) {
+/** MiniSearch's `fuzzy` option: `editCount` edits, or none for a word that is too short. */
+function createFuzziness(editCount: number) {
   return (word: string) => (word.length - editCount >= MIN_UNEDITED_LENGTH ? editCount : 0);
 }
 
 /** From strict to lenient. Two swapped letters count as two edits. */
 const SEARCH_PASSES = [
   { combineWith: 'AND' },
-  { combineWith: 'AND', fuzzy: allowEdits(1) },
+  { combineWith: 'AND', fuzzy: createFuzziness(1) },
   { combineWith: 'OR' },
-  { combineWith: 'AND', fuzzy: allowEdits(2) },
+  { combineWith: 'AND', fuzzy: createFuzziness(2) },
 ] as const;
 
 function searchWords(query: string, locale: Locale): ReferenceEntry[] {

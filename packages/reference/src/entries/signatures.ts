@@ -63,8 +63,8 @@ function formatDefault(parameter: ParameterDefinition): string | undefined {
 
 function formatAllowedValues(parameter: ValueParameter): string | undefined {
   const { choices, min, max, unit } = parameter;
-  const format = (value: number | string) => formatLiteral(value, parameter);
-  if (choices) return choices.map(format).join(', ');
+  const formatValue = (value: number | string) => formatLiteral(value, parameter);
+  if (choices) return choices.map(formatValue).join(', ');
   if (min === undefined || max === undefined) return undefined;
-  return `${format(min)} … ${format(max)} ${unit ?? ''}`.trim();
+  return `${formatValue(min)} … ${formatValue(max)} ${unit ?? ''}`.trim();
 }

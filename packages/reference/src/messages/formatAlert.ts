@@ -28,12 +28,12 @@ function formatDetail(alert: Alert, locale: Locale): string {
       return formatCrossing(alert, locale);
     case 'output_timeout': {
       const duration = formatDuration(Number(parameters.durationMs), locale);
-      return fillDetail(kind, locale, { label: formatVariableLabel(key), duration });
+      return interpolateDetail(kind, locale, { label: formatVariableLabel(key), duration });
     }
     case 'condition':
     case 'offline':
     case 'online':
-      return fillDetail(kind, locale, { key, minutes: OFFLINE_ALERT_DELAY_MS / MINUTE_MS });
+      return interpolateDetail(kind, locale, { key, minutes: OFFLINE_ALERT_DELAY_MS / MINUTE_MS });
     case 'sensor_fault':
     case 'script_failing':
     case 'script_rolled_back':
@@ -45,7 +45,7 @@ function formatDetail(alert: Alert, locale: Locale): string {
 function formatCrossing({ key, value, limit, parameters }: Alert, locale: Locale): string {
   if (value === null || limit === null) return '';
   const side = value > limit ? 'above' : 'below';
-  return fillDetail(value === limit ? 'atLimit' : side, locale, {
+  return interpolateDetail(value === limit ? 'atLimit' : side, locale, {
     label: formatVariableLabel(key),
     value: [formatNumber(value, locale), parameters.unit].filter(Boolean).join('\u00A0'),
     limit: formatNumber(limit, locale),
@@ -54,7 +54,7 @@ function formatCrossing({ key, value, limit, parameters }: Alert, locale: Locale
 
 function formatCause(message: CodedMessage, locale: Locale): string {
   const cause = formatMessage(message, locale);
-  return message.line ? fillDetail('line', locale, { line: message.line, cause }) : cause;
+  return message.line ? interpolateDetail('line', locale, { line: message.line, cause }) : cause;
 }
 
 function formatDuration(durationMs: number, locale: Locale): string {
@@ -67,6 +67,10 @@ function formatNumber(value: number, locale: Locale): string {
   return value.toLocaleString(locale, { maximumFractionDigits: 2 }).replace('-', '−');
 }
 
-function fillDetail(code: keyof typeof alertDetails, locale: Locale, values: MessageParameters) {
+function interpolateDetail(
+  code: keyof typeof alertDetails,
+  locale: Locale,
+  values: MessageParameters,
+) {
   return interpolateParameters(alertDetails[code][locale], values);
 }
