@@ -38,7 +38,6 @@ test.describe('in the editor', () => {
     await pressButton(app, 'Sent versions');
 
     await expect(app.getByRole('dialog')).toContainText('The server cannot be reached');
-    await app.screenshot({ path: '/tmp/web/offline.png' });
   });
 
   test('a render error shows a message', async ({ app }) => {
@@ -48,7 +47,6 @@ test.describe('in the editor', () => {
     await pressButton(app, 'Sent versions');
 
     await expect(getHeading(app, 'Something went wrong')).toBeVisible();
-    await app.screenshot({ path: '/tmp/web/crash.png' });
   });
 });
 
@@ -75,6 +73,5 @@ for (const path of ['/editor', '/flash']) {
     await page.goto(server.url + path);
 
     await expect(getHeading(page, 'This address is not secure')).toBeVisible();
-    await page.screenshot({ path: '/tmp/web/insecure.png' });
   });
 }

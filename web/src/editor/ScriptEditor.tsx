@@ -25,7 +25,7 @@ export function ScriptEditor({ device, entry, entries }: ScriptEditorProps) {
   const { t } = useTranslation('editor');
   const [dialog, setDialog] = useState<DialogName | 'conflict' | null>(null);
   const [cancelError, setCancelError] = useState<Error | null>(null);
-  const [passedContent, setPassedContent] = useState<string>();
+  const [problemFreeContent, setProblemFreeContent] = useState<string>();
   const session = useEditorSession({
     device,
     entry,
@@ -38,11 +38,11 @@ export function ScriptEditor({ device, entry, entries }: ScriptEditorProps) {
   const closeDialog = () => setDialog(null);
 
   function checkScript() {
-    if (session.checkScript().length === 0) setPassedContent(entry.content);
+    if (session.checkScript().length === 0) setProblemFreeContent(entry.content);
   }
 
   function handleShortcut(event: KeyboardEvent) {
-    const action = { s: session.saveScript, Enter: session.sendScript }[event.key];
+    const action = { s: session.saveScript, enter: session.sendScript }[event.key.toLowerCase()];
     if (!action || !(event.ctrlKey || event.metaKey)) return;
     event.preventDefault();
     event.stopPropagation();
@@ -71,7 +71,9 @@ export function ScriptEditor({ device, entry, entries }: ScriptEditorProps) {
           </p>
         )}
         <ProblemList session={session} />
-        {passedContent === entry.content && <Notice tone="success" title={t('problems.none')} />}
+        {problemFreeContent === entry.content && (
+          <Notice tone="success" title={t('problems.none')} />
+        )}
         {cancelError && (
           <Notice tone="error" title={describeError(cancelError)}>
             <Button label={t('statusActions.dismiss')} onClick={() => setCancelError(null)} />

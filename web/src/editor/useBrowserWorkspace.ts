@@ -11,6 +11,7 @@ import { useUser } from '../shared/session';
 const storage: KeyValueStorage = {
   getAllKeys: () => Promise.resolve(Object.keys(localStorage)),
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
+  // The executor turns a QuotaExceededError into a rejection.
   setItem: (key, value) => new Promise((resolve) => resolve(localStorage.setItem(key, value))),
   removeItem: (key) => Promise.resolve(localStorage.removeItem(key)),
 };
@@ -25,9 +26,11 @@ export function useBrowserWorkspace(): boolean {
   // Tabs share the stored drafts, so each must see the others' edits instead of overwriting them.
   useEffect(() => {
     if (!isOpen) return;
-    const loadEntry = ({ key }: StorageEvent) => void (key && getWorkspace().reloadEntry(key));
-    addEventListener('storage', loadEntry);
-    return () => removeEventListener('storage', loadEntry);
+    function reloadEntry({ key }: StorageEvent) {
+      if (key) void getWorkspace().reloadEntry(key);
+    }
+    addEventListener('storage', reloadEntry);
+    return () => removeEventListener('storage', reloadEntry);
   }, [isOpen]);
 
   return isOpen;

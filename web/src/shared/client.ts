@@ -2,6 +2,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { createClient, createTokenStore, isNetworkError } from '@tinwire/client';
 import { WEB_CLIENT_ID } from '@tinwire/protocol';
 
+const MAX_RETRY_COUNT = 2;
+
 export const tokenStore = createTokenStore(localStorage);
 
 export const client = createClient({
@@ -16,7 +18,11 @@ void client.auth.revokePendingTokens();
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: (failureCount, error) => isNetworkError(error) && failureCount < 2 },
+    queries: {
+      // A paused query would show its skeleton for as long as the browser is offline.
+      networkMode: 'always',
+      retry: (failureCount, error) => isNetworkError(error) && failureCount < MAX_RETRY_COUNT,
+    },
     // A command must fail while offline, instead of running when the connection returns.
     mutations: { networkMode: 'always' },
   },

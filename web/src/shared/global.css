@@ -45,13 +45,8 @@ pre {
   font-variant-ligatures: none;
 }
 
-a {
-  color: var(--color-accent);
-}
-
 button,
-input,
-select {
+input {
   color: inherit;
   font: inherit;
 }
@@ -63,13 +58,11 @@ button {
   text-align: start;
 }
 
-button:enabled,
-select {
+button:enabled {
   cursor: pointer;
 }
 
-input:where(:not([type='checkbox'], [type='radio'])),
-select {
+input:where(:not([type='checkbox'], [type='radio'])) {
   min-width: 0;
   min-height: var(--control-height);
   padding: 0 var(--spacing-md);

@@ -14,7 +14,9 @@ export function startLiveUpdates(): void {
   socket.subscribe('auth_ack', () => void queryClient.invalidateQueries());
   socket.subscribe('status', refetchDevices);
   socket.subscribe('deploy', refetchDevices);
-  socket.subscribe('changed', ({ resource }) => resource === 'device' && refetchDevices());
+  socket.subscribe('changed', ({ resource }) => {
+    if (resource === 'device') refetchDevices();
+  });
   addEventListener('online', () => socket.checkConnection());
   addEventListener('offline', () => socket.checkConnection());
   socket.start();

@@ -32,5 +32,6 @@ async function fetchUser(): Promise<User> {
   const user = await client.api.request('getUser');
   if (user.timeZone !== null) return user;
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return client.api.request('updateUser', { body: { timeZone } });
+  // The page must also open in a browser whose time zone the server refuses, such as Etc/Unknown.
+  return client.api.request('updateUser', { body: { timeZone } }).catch(() => user);
 }

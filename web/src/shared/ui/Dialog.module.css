@@ -1,5 +1,4 @@
 .dialog {
-  --notice-radius: var(--radius-md);
   width: 460px;
   max-height: min(720px, 90dvh);
   padding: var(--spacing-xl);

@@ -1,5 +1,5 @@
 import { close } from 'ionicons/icons';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import styles from './Dialog.module.css';
@@ -17,8 +17,15 @@ interface DialogProps {
 export function Dialog({ title, description, isWide, actions, children, onClose }: DialogProps) {
   const { t } = useTranslation('common');
   const dialogRef = useRef<HTMLDialogElement>(null);
+  const [opener] = useState(document.activeElement);
 
-  useEffect(() => dialogRef.current?.showModal(), []);
+  useEffect(() => {
+    dialogRef.current?.showModal();
+    // The browser restores the focus when a dialog is closed, but not when it is removed.
+    return () => {
+      if (opener instanceof HTMLElement) opener.focus();
+    };
+  }, [opener]);
 
   return (
     <dialog
