@@ -28,6 +28,10 @@ export class AlertRecorder {
   }
 
   publishAlert(ownerId: string, alert: AlertEvent): void {
-    this.context.appSockets.publish(ownerId, { type: 'alert', deviceId: alert.deviceId, alert });
+    this.context.appSockets.publishEvents(ownerId, {
+      type: 'alert',
+      deviceId: alert.deviceId,
+      alert,
+    });
   }
 }

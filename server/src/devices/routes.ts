@@ -6,29 +6,25 @@ import { deleteDevice, getDevice, listDevices, registerDevice, updateDevice } fr
 export function registerDeviceRoutes(context: ServerContext): void {
   const { api, appSockets, database } = context;
 
-  function publishChange(userId: string, deviceId: string): void {
-    appSockets.publish(userId, { type: 'changed', deviceId, resource: 'device' });
-  }
-
   api.register(endpoints.listDevices, ({ userId }) => listDevices(database, userId));
 
   api.register(endpoints.getDevice, ({ params }) => getDevice(database, params.deviceId));
 
   api.register(endpoints.registerDevice, async ({ userId, body }) => {
     const registration = await registerDevice(database, userId, body);
-    publishChange(userId, registration.device.id);
+    appSockets.publishChange(userId, registration.device.id, 'device');
     return registration;
   });
 
   api.register(endpoints.updateDevice, async ({ userId, params: { deviceId }, body }) => {
     await updateDevice(database, deviceId, body);
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'device');
     return getDevice(database, deviceId);
   });
 
   api.register(endpoints.deleteDevice, async ({ userId, params: { deviceId } }) => {
     await deleteDevice(database, deviceId);
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'device');
     await cleanUpDeletedDevices(context, [deviceId]);
   });
 }

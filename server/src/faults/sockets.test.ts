@@ -88,7 +88,9 @@ describe('a client that never reads', () => {
   test('is disconnected before its events fill the memory', async () => {
     const event = { type: 'error', code: 'internal-error', message: 'x'.repeat(100_000) };
 
-    await floodUntilDisconnected(100_000, () => server.context.appSockets.publish(user.id, event));
+    await floodUntilDisconnected(100_000, () =>
+      server.context.appSockets.publishEvents(user.id, event),
+    );
 
     await expect.poll(countOpenSockets).toBe(0);
   });

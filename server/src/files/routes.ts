@@ -13,10 +13,6 @@ import { readUploadBody } from './readUploadBody';
 export function registerFileRoutes(context: ServerContext): void {
   const { api, appSockets, checkLimiter, database, gateway } = context;
 
-  function publishChange(userId: string, deviceId: string): void {
-    appSockets.publish(userId, { type: 'changed', deviceId, resource: 'files' });
-  }
-
   api.register(endpoints.listFiles, async ({ params: { deviceId } }) => {
     const { listing } = await gateway.sendRequest(deviceId, { type: 'file_list' });
     if (!listing) throw new ApiError('transfer-failed', 'file_list returned no listing');
@@ -43,10 +39,10 @@ export function registerFileRoutes(context: ServerContext): void {
       data,
       onProgress(sentBytes) {
         if (response.closed) throw new ApiError('transfer-failed', 'The client disconnected');
-        appSockets.publish(userId, { type: 'upload', deviceId, path, sentBytes, sizeBytes });
+        appSockets.publishEvents(userId, { type: 'upload', deviceId, path, sentBytes, sizeBytes });
       },
     });
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'files');
   });
 
   // The script of the same name follows its file, so that it keeps its versions and stays active.
@@ -59,18 +55,14 @@ export function registerFileRoutes(context: ServerContext): void {
     await gateway.sendRequest(deviceId, { type: 'file_rename', path, newPath });
     if (script) {
       await renameScript(database, script.id, newPath);
-      appSockets.publish(
-        userId,
-        { type: 'changed', deviceId, resource: 'scripts' },
-        { type: 'changed', deviceId, resource: 'device' },
-      );
+      appSockets.publishChange(userId, deviceId, 'scripts', 'device');
     }
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'files');
   });
 
   api.register(endpoints.deleteFile, async ({ userId, params: { deviceId }, query: { path } }) => {
     await gateway.sendRequest(deviceId, { type: 'file_delete', path });
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'files');
   });
 
   // A script of the same name keeps its saved text, which may hold edits that were never sent.
@@ -80,7 +72,7 @@ export function registerFileRoutes(context: ServerContext): void {
     const script =
       (await findScriptByFilename(database, deviceId, path)) ??
       (await saveScript(context, { deviceId, filename: path, content }));
-    appSockets.publish(userId, { type: 'changed', deviceId, resource: 'scripts' });
+    appSockets.publishChange(userId, deviceId, 'scripts');
     return sendScript(context, userId, { ...script, content });
   });
 }

@@ -120,7 +120,7 @@ export class FirmwareUpdates {
   private publishRows(rows: UpdateRow[]): void {
     for (const row of rows) {
       const event = { deviceId: row.deviceId, update: pickPublicFields(row) };
-      this.context.appSockets.publish(row.ownerId, { type: 'update', ...event });
+      this.context.appSockets.publishEvents(row.ownerId, { type: 'update', ...event });
     }
   }
 }

@@ -55,14 +55,14 @@ export class Presence {
          previous.status AS previous_status, (SELECT time_zone FROM users WHERE id = owner_id)`,
       [deviceId, clock.now(), bus.instanceId, hello.firmwareVersion, hello.firmwareBuild],
     );
-    this.appSockets.publish(ownerId, { type: 'changed', deviceId, resource: 'device' });
+    this.appSockets.publishChange(ownerId, deviceId, 'device');
     return device && { timeZone: device.timeZone };
   }
 
   recordHeartbeat({ deviceId, ownerId }: DeviceIdentity): void {
     const ts = this.infrastructure.clock.now();
     this.unsavedHeartbeats.set(deviceId, ts);
-    this.appSockets.publish(ownerId, { type: 'heartbeat', deviceId, ts });
+    this.appSockets.publishEvents(ownerId, { type: 'heartbeat', deviceId, ts });
   }
 
   /** Skips a locked row instead of delaying all the others; its next heartbeat is saved. */
@@ -105,7 +105,7 @@ export class Presence {
       return updatedRows;
     });
     for (const { ownerId, deviceId, status, lastSeenAt } of rows.filter(hasChanged)) {
-      this.appSockets.publish(ownerId, { type: 'status', deviceId, status, lastSeenAt });
+      this.appSockets.publishEvents(ownerId, { type: 'status', deviceId, status, lastSeenAt });
     }
     return rows;
   }

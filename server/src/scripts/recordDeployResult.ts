@@ -31,18 +31,14 @@ export async function recordDeployResult(
   });
   if (!saved) return;
 
-  appSockets.publish(
-    ownerId,
-    {
-      type: 'deploy',
-      deviceId,
-      scriptId: saved.scriptId,
-      state: failure ? 'failed' : 'running',
-      errorLine: failure?.error.line ?? null,
-      failure: failure ?? null,
-    },
-    { type: 'changed', deviceId, resource: 'scripts' },
-    { type: 'changed', deviceId, resource: 'files' },
-  );
+  appSockets.publishEvents(ownerId, {
+    type: 'deploy',
+    deviceId,
+    scriptId: saved.scriptId,
+    state: failure ? 'failed' : 'running',
+    errorLine: failure?.error.line ?? null,
+    failure: failure ?? null,
+  });
+  appSockets.publishChange(ownerId, deviceId, 'scripts', 'files');
   if (saved.alert) alerts.publishAlert(ownerId, saved.alert);
 }

@@ -10,10 +10,6 @@ import { sendScript } from './sendScript';
 export function registerScriptRoutes(context: ServerContext): void {
   const { api, appSockets, checkLimiter, database } = context;
 
-  function publishChange(userId: string, deviceId: string): void {
-    appSockets.publish(userId, { type: 'changed', deviceId, resource: 'scripts' });
-  }
-
   api.register(endpoints.listExamples, loadExamples);
 
   api.register(endpoints.listScripts, ({ params }) => listScripts(database, params.deviceId));
@@ -21,13 +17,13 @@ export function registerScriptRoutes(context: ServerContext): void {
   api.register(endpoints.saveScript, async ({ userId, params: { deviceId }, body }) => {
     await checkLimiter.consume(userId, body.content.length);
     const script = await saveScript(context, { ...body, deviceId });
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'scripts');
     return script;
   });
 
   api.register(endpoints.deleteScript, async ({ userId, params }) => {
     await deleteScript(database, params);
-    publishChange(userId, params.deviceId);
+    appSockets.publishChange(userId, params.deviceId, 'scripts');
   });
 
   api.register(endpoints.sendScript, async ({ userId, params, body: { revision } }) => {
@@ -42,7 +38,7 @@ export function registerScriptRoutes(context: ServerContext): void {
   api.register(endpoints.cancelSend, async ({ userId, params }) => {
     const { id } = await getScript(database, params);
     await cancelDeploy(database, id);
-    publishChange(userId, params.deviceId);
+    appSockets.publishChange(userId, params.deviceId, 'scripts');
     return getScript(database, params);
   });
 

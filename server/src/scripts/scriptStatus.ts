@@ -29,11 +29,7 @@ export function registerScriptStatus(context: ServerContext): void {
       [deviceId, state, path],
     );
     if (rowCount > 0) {
-      appSockets.publish(
-        ownerId,
-        { type: 'changed', deviceId, resource: 'device' },
-        { type: 'changed', deviceId, resource: 'scripts' },
-      );
+      appSockets.publishChange(ownerId, deviceId, 'device', 'scripts');
     }
     if (state === 'none' && (await countScripts(database, deviceId)) === 0) {
       await sendStarterScript(context, connection);

@@ -27,11 +27,15 @@ export async function sendScript(
     return getScript(transaction, { deviceId, scriptId });
   });
 
-  appSockets.publish(
-    ownerId,
-    { type: 'deploy', deviceId, scriptId, state: 'sending', errorLine: null, failure: null },
-    { type: 'changed', deviceId, resource: 'scripts' },
-  );
+  appSockets.publishEvents(ownerId, {
+    type: 'deploy',
+    deviceId,
+    scriptId,
+    state: 'sending',
+    errorLine: null,
+    failure: null,
+  });
+  appSockets.publishChange(ownerId, deviceId, 'scripts');
   bus.publish('deploy-queued', { deviceId });
   return script;
 }

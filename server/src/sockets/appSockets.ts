@@ -4,6 +4,8 @@ import { MAX_APP_SOCKETS_PER_USER } from '../limits';
 import { AppConnection, AUTH_TIMEOUT_MS, type SetCommand } from './appConnection';
 import { CLOSE_CODES, type FrameSocket } from './frameSocket';
 
+type DeviceResource = Extract<AppEvent, { type: 'changed' }>['resource'];
+
 /** The sockets on /ws/app. */
 export class AppSockets {
   private readonly connections = new Set<AppConnection>();
@@ -14,8 +16,14 @@ export class AppSockets {
   constructor(private readonly infrastructure: Infrastructure) {}
 
   /** Sends events to every socket of the user, on every instance. Call it after the commit. */
-  publish(userId: string, ...events: AppEvent[]): void {
+  publishEvents(userId: string, ...events: AppEvent[]): void {
     if (events.length > 0) this.infrastructure.bus.publish('app-events', { userId, events });
+  }
+
+  /** Tells the user's apps to fetch `resources` of the device again. */
+  publishChange(userId: string, deviceId: string, ...resources: DeviceResource[]): void {
+    for (const resource of resources)
+      this.publishEvents(userId, { type: 'changed', deviceId, resource });
   }
 
   onSet(handler: (command: SetCommand) => Promise<void>): void {

@@ -84,6 +84,6 @@ export class DeviceIngest {
       variable.lastAt = ts;
       events.push({ type: 'variable', deviceId, key: variable.key, value, ts });
     }
-    this.context.appSockets.publish(ownerId, ...events);
+    this.context.appSockets.publishEvents(ownerId, ...events);
   }
 }

@@ -46,7 +46,7 @@ export class DeviceVariables {
     }
     if (!result.hasChanged) return;
     this.clearCache();
-    appSockets.publish(ownerId, { type: 'changed', deviceId, resource: 'variables' });
+    appSockets.publishChange(ownerId, deviceId, 'variables');
   }
 
   /** Creates the variables that were never declared, such as those of a script replaced offline. */

@@ -26,7 +26,7 @@ export class TerminalLog {
       [deviceId, ts, direction, text, message, isError],
     );
     this.untrimmedDeviceIds.add(deviceId);
-    appSockets.publish(ownerId, { type: 'terminal', deviceId, line });
+    appSockets.publishEvents(ownerId, { type: 'terminal', deviceId, line });
   }
 
   async listLines(deviceId: string): Promise<TerminalLine[]> {

@@ -25,6 +25,6 @@ export function registerControls({ appSockets, clock, database, gateway }: Serve
 
   gateway.onFrame('echo', async (echo, { deviceId, ownerId }) => {
     await saveEchoedValue(database, deviceId, echo, clock.now() - ECHO_TIMEOUT_MS);
-    appSockets.publish(ownerId, { ...echo, deviceId });
+    appSockets.publishEvents(ownerId, { ...echo, deviceId });
   });
 }

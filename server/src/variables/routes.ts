@@ -23,17 +23,13 @@ function assertTileKind(kind: TileKind, variable: VariableDefinition): void {
 export function registerVariableRoutes(context: ServerContext): void {
   const { api, appSockets, bus, database } = context;
 
-  function publishChange(userId: string, deviceId: string): void {
-    appSockets.publish(userId, { type: 'changed', deviceId, resource: 'variables' });
-  }
-
   api.register(endpoints.listVariables, ({ params }) => listVariables(database, params.deviceId));
 
   api.register(endpoints.listTiles, ({ params }) => listTiles(database, params.deviceId));
 
   api.register(endpoints.reorderTiles, async ({ userId, params: { deviceId }, body }) => {
     await reorderTiles(database, deviceId, body.tileIds);
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'variables');
     return listTiles(database, deviceId);
   });
 
@@ -42,7 +38,7 @@ export function registerVariableRoutes(context: ServerContext): void {
     const tile = await getTile(database, deviceId, tileId);
     assertTileKind(kind, await getVariableDefinition(database, deviceId, tile.variableKey));
     await updateTileKind(database, tileId, kind);
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'variables');
     return { ...tile, kind };
   });
 
@@ -53,7 +49,7 @@ export function registerVariableRoutes(context: ServerContext): void {
       throw new ApiError('script-active', message);
     }
     bus.publish('variable-deleted', { deviceId });
-    publishChange(userId, deviceId);
+    appSockets.publishChange(userId, deviceId, 'variables');
     await requestHistoryPurge(context);
   });
 }
