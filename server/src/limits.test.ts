@@ -105,6 +105,18 @@ test('sign-in attempts from one address are limited across emails', async () => 
   expect(response.status).toBe(429);
 });
 
+test('sign-in attempts from one IPv6 network are limited across its addresses', async () => {
+  const response = await exceedLimit((index) =>
+    postForm(
+      signInUrl,
+      { email: `maker${index}@example.com`, password: 'wrong' },
+      { 'x-forwarded-for': `2001:db8::${index}` },
+    ),
+  );
+
+  expect(response.status).toBe(429);
+});
+
 test('reset emails to one account are limited', async () => {
   await exceedLimit(async (index) => {
     const url = `${server.url}/account/forgot-password`;

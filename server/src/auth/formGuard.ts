@@ -10,6 +10,7 @@ import {
 import type { FormErrors } from '../pages/form';
 import { getPageTexts } from '../pages/locale';
 import { MINUTE_MS, SECOND_MS } from '../runtime/clock';
+import { getClientNetwork } from './clientNetwork';
 import { verifyPassword } from './passwords';
 
 type CredentialResult =
@@ -40,7 +41,7 @@ export class FormGuard {
   }
 
   limitAddress(response: Response): Promise<FormErrors | undefined> {
-    return consumeAttempt(response, this.addressLimiter, String(response.req.ip));
+    return consumeAttempt(response, this.addressLimiter, getClientNetwork(response.req.ip));
   }
 
   /** The limits per address come first, so that one address cannot exhaust the limit per email. */
@@ -48,7 +49,7 @@ export class FormGuard {
     response: Response,
     { email, password }: { email: string; password: string },
   ): Promise<CredentialResult> {
-    const emailAndAddress = `${email} ${response.req.ip}`;
+    const emailAndAddress = `${email} ${getClientNetwork(response.req.ip)}`;
     const errors =
       (await this.limitAddress(response)) ??
       (await consumeAttempt(response, this.emailAndAddressLimiter, emailAndAddress)) ??
