@@ -33,7 +33,7 @@ export const peripherals = {
     summary: 'Un moteur CC à deux sens, sur un pont en H',
     wiring:
       'Le moteur se branche sur les sorties d’un pilote comme le DRV8833, jamais sur la carte. Donnez au pilote sa propre alimentation, avec la masse reliée à celle de la carte.',
-    terms: 'roue robot l298n drv8833 tb6612',
+    terms: 'moteur roue robot l298n drv8833 tb6612',
   },
   input: {
     summary: 'Un signal tout ou rien, comme un détecteur de mouvement ou de porte',
