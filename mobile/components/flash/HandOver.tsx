@@ -99,13 +99,13 @@ function Instructions({ mode, device, endsManually }: InstructionsProps) {
             onPress={() => void Share.share({ url })}
           />
           <Button
-            variant={endsManually ? 'secondary' : 'plain'}
+            variant="plain"
             label={t('handOver.copy')}
             onPress={() => void copyToClipboard(url, t('handOver.copied'))}
           />
           {endsManually && (
             <Button
-              variant="plain"
+              variant="secondary"
               label={t('common:actions.done')}
               onPress={() => router.dismissTo('/devices')}
             />
