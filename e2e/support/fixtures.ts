@@ -31,20 +31,6 @@ async function presetStorage(page: Page, key: string, value: string): Promise<vo
   );
 }
 
-/**
- * A sheet rests below the screen until its animation starts. Playwright would scroll the sheet's
- * container to reach it there, and the click would land as it begins to move.
- */
-async function preventSheetScrolling(page: Page): Promise<void> {
-  await page.addInitScript(() => {
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(
-      'div:has(> [style*=translateY] [role=dialog]) { overflow: clip !important }',
-    );
-    document.adoptedStyleSheets.push(styleSheet);
-  });
-}
-
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   serverDependencies: [{}, { scope: 'worker' }],
   pushPermission: ['granted', { option: true }],
@@ -72,7 +58,6 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   async page({ page, server, pushPermission }, provide) {
     await page.context().addInitScript(`globalThis.tinwireServerUrl = '${server.url}'`);
     if (pushPermission) await presetStorage(page, 'tinwire.dev.pushPermission', pushPermission);
-    await preventSheetScrolling(page);
     await recordToasts(page);
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
