@@ -5,6 +5,7 @@ import {
   type ChatMessage,
   type Device,
 } from '@tinwire/protocol';
+import { useSessionStore } from '../auth/session';
 import { readOpenScript } from '../editor/editorScripts';
 import { useClient } from './client';
 
@@ -57,11 +58,11 @@ export function useAskAssistant() {
       });
     },
     onSuccess({ question, ...answer }) {
-      queryClient.setQueryData<ChatMessage[]>(CHAT_MESSAGES_KEY, (messages) => {
-        // After a sign-out the cache is empty, and the next user must not see this exchange.
-        if (!messages || messages.some(({ id }) => id === answer.id)) return messages;
-        return [...messages, question, answer];
-      });
+      // The answer can arrive after a sign-out, and the next user must not see it.
+      if (!useSessionStore.getState().isSignedIn) return;
+      queryClient.setQueryData<ChatMessage[]>(CHAT_MESSAGES_KEY, (messages = []) =>
+        messages.some(({ id }) => id === answer.id) ? messages : [...messages, question, answer],
+      );
       void queryClient.invalidateQueries({ queryKey: CHAT_MESSAGES_KEY });
     },
   });
