@@ -50,12 +50,9 @@ test.describe('in the editor', () => {
   });
 });
 
-test('a page opens in a browser with an unknown time zone', async ({ app, server }) => {
-  await app.route('**/me', async (route) => {
-    if (route.request().method() !== 'GET') return route.continue();
-    const user = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...user, timeZone: null } });
-  });
+test('a page opens in a browser with an unknown time zone', async ({ app, account, server }) => {
+  const { database } = server.context;
+  await database.execute('UPDATE users SET time_zone = NULL WHERE id = $1', [account.id]);
   await app.addInitScript(
     "Intl.DateTimeFormat.prototype.resolvedOptions = () => ({ timeZone: 'Etc/Unknown' })",
   );

@@ -69,7 +69,7 @@ test('uploads', async ({ app, account, server }) => {
   await app.route('**/files/content?*', () => {});
   await pressButton(app, 'Replace');
   const progress = { deviceId: device.id, path: 'log.csv', sentBytes: 39, sizeBytes: LOG.length };
-  server.context.appSockets.publish(account.id, { type: 'upload', ...progress });
+  server.context.appSockets.publishEvents(account.id, { type: 'upload', ...progress });
   await captureScreen(app, 'files-uploading');
   await pressButton(app, 'Cancel');
 
