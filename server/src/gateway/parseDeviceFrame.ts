@@ -4,6 +4,8 @@ import { describeValidationError } from '../http/apiError';
 
 const LIST_FIELDS = ['points', 'variables'] as const;
 
+const compiledFrameSchema = z.compile(deviceFrameSchema, { strict: true });
+
 const looseFrameSchema = z.looseObject({
   sequenceNumber: z.int().optional().catch(undefined),
   points: z.array(z.unknown()).optional().catch(undefined),
@@ -21,7 +23,7 @@ interface ParseResult {
 
 /** Validates a frame. One invalid point or declaration does not cost the others in its frame. */
 export function parseDeviceFrame(input: unknown): ParseResult {
-  const { data, error } = deviceFrameSchema.safeParse(input);
+  const { data, error } = compiledFrameSchema.safeParse(input);
   if (!error) return { frame: data };
 
   const remainder = looseFrameSchema.safeParse(input).data ?? {};
@@ -32,7 +34,7 @@ export function parseDeviceFrame(input: unknown): ParseResult {
     remainder[field] = remainder[field]?.filter((_item, index) => !invalidIndexes.has(index));
   }
   return {
-    frame: deviceFrameSchema.safeParse(remainder).data,
+    frame: compiledFrameSchema.safeParse(remainder).data,
     problem: describeValidationError(error),
     sequenceNumber: remainder.sequenceNumber,
   };

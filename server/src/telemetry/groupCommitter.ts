@@ -17,6 +17,15 @@ export interface PointBatch {
   onRejected(): void;
 }
 
+/** `flatMap` is several times slower, and this runs for every point. */
+function collectPoints(batches: PointBatch[]): StoredPoint[] {
+  const points: StoredPoint[] = [];
+  for (const batch of batches) {
+    for (const point of batch.points) points.push(point);
+  }
+  return points;
+}
+
 /** Waits until the next group has been sent, so that PostgreSQL works in the meantime. */
 async function acknowledgeBatches(batches: PointBatch[]): Promise<void> {
   await waitForNextTurn();
@@ -60,7 +69,7 @@ export class GroupCommitter {
 
   /** Bisects a group that the database rejects, so that one board's batch fails alone. */
   private async commitBatches(batches: PointBatch[]): Promise<void> {
-    if (await this.insertWithRetries(batches.flatMap((batch) => batch.points))) {
+    if (await this.insertWithRetries(collectPoints(batches))) {
       this.infrastructure.tasks.run('acknowledge-points', () => acknowledgeBatches(batches));
     } else if (batches.length === 1) {
       batches[0]?.onRejected();
