@@ -1,15 +1,9 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { startDevServer, type DevServer } from '@tinwire/dev-server';
 import type { ServerDependencies } from '@tinwire/server';
-import { createTestDatabase } from '@tinwire/server/testing';
+import { createTestDatabase, findFreePort } from '@tinwire/server/testing';
 import { createAccount, type Account } from './account';
 import { recordToasts } from './toasts';
-
-/**
- * One for each worker process. It lies below the ephemeral ports, because a stand-in that listens
- * on port 0 could take a free one of those before the server does.
- */
-const SERVER_PORT = 20_000 + (process.pid % 10_000);
 
 interface TestFixtures {
   account: Account;
@@ -45,11 +39,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({ serverDependencies }, provide) => {
       const database = await createTestDatabase();
+      const port = await findFreePort();
       const server = await startDevServer({
         databaseUrl: database.url,
-        publicUrl: `http://127.0.0.1:${SERVER_PORT}`,
+        publicUrl: `http://127.0.0.1:${port}`,
         host: '127.0.0.1',
-        port: SERVER_PORT,
+        port,
         previewOrigins: [String(process.env.PREVIEW_URL)],
         ...serverDependencies,
       });
