@@ -87,8 +87,9 @@ export class FirmwareUpdates {
     newerBuild?: FirmwareBuild,
   ): boolean {
     if (state === 'sending' || state === 'restarting') return true;
-    if (state === 'done')
+    if (state === 'done') {
       return !newerBuild && this.context.clock.now() - updatedAt < DONE_DURATION_MS;
+    }
     return version === newerBuild?.version;
   }
 

@@ -22,8 +22,9 @@ export class AppSockets {
 
   /** Tells the user's apps to fetch `resources` of the device again. */
   publishChange(userId: string, deviceId: string, ...resources: DeviceResource[]): void {
-    for (const resource of resources)
+    for (const resource of resources) {
       this.publishEvents(userId, { type: 'changed', deviceId, resource });
+    }
   }
 
   onSet(handler: (command: SetCommand) => Promise<void>): void {
