@@ -8,7 +8,7 @@ import { encoding } from './system/encoding';
 import { mountFileSystem } from './system/files';
 import { QueuedHttpClient } from './system/http';
 import { openKeyValueStore } from './system/keyValueStore';
-import { reboot, takeResetReason } from './system/reset';
+import { rebootBoard, takeResetReason } from './system/reset';
 import { openSetupSerial } from './system/setupSerial';
 import { openSocket } from './system/socket';
 import { OtaSlots } from './system/updateSlots';
@@ -37,6 +37,6 @@ export default function startFirmware(): void {
     getRandom: Math.random,
     getFreeMemoryBytes: system.getFreeMemoryBytes,
     feedWatchdog: system.feedWatchdog,
-    reboot: () => reboot(keyValueStore),
+    reboot: () => rebootBoard(keyValueStore),
   });
 }

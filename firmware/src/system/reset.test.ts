@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { system } from '../bindings';
-import { reboot, takeResetReason } from './reset';
+import { rebootBoard, takeResetReason } from './reset';
 
 vi.hoisted(() => vi.stubGlobal('native', () => vi.fn()));
 
@@ -13,11 +13,11 @@ function createStore() {
   };
 }
 
-test('does not count the reset of a call to reboot as a crash', () => {
+test('does not count the reset of a call to rebootBoard as a crash', () => {
   system.getChipResetReason.mockReturnValue('software');
   const store = createStore();
 
-  reboot(store);
+  rebootBoard(store);
 
   expect(takeResetReason(store)).toBe('software');
 });
@@ -25,7 +25,7 @@ test('does not count the reset of a call to reboot as a crash', () => {
 test('counts any later software reset as a crash', () => {
   system.getChipResetReason.mockReturnValue('software');
   const store = createStore();
-  reboot(store);
+  rebootBoard(store);
   takeResetReason(store);
 
   expect(takeResetReason(store)).toBe('crash');

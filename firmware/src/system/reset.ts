@@ -2,10 +2,10 @@ import type { KeyValueStore, ResetReason } from '@tinwire/device-runtime';
 import { system } from '../bindings';
 
 // XS restarts the chip when it runs out of memory or meets an uncaught exception. The chip reports
-// that as a software reset, so `reboot` stores this key first.
+// that as a software reset, so `rebootBoard` stores this key first.
 const REBOOT_KEY = 'isRebooting';
 
-export function reboot(store: KeyValueStore): void {
+export function rebootBoard(store: KeyValueStore): void {
   store.set(REBOOT_KEY, 'true');
   system.restartChip();
 }

@@ -48,7 +48,7 @@ export function CredentialsForm({ form, isJoining }: { form: WifiForm; isJoining
           autoFocus={!ssidField}
           secureTextEntry={!isPasswordVisible}
           returnKeyType="go"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitCredentials}
           trailing={
             <IconButton
               icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

@@ -10,7 +10,6 @@ export {
   type UsbIds,
 } from './serial/serialPort';
 export type { SetupMode } from './setup/boardSetup';
-export { hasReconnected } from './setup/waitUntilOnline';
 export { drawScene, ILLUSTRATION_VIEW_BOX, type SceneName } from './view/illustration';
 export type { Step } from './view/steps';
 export type { TipName } from './view/tips';

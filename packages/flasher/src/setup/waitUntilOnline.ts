@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 1_000;
 const POLL_TIMEOUT_MS = 5_000;
 
 /** A board that was just reset still has the status `online`, until its heartbeat is missed. */
-export function hasReconnected(before: Device, after: Device): boolean {
+function hasReconnected(before: Device, after: Device): boolean {
   return after.status === 'online' && after.connectedAt !== before.connectedAt;
 }
 

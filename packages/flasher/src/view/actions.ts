@@ -33,7 +33,14 @@ function listWifiActions(
   if (form.hasSelection) {
     const idleLabel = t(job.wifiError ? 'actions.retry' : 'wifi.join');
     const label = job.phase === 'joining' ? t('wifi.joining') : idleLabel;
-    return [{ label, run: form.submit, isPrimary: true, isBusy: job.phase !== 'choosingNetwork' }];
+    return [
+      {
+        label,
+        run: form.submitCredentials,
+        isPrimary: true,
+        isBusy: job.phase !== 'choosingNetwork',
+      },
+    ];
   }
   if (job.phase === 'scanning') return [];
   const keepNetwork = {

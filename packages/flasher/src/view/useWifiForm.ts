@@ -49,7 +49,7 @@ export function useWifiForm({ setup, job }: SetupSession) {
     if (!nextNetwork.isSecured) void setup.joinNetwork({ ssid: nextNetwork.ssid, password: '' });
   }
 
-  function submit() {
+  function submitCredentials() {
     setIsSubmitted(true);
     if (job.phase === 'choosingNetwork' && !ssidError && !passwordError) {
       void setup.joinNetwork({ ssid, password });
@@ -91,6 +91,6 @@ export function useWifiForm({ setup, job }: SetupSession) {
     errorMessage: isPasswordWrong ? undefined : joinError,
     selectHiddenNetwork: () => changeSelection('hidden'),
     clearSelection: () => changeSelection(null),
-    submit,
+    submitCredentials,
   };
 }
