@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../lib/api/user';
 import { getTimeZoneCity } from '../../lib/format/timeZones';
-import { setLocale, useLocale } from '../../lib/i18n/locale';
+import { chooseLocale, useLocale } from '../../lib/i18n/locale';
 import { ListGroup, ListRow } from '../ui';
 import { LanguageSheet } from './LanguageSheet';
 
@@ -36,7 +36,7 @@ export function PreferencesSection() {
       {isChoosingLanguage && (
         <LanguageSheet
           title={t('preferences.language')}
-          onSelect={setLocale}
+          onSelect={chooseLocale}
           onClose={() => setIsChoosingLanguage(false)}
         />
       )}

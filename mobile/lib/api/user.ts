@@ -20,11 +20,13 @@ export function useUpdateUser() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: UserChanges) => api.request('updateUser', { body }),
-    // The response can arrive after a sign-out.
-    onSuccess: (user) =>
-      queryClient.setQueryData<User>(USER_KEY, (cached) =>
-        cached?.id === user.id ? user : cached,
-      ),
+    onSuccess(user) {
+      // The response can arrive after a sign-out.
+      if (queryClient.getQueryData<User>(USER_KEY)?.id !== user.id) return;
+      queryClient.setQueryData(USER_KEY, user);
+      // This also cancels a fetch that began before the update, and would restore the old values.
+      void queryClient.invalidateQueries({ queryKey: USER_KEY });
+    },
   });
 }
 

@@ -1,17 +1,17 @@
 import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { useUpdateUser, useUser } from '../api/user';
-import { getLocale, setLocale, useLocaleStore } from '../i18n/locale';
+import { applyAccountLocale, getLocale, useLocaleStore } from '../i18n/locale';
 import { useIsOnline } from '../stores/connection';
 
 /**
- * A new account takes the phone's language and time zone, a new phone takes the account's
- * language, and a language chosen on this phone is sent once the server is reachable.
+ * A new account takes the phone's language and time zone, and a language chosen on this phone is
+ * sent once the server is reachable. Otherwise the phone follows the account's language.
  */
 export function useAccountSync(): void {
   const { data: user } = useUser();
   const { mutate: updateUser } = useUpdateUser();
-  const chosenLocale = useLocaleStore((state) => state.chosenLocale);
+  const { chosenLocale, isChoiceUnsent } = useLocaleStore();
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -20,10 +20,13 @@ export function useAccountSync(): void {
     }
     if (user.timeZone === null) {
       updateUser({ locale: getLocale(), timeZone: getCalendars()[0].timeZone ?? 'UTC' });
-    } else if (chosenLocale === null) {
-      setLocale(user.locale);
+    } else if (isChoiceUnsent) {
+      updateUser(
+        { locale: getLocale() },
+        { onSuccess: ({ locale }) => applyAccountLocale(locale) },
+      );
     } else if (chosenLocale !== user.locale) {
-      updateUser({ locale: chosenLocale });
+      applyAccountLocale(user.locale);
     }
-  }, [user, chosenLocale, isOnline, updateUser]);
+  }, [user, chosenLocale, isChoiceUnsent, isOnline, updateUser]);
 }

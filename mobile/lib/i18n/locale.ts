@@ -13,10 +13,12 @@ import { subscribeToSignOut } from '../auth/session';
 interface LocaleState {
   /** Null while the app follows the phone's language. */
   chosenLocale: Locale | null;
+  /** True from a choice on this phone until the account has stored it. */
+  isChoiceUnsent: boolean;
 }
 
 export const useLocaleStore = create<LocaleState>()(
-  persist((): LocaleState => ({ chosenLocale: null }), {
+  persist((): LocaleState => ({ chosenLocale: null, isChoiceUnsent: false }), {
     name: 'tinwire.locale',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -32,8 +34,12 @@ export function getLocale(): Locale {
   return useLocaleStore.getState().chosenLocale ?? getPhoneLocale();
 }
 
-export function setLocale(chosenLocale: Locale | null): void {
-  useLocaleStore.setState({ chosenLocale });
+export function chooseLocale(chosenLocale: Locale): void {
+  useLocaleStore.setState({ chosenLocale, isChoiceUnsent: true });
+}
+
+export function applyAccountLocale(chosenLocale: Locale | null): void {
+  useLocaleStore.setState({ chosenLocale, isChoiceUnsent: false });
 }
 
 /** The language on screen. */
@@ -49,4 +55,4 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 useLocaleStore.subscribe(() => void i18next.changeLanguage(getLocale()));
-subscribeToSignOut(() => setLocale(null));
+subscribeToSignOut(() => applyAccountLocale(null));
