@@ -79,3 +79,27 @@ test('without a board', async ({ app, server }) => {
   await getButton(app, 'Sign in').waitFor();
   await capturePage(app, 'browser-editor-signed-out');
 });
+
+test('a list that cannot load', async ({ app, account, server }) => {
+  await openEditor(app, account, server);
+  await app.context().setOffline(true);
+  await pressButton(app, 'Sent versions');
+  await app.getByRole('dialog').getByText('The server cannot be reached').waitFor();
+  await capturePage(app, 'browser-editor-versions-offline');
+});
+
+test('a render error', async ({ app, account, server }) => {
+  await openEditor(app, account, server);
+  // The dialog's render calls this constructor.
+  await app.evaluate('delete Intl.DateTimeFormat');
+  await pressButton(app, 'Sent versions');
+  await app.getByText('Something went wrong').waitFor();
+  await capturePage(app, 'browser-editor-render-error');
+});
+
+test('an insecure address', async ({ page, server }) => {
+  await page.addInitScript("Object.defineProperty(window, 'isSecureContext', { value: false })");
+  await page.goto(`${server.url}/editor`);
+  await page.getByText('This address is not secure').waitFor();
+  await capturePage(page, 'browser-editor-insecure-address');
+});
