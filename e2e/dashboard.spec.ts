@@ -46,6 +46,19 @@ test('acceptance 5: a slider dragged to 62 sends 60 and holds it', async ({ app,
   await expect(slider).toHaveAttribute('aria-valuetext', '60');
 });
 
+test('a slider follows the pointer after its tile has moved', async ({ app, account }) => {
+  const { device, board } = await connectTestBoard(account, [FAN]);
+  await startConnected(app, device.path);
+  const slider = app.getByRole('slider', { name: 'Fan' });
+  await slider.hover();
+  await getTile(app, 'Fan').evaluate((tile) => (tile.style.translate = '-80px'));
+
+  await startDrag(slider, 0.2, 0.5);
+  await app.mouse.up();
+
+  expect((await board.waitForFrame('set')).value).toBe(50);
+});
+
 test('acceptance 6: the switch of an unplugged board reverts', async ({ app, account }) => {
   const script = 'control pump = create_switch(false)';
   const { device, board } = await account.addBoard({ script });

@@ -10,6 +10,7 @@ import { changeLanguage } from 'i18next';
 import { downloadFile } from './downloadFile';
 import { createFakeFlasher } from './fakeFlasher';
 import { FakePushGateway } from './fakePushGateway';
+import { remeasureSlidersOnPress } from './remeasureSliders';
 
 declare global {
   /** Browser tests set this to see the guide as an iPhone shows it. */
@@ -25,6 +26,9 @@ declare global {
 globalThis.setPreviewLanguage = changeLanguage;
 globalThis.previewPush = new FakePushGateway();
 
+const isBrowser = 'document' in globalThis;
+if (isBrowser) remeasureSlidersOnPress();
+
 // In a browser, the sign-in popup returns to this page and passes its result to the opener.
 maybeCompleteAuthSession();
 
@@ -36,5 +40,5 @@ registerApp({
   pushGateway: globalThis.previewPush,
   flasher: globalThis.previewLacksUsb ? null : createFakeFlasher(serverUrl),
   TrackMap: TrackDrawing,
-  shareFile: 'document' in globalThis ? downloadFile : shareFile,
+  shareFile: isBrowser ? downloadFile : shareFile,
 });
